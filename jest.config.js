@@ -1,0 +1,55 @@
+const HEADLESS_DIRECTORIES = ['src/domain', 'src/scene', 'src/storage', 'plugins'];
+
+/** Packages that publish untranspiled source or only ES modules for the `react-native` condition. */
+const TRANSPILED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  'standard-navigation',
+  '@gorhom',
+  '@shopify/flash-list',
+  '@kingstinct',
+  '@reactvision',
+];
+
+const pathAliases = {
+  '^@/(.*)$': '<rootDir>/src/$1',
+  '^@test/(.*)$': '<rootDir>/test/$1',
+};
+
+function createPlatformProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/{src,test}/**/*.test.ts?(x)'],
+    testPathIgnorePatterns: HEADLESS_DIRECTORIES.map((directory) => `<rootDir>/${directory}/`),
+    resolver: 'react-native-worklets/jest/resolver.js',
+    setupFilesAfterEnv: ['<rootDir>/test/jest-setup.ts'],
+    moduleNameMapper: {
+      ...pathAliases,
+      '^lucide-react-native/icons/(.*)$':
+        '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+    },
+    transformIgnorePatterns: [
+      `/node_modules/(?!(${TRANSPILED_PACKAGES.join('|')}))`,
+      '/node_modules/react-native-reanimated/plugin/',
+      '/node_modules/@react-native/babel-preset/',
+    ],
+  };
+}
+
+module.exports = {
+  // The first test of a screen file also transpiles the app.
+  testTimeout: 120_000,
+  projects: [
+    {
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: HEADLESS_DIRECTORIES.map((directory) => `<rootDir>/${directory}/**/*.test.ts`),
+      moduleNameMapper: pathAliases,
+    },
+    createPlatformProject('ios'),
+    createPlatformProject('android'),
+  ],
+};
