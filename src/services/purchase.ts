@@ -1,0 +1,38 @@
+import type { Ownership } from '@/domain/entitlement';
+
+export type PurchaseErrorCode = 'cancelled' | 'network' | 'unavailable' | 'failed';
+
+export class PurchaseError extends Error {
+  readonly code: PurchaseErrorCode;
+
+  constructor(code: PurchaseErrorCode, cause?: unknown) {
+    super(`The store request ended with code "${code}"`, { cause });
+    this.name = 'PurchaseError';
+    this.code = code;
+  }
+}
+
+/**
+ * The platform store, for the app's one non-consumable product. Calls reject with a
+ * `PurchaseError` and have no timeout of their own.
+ */
+export interface PurchaseService {
+  /**
+   * Reports every transaction for the rest of the process lifetime, including those that no call
+   * is waiting for: an approved pending payment, a redeemed code or a refund.
+   */
+  setOwnershipListener(listener: (ownership: Ownership) => void): void;
+  /** Resolves with the price as the store formats it for the user's region. */
+  fetchPrice(): Promise<string>;
+  /** Reads the store's records without prompting the user. */
+  fetchOwnership(): Promise<Ownership>;
+  /** Shows the payment dialog. Resolves with an `owned` or `pending` ownership. */
+  purchaseProduct(): Promise<Ownership>;
+  /** Synchronizes with the store first, which may prompt for sign-in. */
+  restorePurchases(): Promise<Ownership>;
+  /**
+   * Confirms delivery of the purchase last reported as `owned`. Google Play refunds a purchase
+   * that stays unacknowledged for three days.
+   */
+  acknowledgePurchase(): Promise<void>;
+}
