@@ -108,11 +108,12 @@ export function createPurchaseService(): PurchaseService {
   }
 
   return {
-    setOwnershipListener(listener) {
-      iap.purchaseUpdatedListener((purchase) => {
+    subscribeToOwnership(listener) {
+      const subscription = iap.purchaseUpdatedListener((purchase) => {
         const report = findProReport([purchase]);
         if (report) listener(trackReport(report));
       });
+      return () => subscription.remove();
     },
     fetchPrice: () => callStore(queryPrice),
     fetchOwnership: () => callStore(queryPurchases).then(trackReport),

@@ -18,10 +18,10 @@ export class PurchaseError extends Error {
  */
 export interface PurchaseService {
   /**
-   * Reports every transaction for the rest of the process lifetime, including those that no call
-   * is waiting for: an approved pending payment, a redeemed code or a refund.
+   * Reports every transaction, including those that no call is waiting for: an approved pending
+   * payment, a redeemed code or a refund. Subscribe before the first call, which connects.
    */
-  setOwnershipListener(listener: (ownership: Ownership) => void): void;
+  subscribeToOwnership(listener: (ownership: Ownership) => void): () => void;
   /** Resolves with the price as the store formats it for the user's region. */
   fetchPrice(): Promise<string>;
   /** Reads the store's records without prompting the user. */

@@ -15,7 +15,7 @@ export interface FakePurchaseService extends PurchaseService {
 }
 
 export function createFakePurchaseService(): FakePurchaseService {
-  let ownershipListener: ((ownership: Ownership) => void) | null = null;
+  const listeners = new Set<(ownership: Ownership) => void>();
 
   function getOwnership(): Ownership {
     const status = fake.ownershipStatus;
@@ -36,10 +36,11 @@ export function createFakePurchaseService(): FakePurchaseService {
     isAcknowledged: false,
     emitOwnership(status) {
       fake.ownershipStatus = status;
-      ownershipListener?.(getOwnership());
+      listeners.forEach((listener) => listener(getOwnership()));
     },
-    setOwnershipListener(listener) {
-      ownershipListener = listener;
+    subscribeToOwnership(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
     },
     fetchPrice: () => connectToStore().then(() => '£4.99'),
     fetchOwnership: () => connectToStore().then(getOwnership),
