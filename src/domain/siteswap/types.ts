@@ -12,6 +12,19 @@ export interface Throw {
   readonly isHold: boolean;
 }
 
+/** What one hand throws at one time: nothing for a 0, and several objects for a multiplex. */
+export type Slot = readonly Throw[];
+
+/** One period of throws, which need not be valid. */
+export interface SlotSequence {
+  readonly rhythm: Rhythm;
+  /**
+   * In written order with `*` expanded: one slot per beat when asynchronous, and the left then the
+   * right hand of each pair when synchronous. In both rhythms the length is the period in beats.
+   */
+  readonly slots: readonly Slot[];
+}
+
 /** The throws of both hands on one beat. */
 export interface ScheduledBeat {
   /** `null` when the hand has no action on this beat; empty for a 0; several for a multiplex. */
@@ -22,7 +35,7 @@ export interface ScheduledBeat {
 }
 
 /** A valid pattern. Only `parseSiteswap` creates one. */
-export interface Siteswap {
+export interface Siteswap extends SlotSequence {
   /** Normalized text, which parses back to an equal `Siteswap`. */
   readonly notation: string;
   readonly objectCount: number;
@@ -30,7 +43,6 @@ export interface Siteswap {
   readonly period: number;
   readonly maxThrow: number;
   readonly isGroundState: boolean;
-  readonly rhythm: Rhythm;
   readonly hasMultiplex: boolean;
   /** Text of each throw, multiplex or pair with `*` expanded, such as `['(4,2x)', '(2x,4)']`. */
   readonly tokens: readonly string[];

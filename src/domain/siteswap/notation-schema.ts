@@ -1,0 +1,14 @@
+import * as v from 'valibot';
+
+import { parseSiteswap } from './parse';
+
+/** Accepts text that `parseSiteswap` accepts, and outputs its normalized notation. */
+export const NotationSchema = v.pipe(
+  v.string(),
+  v.rawTransform(({ dataset, addIssue, NEVER }) => {
+    const result = parseSiteswap(dataset.value);
+    if (result.ok) return result.siteswap.notation;
+    addIssue({ message: `notation must be a valid siteswap (${result.error.code})` });
+    return NEVER;
+  }),
+);
