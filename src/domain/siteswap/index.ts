@@ -2,6 +2,9 @@ export type { SiteswapError, SyntaxCause, TextRange, UnsupportedFeature } from '
 export { formatNotation, formatThrow, formatValue } from './format';
 export { MAX_THROW_VALUE, NOTATION_LIMITS } from './limits';
 export { NotationSchema } from './notation-schema';
+export { getSlotIndex, linkThrows, listOrbits } from './orbits';
 export { parseSiteswap, requireSiteswap } from './parse';
+export { findCanonicalRotation } from './rotation';
 export { createThrow } from './slots';
-export type { Hand, Rhythm, ScheduledBeat, Siteswap, Slot, Throw } from './types';
+export { findTransition, isVanilla } from './transition';
+export type { Hand, Rhythm, ScheduledBeat, Siteswap, Slot, Throw, ThrowPosition } from './types';

@@ -25,6 +25,12 @@ export interface SlotSequence {
   readonly slots: readonly Slot[];
 }
 
+/** Identifies a throw of a `SlotSequence`. A `slotIndex` past the end is in a later period. */
+export interface ThrowPosition {
+  readonly slotIndex: number;
+  readonly throwIndex: number;
+}
+
 /** The throws of both hands on one beat. */
 export interface ScheduledBeat {
   /** `null` when the hand has no action on this beat; empty for a 0; several for a multiplex. */

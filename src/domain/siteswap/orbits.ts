@@ -1,0 +1,79 @@
+import { getSlotOffset } from './slots';
+import type { Hand, Siteswap, SlotSequence, Throw, ThrowPosition } from './types';
+
+/** The throws that one group of objects makes, and no other object does. */
+export interface Orbit {
+  readonly objectCount: number;
+  /** In the order in which each object makes them. */
+  readonly positions: readonly ThrowPosition[];
+}
+
+/**
+ * For each throw of `siteswap.slots`, returns the next throw of the same object. The notation
+ * leaves that open in a multiplex: here a held object stays held, and the others keep their order
+ * by height, which gives the same result in every rotation.
+ */
+export function linkThrows(siteswap: Siteswap): ThrowPosition[][] {
+  const { rhythm, slots } = siteswap;
+  const arrivals = slots.map((): ThrowPosition[] => []);
+  const departures = slots.map((): ThrowPosition[] => []);
+  for (const position of listThrowPositions(siteswap)) {
+    const offset = getSlotOffset(rhythm, position.slotIndex, getThrow(siteswap, position));
+    arrivals[(position.slotIndex + offset) % slots.length].push(position);
+    departures[position.slotIndex].push(position);
+  }
+
+  function comparePositions(first: ThrowPosition, second: ThrowPosition): number {
+    const rankDifference =
+      rankThrow(getThrow(siteswap, first)) - rankThrow(getThrow(siteswap, second));
+    return rankDifference || first.throwIndex - second.throwIndex;
+  }
+
+  const nextPositions = slots.map((slot) => new Array<ThrowPosition>(slot.length));
+  departures.forEach((slotDepartures, slotIndex) => {
+    slotDepartures.sort(comparePositions);
+    arrivals[slotIndex].sort(comparePositions).forEach((arrival, index) => {
+      nextPositions[arrival.slotIndex][arrival.throwIndex] = slotDepartures[index];
+    });
+  });
+  return nextPositions;
+}
+
+/** Returns the orbits in the order of their first written throws. */
+export function listOrbits(siteswap: Siteswap): Orbit[] {
+  const nextPositions = linkThrows(siteswap);
+  const isVisited = siteswap.slots.map((slot) => slot.map(() => false));
+  const orbits: Orbit[] = [];
+  for (const firstPosition of listThrowPositions(siteswap)) {
+    const positions: ThrowPosition[] = [];
+    let valueSum = 0;
+    let position = firstPosition;
+    while (!isVisited[position.slotIndex][position.throwIndex]) {
+      isVisited[position.slotIndex][position.throwIndex] = true;
+      positions.push(position);
+      valueSum += getThrow(siteswap, position).value;
+      position = nextPositions[position.slotIndex][position.throwIndex];
+    }
+    if (positions.length > 0) orbits.push({ objectCount: valueSum / siteswap.period, positions });
+  }
+  return orbits;
+}
+
+/** Returns the index into `slots` of what `hand` throws on `beat` of `Siteswap.schedule`. */
+export function getSlotIndex({ rhythm, slots }: SlotSequence, beat: number, hand: Hand): number {
+  return (rhythm === 'sync' && hand === 'right' ? beat + 1 : beat) % slots.length;
+}
+
+export function getThrow({ slots }: SlotSequence, { slotIndex, throwIndex }: ThrowPosition): Throw {
+  return slots[slotIndex % slots.length][throwIndex];
+}
+
+export function listThrowPositions({ slots }: SlotSequence): ThrowPosition[] {
+  return slots.flatMap((slot, slotIndex) =>
+    slot.map((_, throwIndex) => ({ slotIndex, throwIndex })),
+  );
+}
+
+function rankThrow({ value, isCrossing, isHold }: Throw): number {
+  return isHold ? 0 : 2 * value + Number(isCrossing);
+}
