@@ -1,0 +1,90 @@
+import { assign, enqueueActions, not, setup } from 'xstate';
+
+export const MIN_SPEED = 0.1;
+export const MAX_SPEED = 2;
+
+/** The clock that the machine drives. */
+export interface PlaybackClock {
+  start(): void;
+  stop(): void;
+  getBeat(): number;
+  /** Moves a stopped clock smoothly to `beat`. */
+  animateTo(beat: number): void;
+}
+
+interface PlaybackInput {
+  clock: PlaybackClock;
+}
+
+interface PlaybackContext extends PlaybackInput {
+  /** Multiplies the pattern's tempo; from `MIN_SPEED` to `MAX_SPEED`. */
+  speed: number;
+  isVisible: boolean;
+  /** End of the latest step, so that a step made during its animation adds to it. */
+  stepTargetBeat: number | null;
+}
+
+type PlaybackEvent =
+  | { type: 'toggle' }
+  | { type: 'setSpeed'; speed: number }
+  | { type: 'setVisible'; isVisible: boolean }
+  /** Pauses on the next multiple of `beatCount`, or on the previous one when it is negative. */
+  | { type: 'step'; beatCount: number }
+  | { type: 'startScrub' };
+
+interface PlaybackTypes {
+  context?: PlaybackContext;
+  events?: PlaybackEvent;
+  input?: PlaybackInput;
+}
+
+const types: PlaybackTypes = {};
+
+/** The clock runs only in `playing.running`. Hiding the screen suspends it without pausing. */
+export const playbackMachine = setup({
+  types,
+  guards: { isVisible: ({ context }) => context.isVisible },
+  actions: {
+    startClock: ({ context }) => context.clock.start(),
+    stopClock: ({ context }) => context.clock.stop(),
+    clearStepTarget: assign({ stepTargetBeat: null }),
+  },
+}).createMachine({
+  id: 'playback',
+  context: ({ input }) => ({ ...input, speed: 1, isVisible: false, stepTargetBeat: null }),
+  initial: 'playing',
+  states: {
+    playing: {
+      entry: 'clearStepTarget',
+      on: { toggle: 'paused' },
+      initial: 'suspended',
+      states: {
+        suspended: { always: { guard: 'isVisible', target: 'running' } },
+        running: {
+          entry: 'startClock',
+          exit: 'stopClock',
+          always: { guard: not('isVisible'), target: 'suspended' },
+        },
+      },
+    },
+    paused: { on: { toggle: 'playing' } },
+  },
+  on: {
+    setSpeed: {
+      actions: assign({
+        speed: ({ event }) => Math.min(Math.max(event.speed, MIN_SPEED), MAX_SPEED),
+      }),
+    },
+    setVisible: { actions: assign({ isVisible: ({ event }) => event.isVisible }) },
+    startScrub: { target: '.paused', actions: 'clearStepTarget' },
+    step: {
+      target: '.paused',
+      actions: enqueueActions(({ context, event, enqueue }) => {
+        const sourceBeat = context.stepTargetBeat ?? context.clock.getBeat();
+        const stepTargetBeat = (Math.floor(sourceBeat / event.beatCount) + 1) * event.beatCount;
+        enqueue.assign({ stepTargetBeat });
+        enqueue(() => context.clock.animateTo(stepTargetBeat));
+      }),
+    },
+  },
+});
