@@ -1,0 +1,34 @@
+import { getYearMonth } from './local-date';
+import type { Workout } from './workout';
+
+/** Returns the workouts of each `YYYY-MM` month, in their given order. */
+export function groupByMonth(workouts: readonly Workout[]): Map<string, Workout[]> {
+  const workoutsByMonth = new Map<string, Workout[]>();
+  for (const workout of workouts) {
+    const yearMonth = getYearMonth(workout.localDate);
+    const monthWorkouts = workoutsByMonth.get(yearMonth) ?? [];
+    monthWorkouts.push(workout);
+    workoutsByMonth.set(yearMonth, monthWorkouts);
+  }
+  return workoutsByMonth;
+}
+
+/** Returns one of `candidates` for each ID that `workouts` lacks. */
+export function selectNewWorkouts(
+  workouts: readonly Workout[],
+  candidates: readonly Workout[],
+): Workout[] {
+  const candidatesById = new Map(candidates.map((workout) => [workout.id, workout]));
+  for (const { id } of workouts) candidatesById.delete(id);
+  return [...candidatesById.values()];
+}
+
+/** Returns both lists, newest first. For an ID in both, the entry of `workouts` is kept. */
+export function mergeWorkouts(
+  workouts: readonly Workout[],
+  addedWorkouts: readonly Workout[],
+): Workout[] {
+  return [...workouts, ...selectNewWorkouts(workouts, addedWorkouts)].sort((first, second) =>
+    first.startedAt < second.startedAt ? 1 : -1,
+  );
+}

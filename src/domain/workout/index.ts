@@ -1,0 +1,28 @@
+export {
+  type ActiveWorkout,
+  ActiveWorkoutSchema,
+  canSaveWorkout,
+  changeWorkoutState,
+  completeWorkout,
+  getActiveSeconds,
+  getMeasuredSeconds,
+  recordCheckpoint,
+  shortenWorkout,
+  startWorkout,
+} from './active-workout';
+export { computeEnergyKcal } from './energy';
+export { groupByMonth, mergeWorkouts, selectNewWorkouts } from './history';
+export { formatLocalDate, getYearMonth } from './local-date';
+export { computePersonalBests, getPersonalBestCatches } from './personal-best';
+export { computeDayTotals, computeStreakDays, computeWeekTotals, type DayTotals } from './totals';
+export {
+  MAX_BEST_RUN_CATCHES,
+  MAX_NOTES_LENGTH,
+  MIN_WORKOUT_SECONDS,
+  needsHealthWrite,
+  type PortableWorkout,
+  PortableWorkoutSchema,
+  type Workout,
+  type WorkoutDetails,
+  WorkoutSchema,
+} from './workout';
