@@ -32,7 +32,7 @@ export function joinTokens(tokens: readonly string[], isMirrored: boolean): stri
 
 /** Returns text that is equal for slots with the same throws, in whatever order. */
 export function getSlotKey(slot: Slot): string {
-  return slot.map(formatThrow).sort().reverse().join('');
+  return slot.length > 1 ? slot.map(formatThrow).sort().join('') : formatSlot(slot);
 }
 
 function formatSlot(slot: Slot): string {

@@ -1,10 +1,14 @@
+export { countStartingObjects, findGroundTransitions, isPrime } from './analysis';
 export type { SiteswapError, SyntaxCause, TextRange, UnsupportedFeature } from './errors';
 export { formatNotation, formatThrow, formatValue } from './format';
-export { MAX_THROW_VALUE, NOTATION_LIMITS } from './limits';
+export { MAX_THROW_VALUE, NOTATION_LIMITS, type NotationLimitName } from './limits';
 export { NotationSchema } from './notation-schema';
-export { getSlotIndex, linkThrows, listOrbits } from './orbits';
+export { linkThrows, listOrbits } from './orbits';
 export { parseSiteswap, requireSiteswap } from './parse';
+export { formatOrbit, listPracticeSteps } from './practice';
 export { findCanonicalRotation } from './rotation';
-export { createThrow } from './slots';
-export { findTransition, isVanilla } from './transition';
+export { createThrow, getSlotIndex, isVanilla } from './slots';
+export { suggestSiteswaps } from './suggestions/suggest';
+export { canSwapLandings, swapLandings } from './swap';
+export { findTransition } from './transition';
 export type { Hand, Rhythm, ScheduledBeat, Siteswap, Slot, Throw, ThrowPosition } from './types';

@@ -1,5 +1,5 @@
-import { getSlotOffset } from './slots';
-import type { Hand, Siteswap, SlotSequence, Throw, ThrowPosition } from './types';
+import { getThrow, groupArrivals, listThrowPositions } from './slots';
+import type { Siteswap, Throw, ThrowPosition } from './types';
 
 /** The throws that one group of objects makes, and no other object does. */
 export interface Orbit {
@@ -14,26 +14,18 @@ export interface Orbit {
  * by height, which gives the same result in every rotation.
  */
 export function linkThrows(siteswap: Siteswap): ThrowPosition[][] {
-  const { rhythm, slots } = siteswap;
-  const arrivals = slots.map((): ThrowPosition[] => []);
-  const departures = slots.map((): ThrowPosition[] => []);
-  for (const position of listThrowPositions(siteswap)) {
-    const offset = getSlotOffset(rhythm, position.slotIndex, getThrow(siteswap, position));
-    arrivals[(position.slotIndex + offset) % slots.length].push(position);
-    departures[position.slotIndex].push(position);
-  }
-
   function comparePositions(first: ThrowPosition, second: ThrowPosition): number {
     const rankDifference =
       rankThrow(getThrow(siteswap, first)) - rankThrow(getThrow(siteswap, second));
     return rankDifference || first.throwIndex - second.throwIndex;
   }
 
-  const nextPositions = slots.map((slot) => new Array<ThrowPosition>(slot.length));
-  departures.forEach((slotDepartures, slotIndex) => {
-    slotDepartures.sort(comparePositions);
-    arrivals[slotIndex].sort(comparePositions).forEach((arrival, index) => {
-      nextPositions[arrival.slotIndex][arrival.throwIndex] = slotDepartures[index];
+  const nextPositions = siteswap.slots.map((slot) => new Array<ThrowPosition>(slot.length));
+  groupArrivals(siteswap).forEach((arrivals, slotIndex) => {
+    const departures = arrivals.map((_, throwIndex) => ({ slotIndex, throwIndex }));
+    departures.sort(comparePositions);
+    arrivals.sort(comparePositions).forEach((arrival, index) => {
+      nextPositions[arrival.slotIndex][arrival.throwIndex] = departures[index];
     });
   });
   return nextPositions;
@@ -57,21 +49,6 @@ export function listOrbits(siteswap: Siteswap): Orbit[] {
     if (positions.length > 0) orbits.push({ objectCount: valueSum / siteswap.period, positions });
   }
   return orbits;
-}
-
-/** Returns the index into `slots` of what `hand` throws on `beat` of `Siteswap.schedule`. */
-export function getSlotIndex({ rhythm, slots }: SlotSequence, beat: number, hand: Hand): number {
-  return (rhythm === 'sync' && hand === 'right' ? beat + 1 : beat) % slots.length;
-}
-
-export function getThrow({ slots }: SlotSequence, { slotIndex, throwIndex }: ThrowPosition): Throw {
-  return slots[slotIndex % slots.length][throwIndex];
-}
-
-export function listThrowPositions({ slots }: SlotSequence): ThrowPosition[] {
-  return slots.flatMap((slot, slotIndex) =>
-    slot.map((_, throwIndex) => ({ slotIndex, throwIndex })),
-  );
 }
 
 function rankThrow({ value, isCrossing, isHold }: Throw): number {

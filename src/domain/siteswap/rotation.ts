@@ -1,8 +1,38 @@
+import { formatNotation, getSlotKey } from './format';
+import { getSlotsPerToken } from './slots';
+import type { SlotSequence } from './types';
+
 /**
  * Returns the rotation in which the generator lists a vanilla pattern: the one whose running sum
  * of `value - average` is never negative and, among several, the lexically greatest.
  */
 export function findCanonicalRotation(values: readonly number[]): number[] {
+  return rotateItems(values, findCanonicalStart(values));
+}
+
+/** Writes one repetition of a valid pattern, rotated by the total value of each of its tokens. */
+export function formatCanonicalNotation(sequence: SlotSequence): string {
+  const { rhythm, slots } = removeRepetitions(sequence);
+  const slotsPerToken = getSlotsPerToken(rhythm);
+  const tokenSums = new Array<number>(slots.length / slotsPerToken).fill(0);
+  slots.forEach((slot, slotIndex) => {
+    for (const { value } of slot) tokenSums[Math.floor(slotIndex / slotsPerToken)] += value;
+  });
+  const startIndex = findCanonicalStart(tokenSums) * slotsPerToken;
+  return formatNotation({ rhythm, slots: rotateItems(slots, startIndex) });
+}
+
+/** Returns the shortest sequence of which `sequence` is a repetition: `531` for `531531`. */
+export function removeRepetitions({ rhythm, slots }: SlotSequence): SlotSequence {
+  const keys = slots.map(getSlotKey);
+  let length = getSlotsPerToken(rhythm);
+  while (keys.length % length !== 0 || keys.some((key, index) => key !== keys[index % length])) {
+    length += getSlotsPerToken(rhythm);
+  }
+  return { rhythm, slots: slots.slice(0, length) };
+}
+
+function findCanonicalStart(values: readonly number[]): number {
   const average = values.reduce((sum, value) => sum + value, 0) / values.length;
   let bestIndex = 0;
   let minRunningSum = 0;
@@ -17,7 +47,7 @@ export function findCanonicalRotation(values: readonly number[]): number[] {
       minRunningSum = runningSum;
     }
   }
-  return values.slice(bestIndex).concat(values.slice(0, bestIndex));
+  return bestIndex;
 }
 
 function compareRotations(
@@ -32,4 +62,8 @@ function compareRotations(
     if (difference !== 0) return difference;
   }
   return 0;
+}
+
+function rotateItems<Item>(items: readonly Item[], startIndex: number): Item[] {
+  return items.slice(startIndex).concat(items.slice(0, startIndex));
 }

@@ -1,0 +1,118 @@
+import { formatNotation, formatValue } from './format';
+import { NOTATION_LIMITS } from './limits';
+import { listOrbits, type Orbit } from './orbits';
+import { requireSiteswap } from './parse';
+import { formatCanonicalNotation } from './rotation';
+import { getSlotOffset, getThrow } from './slots';
+import type { Siteswap, SlotSequence, Throw } from './types';
+
+/** Some or all of the objects of one orbit. */
+interface OrbitSelection {
+  readonly orbit: Orbit;
+  readonly objectCount: number;
+}
+
+/**
+ * Returns a pattern for each object count up to `siteswap` itself. A step consists of whole orbits
+ * where their sizes add up, and otherwise leaves some objects out of one orbit.
+ */
+export function listPracticeSteps(siteswap: Siteswap): Siteswap[] {
+  const orbits = listOrbits(siteswap).sort(
+    (first, second) => findHighestThrow(siteswap, second) - findHighestThrow(siteswap, first),
+  );
+  // An object that is only held is nothing to practise.
+  const subsets = findSubsetsBySize(
+    orbits.filter((orbit) => findHighestThrow(siteswap, orbit) > 0),
+  );
+  const notations = new Set<string>();
+  for (let objectCount = 1; objectCount < siteswap.objectCount; objectCount++) {
+    const selections = selectObjects(subsets.get(objectCount) ?? orbits, objectCount);
+    notations.add(
+      countRepetitions(selections) * siteswap.period <= NOTATION_LIMITS.period
+        ? formatCanonicalNotation(extractObjects(siteswap, selections))
+        : formatFlash(siteswap.maxThrow, objectCount),
+    );
+  }
+  return [...Array.from(notations, requireSiteswap), siteswap];
+}
+
+/** Writes `siteswap` with the objects of `orbit` alone, in the same rotation: `501` or `030`. */
+export function formatOrbit(siteswap: Siteswap, orbit: Orbit): string {
+  return formatNotation(extractObjects(siteswap, [{ orbit, objectCount: orbit.objectCount }]));
+}
+
+/** Returns 0 for an orbit of holds. */
+function findHighestThrow(siteswap: Siteswap, { positions }: Orbit): number {
+  const orbitThrows = positions.map((position) => getThrow(siteswap, position));
+  return Math.max(...orbitThrows.map(({ value, isHold }) => (isHold ? 0 : value)));
+}
+
+/** Maps each attainable total of objects to a subset of `orbits`, preferring the earlier ones. */
+function findSubsetsBySize(orbits: readonly Orbit[]): Map<number, Orbit[]> {
+  const subsets = new Map<number, Orbit[]>([[0, []]]);
+  for (const orbit of orbits) {
+    for (const [size, subset] of Array.from(subsets)) {
+      const extendedSize = size + orbit.objectCount;
+      if (!subsets.has(extendedSize)) subsets.set(extendedSize, [...subset, orbit]);
+    }
+  }
+  return subsets;
+}
+
+/** Takes objects from `orbits` in order, so only the last selection can be partial. */
+function selectObjects(orbits: readonly Orbit[], objectCount: number): OrbitSelection[] {
+  const selections: OrbitSelection[] = [];
+  let remainingCount = objectCount;
+  for (const orbit of orbits) {
+    if (remainingCount <= 0) break;
+    selections.push({ orbit, objectCount: Math.min(orbit.objectCount, remainingCount) });
+    remainingCount -= orbit.objectCount;
+  }
+  return selections;
+}
+
+/** One object takes as many periods to go round its orbit as the orbit has objects. */
+function countRepetitions(selections: readonly OrbitSelection[]): number {
+  const { orbit, objectCount } = selections[selections.length - 1];
+  return objectCount < orbit.objectCount ? orbit.objectCount : 1;
+}
+
+function extractObjects(siteswap: Siteswap, selections: readonly OrbitSelection[]): SlotSequence {
+  const { rhythm, period } = siteswap;
+  const repetitionCount = countRepetitions(selections);
+  const slots = Array.from({ length: repetitionCount * period }, (): Throw[] => []);
+  for (const selection of selections) {
+    const { positions } = selection.orbit;
+    for (const repetitionIndex of listStartRepetitions(siteswap, selection, repetitionCount)) {
+      let slotIndex = repetitionIndex * period + positions[0].slotIndex;
+      for (const position of positions) {
+        const slotThrow = getThrow(siteswap, position);
+        slots[slotIndex % slots.length].push(slotThrow);
+        slotIndex += getSlotOffset(rhythm, slotIndex, slotThrow);
+      }
+    }
+  }
+  return { rhythm, slots };
+}
+
+/** Returns the repetitions of the pattern in which a selected object starts its orbit. */
+function listStartRepetitions(
+  siteswap: Siteswap,
+  { orbit, objectCount }: OrbitSelection,
+  repetitionCount: number,
+): number[] {
+  const indices = Array.from({ length: repetitionCount }, (_, index) => index);
+  if (objectCount === orbit.objectCount) return indices;
+  const isFountain =
+    siteswap.period % 2 === 1 &&
+    orbit.positions.every((position) => !getThrow(siteswap, position).isCrossing);
+  // A fountain is learned one hand at a time: `40` rather than `4400`.
+  if (isFountain) indices.sort((first, second) => (first % 2) - (second % 2) || first - second);
+  return indices.slice(0, objectCount);
+}
+
+/** Replaces a step that is too long to write with the highest throw alone, such as `7700000`. */
+function formatFlash(value: number, objectCount: number): string {
+  const flash = formatValue(value).repeat(Math.min(objectCount, value)).padEnd(value, '0');
+  return formatCanonicalNotation(requireSiteswap(flash));
+}

@@ -1,0 +1,54 @@
+import { formatTokens } from '../format';
+import { parseSiteswap, readSequence } from '../parse';
+import { formatCanonicalNotation } from '../rotation';
+import type { SlotSequence } from '../types';
+import { convertToken, validateSequence } from '../validate';
+import { generateEdits } from './edits';
+import { generateReorderings } from './reorderings';
+import { listSyntaxRepairs, rewriteAsNumbers } from './rewrites';
+
+const MAX_SUGGESTION_COUNT = 3;
+
+/**
+ * Returns up to three valid notations that `text` may have meant, the likeliest first. Valid text
+ * gets one only when it has a second reading, as `11 1` does.
+ */
+export function suggestSiteswaps(text: string): string[] {
+  const suggestions = new Set<string>();
+  const testedCandidates = new Set<string>();
+  for (const candidate of generateCandidates(text)) {
+    if (testedCandidates.has(candidate)) continue;
+    testedCandidates.add(candidate);
+    const result = parseSiteswap(candidate);
+    if (result.ok) suggestions.add(result.siteswap.notation);
+    if (suggestions.size === MAX_SUGGESTION_COUNT) break;
+  }
+  return Array.from(suggestions);
+}
+
+/** Yields texts in order of likelihood. They may be invalid or equal to each other. */
+function* generateCandidates(text: string): Generator<string> {
+  const result = readSequence(text);
+  const error = result.ok ? validateSequence(result.sequence) : result.error;
+  if (error?.code === 'too-large' && error.limitName === 'characterCount') return;
+
+  // Nobody who types the valid `13` means one throw of thirteen.
+  yield* rewriteAsNumbers(text, { minGroupCount: error ? 1 : 2 });
+  if (!error) return;
+  yield* listSyntaxRepairs(text, error);
+  if (!result.ok || error.code === 'throw-too-high') return;
+
+  const { rhythm, slots } = result.sequence;
+  // Here a 0 is a throw of value 0, so that it can be moved and changed like the others.
+  const sequence: SlotSequence = {
+    rhythm,
+    slots: slots.map((slot) => slot.map((token) => convertToken(rhythm, token))),
+  };
+  if (error.code === 'collision') {
+    if (rhythm === 'sync' && !result.isMirrored) yield `${formatTokens(sequence).join('')}*`;
+    for (const reordering of generateReorderings(sequence))
+      yield formatCanonicalNotation(reordering);
+  }
+  if (error.code === 'collision' || error.code === 'non-integer-average')
+    yield* generateEdits(sequence);
+}
