@@ -1,17 +1,21 @@
+import type { Hand } from '@/domain/siteswap';
+
+import type { Vector3 } from './pose';
+
 /** The juggler, in metres. Hand paths and object clearances are designed for these figures. */
 export const BODY = {
   height: 1.8,
   shoulderHeight: 1.4,
   shoulderWidth: 0.38,
-  upperArmLength: 0.31,
-  forearmLength: 0.29,
+  upperArmLength: 0.3,
+  forearmLength: 0.27,
   /** From the wrist to the grip point. */
-  handLength: 0.07,
+  handLength: 0.09,
   hipHeight: 0.9,
   torsoHalfWidth: 0.17,
-  torsoHalfDepth: 0.12,
+  torsoHalfDepth: 0.13,
   headCenterHeight: 1.63,
-  headRadius: 0.125,
+  headRadius: 0.135,
 } as const;
 
 export const BALL = { radius: 0.04 } as const;
@@ -26,3 +30,10 @@ export const CLUB = {
 } as const;
 
 export const RING = { outerRadius: 0.16, innerRadius: 0.125 } as const;
+
+/** The sign of x on each hand's own side of the body. */
+export const SIDE_SIGNS: Readonly<Record<Hand, number>> = { left: 1, right: -1 };
+
+export function getShoulderPosition(hand: Hand): Vector3 {
+  return { x: (SIDE_SIGNS[hand] * BODY.shoulderWidth) / 2, y: BODY.shoulderHeight, z: 0 };
+}

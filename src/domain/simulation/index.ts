@@ -1,6 +1,13 @@
+export type { Bounds } from './bounds';
+export { findClosedLoop } from './closed-loop';
+export type { ClosedLoop } from './closed-loop';
+export { computePose, createPose } from './compute-pose';
 export { BALL, BODY, CLUB, RING } from './dimensions';
-export { listHandStyles } from './hand-styles/catalog';
+export { getHandStyle, listHandStyles } from './hand-styles/catalog';
+export { listObjectOrbits, listOrbitColors } from './object-orbits';
 export type { HandPose, ObjectPose, Pose, Quaternion, Vector3 } from './pose';
+export { computeObjectPosition, sampleObjectPath } from './sampling';
+export { appendPattern } from './sequence';
 export {
   createDefaultSettings,
   fitSettings,
@@ -10,3 +17,7 @@ export {
   SETTING_RANGES,
 } from './settings';
 export type { ObjectType, PatternSettings } from './settings';
+export { createSimulation } from './simulation';
+export type { Simulation } from './simulation';
+export { getTokenIndex, listThrows } from './throw-events';
+export type { ThrowEvent } from './throw-events';

@@ -1,4 +1,4 @@
-import type { Hand } from '../siteswap';
+import type { Hand } from '@/domain/siteswap';
 
 /**
  * Metres. The origin is on the floor between the feet, y is up and the juggler faces +z, so the
@@ -22,6 +22,8 @@ export interface ObjectPose {
   isInFlight: boolean;
   /** Value of the current throw in flight, or of the next throw while held. */
   throwValue: number;
+  /** True when that throw is written with an `x`. */
+  hasCrossingMark: boolean;
 }
 
 export interface HandPose {

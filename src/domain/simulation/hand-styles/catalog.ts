@@ -1,20 +1,20 @@
 import type { Siteswap } from '@/domain/siteswap';
 
-export interface HandStyle {
-  readonly id: string;
-  readonly label: string;
-  readonly fits: (siteswap: Siteswap) => boolean;
-}
+import { BASIC_STYLES, NORMAL_STYLE } from './basic-styles';
+import type { HandStyle } from './types';
 
-export const DEFAULT_HAND_STYLE_ID = 'normal';
+export const DEFAULT_HAND_STYLE_ID = NORMAL_STYLE.id;
 
-const HAND_STYLES: readonly HandStyle[] = [
-  { id: DEFAULT_HAND_STYLE_ID, label: 'Normal', fits: () => true },
-  { id: 'reverse', label: 'Reverse cascade', fits: () => true },
-];
+const HAND_STYLES: readonly HandStyle[] = [...BASIC_STYLES];
 
 export function isHandStyleId(id: string): boolean {
   return HAND_STYLES.some((style) => style.id === id);
+}
+
+export function getHandStyle(id: string): HandStyle {
+  const handStyle = HAND_STYLES.find((style) => style.id === id);
+  if (!handStyle) throw new Error(`id must be a known hand style ID, received ${id}`);
+  return handStyle;
 }
 
 /** Returns the styles that can be applied to `siteswap`, the default first. */

@@ -1,0 +1,51 @@
+import { SIDE_SIGNS } from './dimensions';
+import type { LinkedThrow } from './hand-actions';
+import { computeCatchPlacement, computeReleasePlacement, countTurns } from './hand-placement';
+import type { MotionParameters } from './motion-parameters';
+import { applyGrip } from './object-handling';
+import type { Placement } from './placement';
+
+/** A parabola with constant spin. */
+export interface Flight {
+  readonly airtimeBeats: number;
+  /** Metres per beat squared. */
+  readonly gravity: number;
+  readonly start: Readonly<Placement>;
+  /** Per beat, at the release. */
+  readonly velocity: Readonly<Placement>;
+}
+
+/** `linkedThrow` is not a hold. */
+export function createFlight(parameters: MotionParameters, linkedThrow: LinkedThrow): Flight {
+  const { handling, gravity, dwellRatio } = parameters;
+  const { scheduled, source, target } = linkedThrow;
+  const start = computeReleasePlacement(parameters, source);
+  applyGrip(start, handling, SIDE_SIGNS[source.hand], scheduled.gripIndex);
+  const end = computeCatchPlacement(parameters, target);
+  applyGrip(end, handling, SIDE_SIGNS[target.hand], scheduled.landingGripIndex);
+
+  const airtimeBeats = scheduled.value - dwellRatio;
+  const spinRadians = handling.spins ? 2 * Math.PI * countTurns(linkedThrow) : 0;
+  const velocity = {
+    x: (end.x - start.x) / airtimeBeats,
+    y: (end.y - start.y) / airtimeBeats + (gravity * airtimeBeats) / 2,
+    z: (end.z - start.z) / airtimeBeats,
+    pitch: (end.pitch + spinRadians - start.pitch) / airtimeBeats,
+    yaw: (end.yaw - start.yaw) / airtimeBeats,
+    roll: 0,
+  };
+  return { airtimeBeats, gravity, start, velocity };
+}
+
+/** Writes the object's placement `elapsedBeats` after the release to `target`. */
+export function sampleFlight(
+  { start, velocity, gravity }: Flight,
+  elapsedBeats: number,
+  target: Placement,
+): void {
+  target.x = start.x + velocity.x * elapsedBeats;
+  target.y = start.y + (velocity.y - (gravity * elapsedBeats) / 2) * elapsedBeats;
+  target.z = start.z + velocity.z * elapsedBeats;
+  target.pitch = start.pitch + velocity.pitch * elapsedBeats;
+  target.yaw = start.yaw + velocity.yaw * elapsedBeats;
+}

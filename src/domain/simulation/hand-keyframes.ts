@@ -1,0 +1,122 @@
+import type { Flight } from './flight';
+import { findLeadThrow } from './hand-actions';
+import type { HandAction, LinkedThrow } from './hand-actions';
+import {
+  computeCarryPlacement,
+  computeCatchPlacement,
+  computeReleasePlacement,
+  getStyleStep,
+} from './hand-placement';
+import type { StylePoint } from './hand-styles/types';
+import type { MotionParameters } from './motion-parameters';
+import type { Placement } from './placement';
+
+/** A hand acts on every second beat in both rhythms. */
+export const HAND_CYCLE_BEATS = 2;
+
+/** Hand speed over object speed at a catch: the hand gives way without outrunning the object. */
+const CATCH_SPEED_RATIO = 0.5;
+/** Wrist rotation speed over object spin at a release. */
+const RELEASE_SPIN_RATIO = 0.9;
+
+/** How far the hand may travel because of its velocity at a contact, in metres. */
+const WIND_UP_LIMIT = 0.1;
+const FOLLOW_THROUGH_LIMIT = 0.08;
+const CATCH_APPROACH_LIMIT = 0.04;
+const CATCH_CUSHION_LIMIT = 0.06;
+
+/** The hand's motion at the instant at which it catches or releases. */
+interface Contact {
+  readonly velocity: Placement;
+  readonly approachLimit: number;
+  readonly departureLimit: number;
+}
+
+export interface HandKeyframe {
+  readonly beat: number;
+  readonly placement: Placement;
+  /** `null` for a point that the hand only passes through. */
+  readonly contact: Contact | null;
+  /** Whether the hand holds an object until the next keyframe. */
+  readonly isHolding: boolean;
+}
+
+/** Returns the keyframes from the catch of `action` until just before the hand's next catch. */
+export function listActionKeyframes(
+  parameters: MotionParameters,
+  action: HandAction,
+  getFlight: (linkedThrow: LinkedThrow) => Flight,
+): HandKeyframe[] {
+  const arrival = findLeadThrow(action.arrivals);
+  const leadThrow = findLeadThrow(action.throws);
+  const catchKeyframe = {
+    beat: action.beat - parameters.dwellRatio,
+    placement: computeCatchPlacement(parameters, action),
+    contact: arrival && createCatchContact(parameters, getFlight(arrival)),
+    isHolding: action.throws.length > 0,
+  };
+  const releaseKeyframe = {
+    beat: action.beat,
+    placement: computeReleasePlacement(parameters, action),
+    contact: leadThrow && createReleaseContact(parameters, getFlight(leadThrow)),
+    isHolding: action.throws.some(({ scheduled }) => scheduled.isHold),
+  };
+
+  function listWaypoints(
+    start: HandKeyframe,
+    endBeat: number,
+    points: readonly StylePoint[] = [],
+  ): HandKeyframe[] {
+    const intervalBeats = (endBeat - start.beat) / (points.length + 1);
+    return points.map((point, index) => ({
+      beat: start.beat + intervalBeats * (index + 1),
+      placement: computeCarryPlacement(parameters, action.hand, point),
+      contact: null,
+      isHolding: start.isHolding,
+    }));
+  }
+
+  const { carry, recovery } = getStyleStep(parameters.style, action);
+  return [
+    catchKeyframe,
+    ...listWaypoints(catchKeyframe, releaseKeyframe.beat, carry),
+    releaseKeyframe,
+    ...listWaypoints(releaseKeyframe, catchKeyframe.beat + HAND_CYCLE_BEATS, recovery),
+  ];
+}
+
+function createCatchContact({ style }: MotionParameters, flight: Flight): Contact {
+  const { scoopScale = 1 } = style;
+  const { velocity, gravity, airtimeBeats } = flight;
+  return {
+    velocity: {
+      x: CATCH_SPEED_RATIO * velocity.x,
+      y: CATCH_SPEED_RATIO * (velocity.y - gravity * airtimeBeats),
+      z: CATCH_SPEED_RATIO * velocity.z,
+      pitch: 0,
+      yaw: 0,
+      roll: 0,
+    },
+    approachLimit: CATCH_APPROACH_LIMIT * scoopScale,
+    departureLimit: CATCH_CUSHION_LIMIT * scoopScale,
+  };
+}
+
+function createReleaseContact(
+  { style, handling }: MotionParameters,
+  { velocity }: Flight,
+): Contact {
+  const { scoopScale = 1 } = style;
+  return {
+    velocity: {
+      x: handling.releaseSpeedRatio * velocity.x,
+      y: handling.releaseSpeedRatio * velocity.y,
+      z: handling.releaseSpeedRatio * velocity.z,
+      pitch: RELEASE_SPIN_RATIO * velocity.pitch,
+      yaw: 0,
+      roll: 0,
+    },
+    approachLimit: WIND_UP_LIMIT * scoopScale,
+    departureLimit: FOLLOW_THROUGH_LIMIT * scoopScale,
+  };
+}

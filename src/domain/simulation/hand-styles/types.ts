@@ -1,0 +1,52 @@
+import type { Siteswap } from '@/domain/siteswap';
+
+/**
+ * A grip point in centimetres from the neutral point, which is on the centre line at elbow height.
+ * `outward` is toward the hand's own side, so a negative value crosses the body. `palmDegrees` is
+ * 0 for palm up, 90 for palm inward and 180 for a claw.
+ */
+export type StylePoint = readonly [
+  outward: number,
+  up?: number,
+  forward?: number,
+  palmDegrees?: number,
+];
+
+/** The path of one hand around one throw. It is also followed during a hold or a 0. */
+export interface StyleStep {
+  readonly catch: StylePoint;
+  /** Passed at equal intervals between `catch` and `release`. */
+  readonly carry?: readonly StylePoint[];
+  readonly release: StylePoint;
+  /** Passed at equal intervals between `release` and the same hand's next catch. */
+  readonly recovery?: readonly StylePoint[];
+}
+
+/** Points that replace those of a step around a hand-across, which is a 1 or a 2x. */
+interface PassPoints {
+  readonly release: StylePoint;
+  readonly catch: StylePoint;
+  /** Release of the throw that follows the catch. */
+  readonly nextRelease?: StylePoint;
+}
+
+export interface HandStyle {
+  /** Stored in favourites and links, so it never changes. */
+  readonly id: string;
+  readonly label: string;
+  readonly fits: (siteswap: Siteswap) => boolean;
+  /** One step per written throw, repeated: right, left, ... or, in pairs, left, right, ... */
+  readonly steps: readonly StyleStep[];
+  readonly pass?: PassPoints;
+  /** Replaces `catch` when nothing lands and `release` when nothing is thrown. */
+  readonly rest?: StylePoint;
+  /** Whether `outward` grows with the throw value. */
+  readonly widensWithHeight?: boolean;
+  /** Scales the scoop and the follow-through. Below 1 where the arms pass close together. */
+  readonly scoopScale?: number;
+  /**
+   * Peak of the highest throw in centimetres, for a style whose carries imitate a flight.
+   * `heightFactor` then scales the peak and every `up` together, by less than usual.
+   */
+  readonly peakHeight?: number;
+}

@@ -1,0 +1,131 @@
+import { BALL, CLUB, RING } from './dimensions';
+import { convertToRadians } from './math';
+import type { Placement } from './placement';
+import type { ObjectType } from './settings';
+
+/** Displacement of one of several objects in a hand, in metres and radians. */
+interface GripOffset {
+  readonly outward: number;
+  readonly up: number;
+  readonly forward: number;
+  readonly pitch: number;
+  readonly outwardYaw: number;
+}
+
+/** How the hand is set at a catch, a release or in between, relative to the hand style's point. */
+export interface Stance {
+  readonly up: number;
+  readonly forward: number;
+  readonly pitch: number;
+}
+
+/** How one type of object is held and thrown. Lengths are in metres. */
+export interface ObjectHandling {
+  /** From the grip point to the centre of mass. */
+  readonly gripDistance: number;
+  /** From the centre of mass to the farthest point. */
+  readonly boundingRadius: number;
+  /** Extent in x, including the usual yaw. */
+  readonly boundingHalfWidth: number;
+  readonly heightScale: number;
+  /** Hand speed over object speed at a release. The wrist supplies the rest. */
+  readonly releaseSpeedRatio: number;
+  readonly spins: boolean;
+  /** Half the gap in y and in z between two mirror-image throws. */
+  readonly laneOffset: number;
+  readonly stances: Readonly<Record<'catch' | 'carry' | 'release', Stance>>;
+  /** Indexed by grip. */
+  readonly gripOffsets: readonly GripOffset[];
+}
+
+function createClusterOffset(outward: number, up: number, forward: number): GripOffset {
+  return { outward, up, forward, pitch: 0, outwardYaw: 0 };
+}
+
+/** Spreads clubs or rings to alternate sides of the first one. */
+function createFanOffsets(spacing: number, pitchDegrees: number, yawDegrees: number): GripOffset[] {
+  return [0, 1, -1, 2, -2].map((fanIndex) => ({
+    outward: fanIndex * spacing,
+    up: 0,
+    forward: 0,
+    pitch: convertToRadians(Math.abs(fanIndex) * pitchDegrees),
+    outwardYaw: convertToRadians(fanIndex * yawDegrees),
+  }));
+}
+
+function createStance(up: number, forward: number, pitchDegrees: number): Stance {
+  return { up, forward, pitch: convertToRadians(pitchDegrees) };
+}
+
+export const OBJECT_HANDLING: Readonly<Record<ObjectType, ObjectHandling>> = {
+  ball: {
+    gripDistance: 0,
+    boundingRadius: BALL.radius,
+    boundingHalfWidth: BALL.radius,
+    heightScale: 1,
+    releaseSpeedRatio: 1,
+    spins: false,
+    laneOffset: 0.04,
+    stances: {
+      catch: createStance(0, 0, 8),
+      carry: createStance(0, 0, 0),
+      release: createStance(0, 0, 4),
+    },
+    gripOffsets: [
+      createClusterOffset(0, 0, 0),
+      createClusterOffset(-0.06, 0.012, 0.054),
+      createClusterOffset(0.042, 0.022, 0.066),
+      createClusterOffset(-0.016, 0.078, 0.03),
+      createClusterOffset(0.062, 0.054, -0.01),
+    ],
+  },
+  club: {
+    gripDistance: CLUB.gripDistance,
+    boundingRadius: CLUB.knobDistance,
+    boundingHalfWidth: 0.1,
+    heightScale: 1.1,
+    releaseSpeedRatio: 0.65,
+    spins: true,
+    laneOffset: 0.06,
+    stances: {
+      catch: createStance(0.04, 0.12, 55),
+      carry: createStance(0, 0.06, 35),
+      release: createStance(-0.02, 0.06, 15),
+    },
+    gripOffsets: createFanOffsets(0.012, -10, 24),
+  },
+  ring: {
+    gripDistance: (RING.outerRadius + RING.innerRadius) / 2,
+    boundingRadius: RING.outerRadius,
+    boundingHalfWidth: 0.06,
+    heightScale: 1.15,
+    releaseSpeedRatio: 0.75,
+    spins: true,
+    laneOffset: 0.06,
+    stances: {
+      catch: createStance(0.16, 0.06, 65),
+      carry: createStance(0.06, 0.04, 40),
+      release: createStance(0.08, 0.04, 35),
+    },
+    gripOffsets: createFanOffsets(0.018, -8, 12),
+  },
+};
+
+/** Turns the `placement` of a hand, in place, into that of the object at `gripIndex`. */
+export function applyGrip(
+  placement: Placement,
+  handling: ObjectHandling,
+  sideSign: number,
+  gripIndex: number,
+): void {
+  const { gripDistance, gripOffsets } = handling;
+  const offset = gripOffsets[gripIndex];
+  const pitch = placement.pitch + offset.pitch;
+  const yaw = placement.yaw + sideSign * offset.outwardYaw;
+  const horizontalDistance = gripDistance * Math.cos(pitch);
+  placement.x += sideSign * offset.outward + horizontalDistance * Math.sin(yaw);
+  placement.y += offset.up + gripDistance * Math.sin(pitch);
+  placement.z += offset.forward + horizontalDistance * Math.cos(yaw);
+  placement.pitch = pitch;
+  placement.yaw = yaw;
+}
