@@ -26,10 +26,11 @@ export function parseSiteswap(text: string): ParseResult {
   if (!result.ok) return result;
   const error = validateSequence(result.sequence);
   if (error) return { ok: false, error };
-  return {
-    ok: true,
-    siteswap: createSiteswap(convertSequence(result.sequence), result.isMirrored),
-  };
+  const siteswap = createSiteswap(convertSequence(result.sequence), result.isMirrored);
+  // With its repeats expanded, the notation must still be short enough to parse back.
+  return siteswap.notation.length > NOTATION_LIMITS.characterCount
+    ? { ok: false, error: createLimitError('characterCount') }
+    : { ok: true, siteswap };
 }
 
 /** Parses notation that is known to be valid, such as a constant or a validated record. */

@@ -1,7 +1,7 @@
 import { formatNotation, formatValue } from './format';
 import { NOTATION_LIMITS } from './limits';
 import { listOrbits, type Orbit } from './orbits';
-import { requireSiteswap } from './parse';
+import { parseSiteswap, requireSiteswap } from './parse';
 import { formatCanonicalNotation } from './rotation';
 import { getSlotOffset, getThrow } from './slots';
 import type { Siteswap, SlotSequence, Throw } from './types';
@@ -24,16 +24,17 @@ export function listPracticeSteps(siteswap: Siteswap): Siteswap[] {
   const subsets = findSubsetsBySize(
     orbits.filter((orbit) => findHighestThrow(siteswap, orbit) > 0),
   );
-  const notations = new Set<string>();
+  const steps: Siteswap[] = [];
   for (let objectCount = 1; objectCount < siteswap.objectCount; objectCount++) {
-    const selections = selectObjects(subsets.get(objectCount) ?? orbits, objectCount);
-    notations.add(
-      countRepetitions(selections) * siteswap.period <= NOTATION_LIMITS.period
-        ? formatCanonicalNotation(extractObjects(siteswap, selections))
-        : formatFlash(siteswap.maxThrow, objectCount),
+    const step = createStep(
+      siteswap,
+      selectObjects(subsets.get(objectCount) ?? orbits, objectCount),
     );
+    if (step) steps.push(step);
+    else if (objectCount <= siteswap.maxThrow)
+      steps.push(createFlash(siteswap.maxThrow, objectCount));
   }
-  return [...Array.from(notations, requireSiteswap), siteswap];
+  return [...steps, siteswap];
 }
 
 /** Writes `siteswap` with the objects of `orbit` alone, in the same rotation: `501` or `030`. */
@@ -69,6 +70,13 @@ function selectObjects(orbits: readonly Orbit[], objectCount: number): OrbitSele
     remainingCount -= orbit.objectCount;
   }
   return selections;
+}
+
+/** Returns `null` when the step exceeds the limits of the notation. */
+function createStep(siteswap: Siteswap, selections: readonly OrbitSelection[]): Siteswap | null {
+  if (countRepetitions(selections) * siteswap.period > NOTATION_LIMITS.period) return null;
+  const result = parseSiteswap(formatCanonicalNotation(extractObjects(siteswap, selections)));
+  return result.ok ? result.siteswap : null;
 }
 
 /** One object takes as many periods to go round its orbit as the orbit has objects. */
@@ -112,7 +120,7 @@ function listStartRepetitions(
 }
 
 /** Replaces a step that is too long to write with the highest throw alone, such as `7700000`. */
-function formatFlash(value: number, objectCount: number): string {
-  const flash = formatValue(value).repeat(Math.min(objectCount, value)).padEnd(value, '0');
-  return formatCanonicalNotation(requireSiteswap(flash));
+function createFlash(value: number, objectCount: number): Siteswap {
+  const flash = requireSiteswap(formatValue(value).repeat(objectCount).padEnd(value, '0'));
+  return requireSiteswap(formatCanonicalNotation(flash));
 }

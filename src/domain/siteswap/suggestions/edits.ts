@@ -6,7 +6,7 @@ import { findImbalance, isCollisionFree } from './collisions';
 
 const MAX_REPLACED_THROW_COUNT = 3;
 /** The cost of inserting or deleting a throw, where changing a value by 1 costs 1. */
-const LENGTH_CHANGE_COST = 2;
+const LENGTH_CHANGE_COST = 1.5;
 /** Longer patterns get no insertions or deletions, and no ranking among equally small edits. */
 const MAX_SHORT_PERIOD = 10;
 const MAX_RANKED_EDIT_COUNT = 16;
@@ -23,13 +23,17 @@ interface Edit {
 }
 
 /** Yields the notations of collision-free edits of `sequence`, the smallest first. */
-export function* generateEdits(sequence: SlotSequence): Generator<string> {
+export function* generateEdits(
+  sequence: SlotSequence,
+  { hasIntegerAverage }: { hasIntegerAverage: boolean },
+): Generator<string> {
   const valueEdits = listValueEdits(sequence);
   if (sequence.slots.length > MAX_SHORT_PERIOD) {
     for (const edit of valueEdits) yield formatCanonicalNotation(edit.sequence);
     return;
   }
-  const lengthEdits = isVanilla(sequence) ? listLengthEdits(sequence) : [];
+  // A whole average shows that the number of throws is right.
+  const lengthEdits = isVanilla(sequence) && !hasIntegerAverage ? listLengthEdits(sequence) : [];
   yield* rankEdits([...valueEdits, ...lengthEdits], sequence.slots.length);
 }
 

@@ -30,7 +30,7 @@ export function listSyntaxRepairs(text: string, error: SiteswapError): string[] 
   if (error.code !== 'syntax') return [];
   switch (error.cause) {
     case 'unclosed-bracket':
-      return [`${text})`, `${text}]`];
+      return [`${text})`, `${text}]`, `${text})*`];
     case 'unopened-bracket':
       return [`(${text}`, `[${text}`];
     case 'malformed-multiplex':

@@ -36,7 +36,7 @@ function* generateCandidates(text: string): Generator<string> {
   yield* rewriteAsNumbers(text, { minGroupCount: error ? 1 : 2 });
   if (!error) return;
   yield* listSyntaxRepairs(text, error);
-  if (!result.ok || error.code === 'throw-too-high') return;
+  if (!result.ok || (error.code !== 'collision' && error.code !== 'non-integer-average')) return;
 
   const { rhythm, slots } = result.sequence;
   // Here a 0 is a throw of value 0, so that it can be moved and changed like the others.
@@ -44,11 +44,11 @@ function* generateCandidates(text: string): Generator<string> {
     rhythm,
     slots: slots.map((slot) => slot.map((token) => convertToken(rhythm, token))),
   };
-  if (error.code === 'collision') {
+  const hasIntegerAverage = error.code === 'collision';
+  if (hasIntegerAverage) {
     if (rhythm === 'sync' && !result.isMirrored) yield `${formatTokens(sequence).join('')}*`;
     for (const reordering of generateReorderings(sequence))
       yield formatCanonicalNotation(reordering);
   }
-  if (error.code === 'collision' || error.code === 'non-integer-average')
-    yield* generateEdits(sequence);
+  yield* generateEdits(sequence, { hasIntegerAverage });
 }

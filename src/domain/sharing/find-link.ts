@@ -1,0 +1,74 @@
+export interface FoundLink {
+  readonly source: 'app' | 'juggling-lab';
+  /** What follows the scheme of an app link, or the `?` of a Juggling Lab link. */
+  readonly body: string;
+}
+
+const APP_LINK_START = /jugglingpatterns:\/\//i;
+const JUGGLING_LAB_LINK_START = /jugglinglab\.org\/anim\/?\?/i;
+
+/** Whitespace, quotes, and the punctuation of scripts that put no space after it. */
+const LINK_TERMINATOR = /[\s"«»\u2010-\u2027\u3001-\u301f\uff01-\uff0f\uff1a-\uff1f]/;
+
+/** Sentence punctuation, chat formatting, invisible marks, symbols and emoji. */
+const TRAILING_CHARACTER = /[\s.,;:!?'_~`\u060c\u061f\u0964\u200b-\u2bff\ud800-\udfff\ufe0f]/;
+
+const OPENING_BRACKETS = '([{<';
+const CLOSING_BRACKETS = ')]}>';
+
+/** True when `text` holds something that starts like a pattern link, readable or not. */
+export function containsPatternLink(text: string): boolean {
+  return APP_LINK_START.test(text) || JUGGLING_LAB_LINK_START.test(text);
+}
+
+/** Finds the last link, because a shared message puts the user's own text before its link. */
+export function findLink(text: string): FoundLink | null {
+  const appRemainder = sliceAfterLastMatch(text, APP_LINK_START);
+  if (appRemainder !== null) {
+    return { source: 'app', body: trimLinkEnd(appRemainder.split(LINK_TERMINATOR, 1)[0]) };
+  }
+  const labRemainder = sliceAfterLastMatch(text, JUGGLING_LAB_LINK_START);
+  if (labRemainder === null) return null;
+  return { source: 'juggling-lab', body: trimLinkEnd(sliceJugglingLabQuery(labRemainder)) };
+}
+
+function sliceAfterLastMatch(text: string, pattern: RegExp): string | null {
+  const lastMatch = Array.from(text.matchAll(new RegExp(pattern, 'gi'))).pop();
+  return lastMatch ? text.slice(lastMatch.index + lastMatch[0].length) : null;
+}
+
+/** These links are often written by hand, with unescaped spaces in the title or the pattern. */
+function sliceJugglingLabQuery(remainder: string): string {
+  const [line] = remainder.split('\n', 1);
+  const [head] = line.split(LINK_TERMINATOR, 1);
+  const tail = line.slice(head.length);
+  const endsInTitle = /^title=/i.test(head.slice(head.lastIndexOf(';') + 1));
+  const hasMoreParameters = /; *\w+ *=/.test(head.slice(-1) + tail);
+  const hasMoreNotation = /^[\d\s,x()[\]*]+$/.test(tail);
+  return tail.startsWith(' ') && (endsInTitle || hasMoreParameters || hasMoreNotation)
+    ? line
+    : head;
+}
+
+/** Removes the punctuation of the surrounding message, and keeps an unescaped `(4,2x)*` whole. */
+function trimLinkEnd(link: string): string {
+  const surplusCounts = Array.from(
+    CLOSING_BRACKETS,
+    (closer, index) => link.split(closer).length - link.split(OPENING_BRACKETS[index]).length,
+  );
+  let end = link.length;
+  for (; end > 0; end--) {
+    const character = link[end - 1];
+    const bracketIndex = CLOSING_BRACKETS.indexOf(character);
+    if (bracketIndex >= 0) {
+      if (surplusCounts[bracketIndex] <= 0) break;
+      surplusCounts[bracketIndex]--;
+    } else if (character === '*') {
+      const followsPair = link.endsWith(')*', end) && surplusCounts[0] <= 0;
+      if (followsPair || link.endsWith('%29*', end)) break;
+    } else if (!TRAILING_CHARACTER.test(character)) {
+      break;
+    }
+  }
+  return link.slice(0, end);
+}
