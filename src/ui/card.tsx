@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { View, type ViewProps } from 'react-native';
+
+import { RADII, SPACING } from '@/theme/metrics';
+
+import { createThemedStyles } from './theme';
+
+interface CardProps extends ViewProps {
+  /** Turn off for `ListRow`s and pictures, which reach the card's edge. */
+  isPadded?: boolean;
+}
+
+export function Card({ isPadded = true, style, ...viewProps }: CardProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View
+      style={[styles.surface, styles.first, styles.last, isPadded && styles.padded, style]}
+      {...viewProps}
+    />
+  );
+}
+
+export function Divider(): ReactNode {
+  return <View style={useStyles().divider} />;
+}
+
+interface CardSegmentProps {
+  isFirst: boolean;
+  isLast: boolean;
+  children: ReactNode;
+}
+
+/** One row's part of a card, for lists that render each row separately. */
+export function CardSegment({ isFirst, isLast, children }: CardSegmentProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={[styles.surface, isFirst && styles.first, isLast && styles.last]}>
+      {!isFirst && <Divider />}
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  surface: { backgroundColor: colors.surface, overflow: 'hidden' },
+  first: { borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card },
+  last: { borderBottomLeftRadius: RADII.card, borderBottomRightRadius: RADII.card },
+  padded: { padding: SPACING.lg, gap: SPACING.md },
+  divider: { height: 1, marginHorizontal: SPACING.lg, backgroundColor: colors.border },
+}));

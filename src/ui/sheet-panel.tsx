@@ -1,0 +1,146 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { STAGE_COLORS } from '@/theme/colors';
+import { MAX_CONTENT_WIDTH, RADII, SPACING } from '@/theme/metrics';
+
+import { SectionHeader } from './section-header';
+import { createThemedStyles } from './theme';
+
+const HANDLE_HEIGHT = 20;
+const BACKDROP_OPACITY = 0.6;
+const SPRING_CONFIG = { damping: 38, stiffness: 420, mass: 1, overshootClamping: true };
+/** A drag must be this far vertical before it is this far horizontal, which leaves sliders usable. */
+const DRAG_THRESHOLDS: [number, number] = [-8, 8];
+
+export interface SheetPanelProps {
+  isOpen: boolean;
+  /** Called on a drag down, a tap outside or the back button. The sheet stays while `isOpen` does. */
+  onClose: () => void;
+  title?: string;
+  /** A control opposite `title`. */
+  accessory?: ReactNode;
+  /** Taller content scrolls. Defaults to the height of the safe area. */
+  maxHeight?: number;
+  /** Turn off to leave the screen behind the sheet at full brightness. */
+  isBackdropDimmed?: boolean;
+  /** Reports how much of the window's height the open sheet covers. */
+  onHeightChange?: (height: number) => void;
+  children: ReactNode;
+}
+
+export function SheetPanel({
+  isOpen,
+  onClose,
+  title,
+  accessory,
+  maxHeight,
+  isBackdropDimmed = true,
+  onHeightChange,
+  children,
+}: SheetPanelProps): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const sheetRef = useRef<BottomSheet>(null);
+  const animatedIndex = useSharedValue(-1);
+  const [isOffscreen, setIsOffscreen] = useState(false);
+  const topInset = insets.top + SPACING.xl;
+  const heightLimit = maxHeight ?? height - topInset;
+
+  const backdropStyle = useAnimatedStyle(() => ({
+    opacity: clamp(animatedIndex.get() + 1, 0, 1) * BACKDROP_OPACITY,
+  }));
+
+  useEffect(() => {
+    if (!isOpen) sheetRef.current?.close();
+    else if (isOffscreen) sheetRef.current?.expand();
+  }, [isOpen, isOffscreen]);
+
+  function handleIndexChange(index: number): void {
+    setIsOffscreen(index === -1);
+    if (index === -1 && isOpen) onClose();
+  }
+
+  return (
+    <View
+      aria-hidden={!isOpen}
+      onAccessibilityEscape={onClose}
+      style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}
+    >
+      {isBackdropDimmed && <Animated.View style={[styles.backdrop, backdropStyle]} />}
+      <Pressable
+        role="button"
+        aria-label="Close sheet"
+        onPress={() => onClose()}
+        style={StyleSheet.absoluteFill}
+      />
+      <BottomSheet
+        ref={sheetRef}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        animatedIndex={animatedIndex}
+        animationConfigs={SPRING_CONFIG}
+        topInset={topInset}
+        maxDynamicContentSize={heightLimit}
+        enablePanDownToClose
+        activeOffsetY={DRAG_THRESHOLDS}
+        failOffsetX={DRAG_THRESHOLDS}
+        keyboardBlurBehavior="restore"
+        onChange={handleIndexChange}
+        handleComponent={SheetHandle}
+        backgroundComponent={SheetBackground}
+        containerStyle={{ marginHorizontal: Math.max(0, (width - MAX_CONTENT_WIDTH) / 2) }}
+      >
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <View
+            onLayout={({ nativeEvent }) =>
+              onHeightChange?.(Math.min(nativeEvent.layout.height + HANDLE_HEIGHT, heightLimit))
+            }
+            style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
+          >
+            {title ? <SectionHeader title={title} accessory={accessory} /> : null}
+            {children}
+          </View>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </View>
+  );
+}
+
+function SheetHandle(): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.handle}>
+      <View style={styles.handleIndicator} />
+    </View>
+  );
+}
+
+function SheetBackground(): ReactNode {
+  return <View style={useStyles().background} />;
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  closing: { pointerEvents: 'none' },
+  backdrop: { position: 'absolute', inset: 0, backgroundColor: STAGE_COLORS.scrim },
+  background: {
+    position: 'absolute',
+    inset: 0,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    backgroundColor: colors.surface,
+  },
+  handle: { height: HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
+  handleIndicator: {
+    width: 36,
+    height: 5,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.track,
+  },
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
+}));

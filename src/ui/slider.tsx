@@ -1,0 +1,88 @@
+import NativeSlider from '@react-native-community/slider';
+import { type ReactNode, useState } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { MIN_TOUCH_SIZE, SPACING } from '@/theme/metrics';
+
+import { Text } from './text';
+import { useColors } from './theme';
+
+interface SliderProps {
+  label: string;
+  /** The value with its unit, as shown and spoken. */
+  valueText: string;
+  value: number;
+  range: { min: number; max: number; step: number };
+  onChange: (value: number) => void;
+  /** Uses a caption for `label`, to fit beside other controls. */
+  isCompact?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The native sliders report 32-bit floats: 0.8 arrives as 0.800000011920929, outside its range. */
+function snapToRange(value: number, { min, max, step }: SliderProps['range']): number {
+  const snappedValue = min + Math.round((value - min) / step) * step;
+  return Math.min(max, Math.max(min, Number(snappedValue.toFixed(6))));
+}
+
+export function Slider({
+  label,
+  valueText,
+  value,
+  range,
+  onChange,
+  isCompact = false,
+  style,
+}: SliderProps): ReactNode {
+  const colors = useColors();
+  // Writing the value back during a drag would move the native thumb to an outdated position.
+  const [dragStartValue, setDragStartValue] = useState<number | null>(null);
+  return (
+    <View style={style}>
+      <View style={styles.labels}>
+        <Text
+          variant={isCompact ? 'caption' : 'body'}
+          color={isCompact ? 'textSecondary' : 'textPrimary'}
+          style={styles.label}
+        >
+          {label}
+        </Text>
+        <Text variant="figure" color={isCompact ? 'textPrimary' : 'textSecondary'} isTabular>
+          {valueText}
+        </Text>
+      </View>
+      <NativeSlider
+        accessible
+        role="slider"
+        aria-label={label}
+        accessibilityLabel={label}
+        accessibilityValue={{ text: valueText }}
+        value={dragStartValue ?? value}
+        minimumValue={range.min}
+        maximumValue={range.max}
+        step={range.step}
+        tapToSeek
+        onSlidingStart={() => setDragStartValue(value)}
+        onValueChange={(nativeValue) => onChange(snapToRange(nativeValue, range))}
+        onSlidingComplete={() => setDragStartValue(null)}
+        minimumTrackTintColor={colors.accent}
+        maximumTrackTintColor={colors.track}
+        thumbTintColor={colors.textPrimary}
+        thumbSize={22}
+        style={styles.slider}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  labels: {
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+    marginBottom: -SPACING.xs,
+  },
+  label: { flexShrink: 1 },
+  slider: { height: MIN_TOUCH_SIZE },
+});
