@@ -1,3 +1,6 @@
+// A zone with daylight saving, for the tests of local days. A test cannot change it from its sandbox.
+process.env.TZ = 'Europe/Berlin';
+
 const HEADLESS_DIRECTORIES = ['src/domain', 'src/scene', 'src/storage', 'plugins'];
 
 /** Packages that publish untranspiled source or only ES modules for the `react-native` condition. */

@@ -1,4 +1,23 @@
 import 'expo-router/testing-library';
+import { runOnUIAsync } from 'react-native-worklets';
 
 // The router's testing library installs a Reanimated mock that lacks `useFrameCallback`.
 jest.dontMock('react-native-reanimated');
+
+// Jest has no layout engine, and FlashList renders no row in a list without a size.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const listLayout = { x: 0, y: 0, width: 390, height: 844 };
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: () => listLayout,
+    measureFirstChildLayout: () => listLayout,
+    measureItemLayout: () => ({ ...listLayout, height: 72 }),
+  };
+});
+
+// Work queued on a real timer would block the UI queue once fake timers start.
+beforeAll(() =>
+  runOnUIAsync(() => {
+    'worklet';
+  }),
+);

@@ -1,0 +1,4 @@
+import { createNativeServices } from '@/adapters/native-services';
+import { registerApp } from '@/register-app';
+
+registerApp(createNativeServices());

@@ -1,0 +1,30 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import type { Services } from '@/services/services';
+
+import { createAudioOutput } from './audio';
+import { createSystemClock } from './clock';
+import { createFiles } from './files';
+import { createHaptics } from './haptics';
+import { createHealthService } from './health';
+import { createUuidGenerator } from './id-generator';
+import { createPhotoLibrary } from './photo-library';
+import { createPurchaseService } from './purchase';
+import { createSystemShare } from './system-share';
+import { createViewCapture } from './view-capture';
+
+export function createNativeServices(): Services {
+  return {
+    audio: createAudioOutput(),
+    clock: createSystemClock(),
+    files: createFiles(),
+    haptics: createHaptics(),
+    health: createHealthService(),
+    idGenerator: createUuidGenerator(),
+    photoLibrary: createPhotoLibrary(),
+    purchase: createPurchaseService(),
+    storage: AsyncStorage,
+    systemShare: createSystemShare(),
+    viewCapture: createViewCapture(),
+  };
+}

@@ -1,0 +1,48 @@
+import { SpaceGrotesk_700Bold } from '@expo-google-fonts/space-grotesk/700Bold';
+import { useFonts } from 'expo-font';
+import { Stack } from 'expo-router';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactNode, useEffect } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { StoresContext } from '@/state/stores-context';
+import { DISPLAY_FONT_FAMILY } from '@/theme/typography';
+import { SheetHost } from '@/ui/sheet-host';
+import { ColorSchemeContext, useColors } from '@/ui/theme';
+
+import { ToastHost } from './toast-host';
+import { useLoadedStores } from './use-loaded-stores';
+import { useRouteColorScheme } from './use-route-color-scheme';
+
+export function RootLayout(): ReactNode {
+  const colors = useColors();
+  const routeColorScheme = useRouteColorScheme();
+  const stores = useLoadedStores();
+  const [isFontLoaded, fontError] = useFonts({ [DISPLAY_FONT_FAMILY]: SpaceGrotesk_700Bold });
+  const isReady = stores !== null && (isFontLoaded || fontError !== null);
+
+  useEffect(() => {
+    if (isReady) hideSplashScreen();
+  }, [isReady]);
+
+  if (!isReady) return null;
+  return (
+    <GestureHandlerRootView>
+      <StoresContext value={stores}>
+        <StatusBar style={routeColorScheme === 'dark' ? 'light' : 'dark'} />
+        <SheetHost>
+          <Stack
+            screenOptions={{
+              headerShown: false,
+              contentStyle: { backgroundColor: colors.background },
+            }}
+          />
+        </SheetHost>
+        <ColorSchemeContext value="dark">
+          <ToastHost />
+        </ColorSchemeContext>
+      </StoresContext>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,53 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+
+import type { StorageFailure } from '@/state/persistence';
+import { useStores } from '@/state/stores-context';
+import { Banner } from '@/ui/banner';
+
+const FAILURE_TEXTS: Record<StorageFailure, { title: string; message: string }> = {
+  'write-failed': {
+    title: 'Changes not saved yet',
+    message: 'Your phone may be out of space. Keep the app open and it will keep trying.',
+  },
+  'read-failed': {
+    title: 'Saved data did not load',
+    message: 'Nothing has been deleted. New changes will be saved once it loads.',
+  },
+  damaged: {
+    title: 'Some saved data is damaged',
+    message: 'Set the damaged part aside to start saving again. Nothing is deleted.',
+  },
+  'newer-format': {
+    title: 'Update the app',
+    message:
+      'A newer version saved some of your data. Changes to it cannot be saved until you update.',
+  },
+};
+
+export function StorageFailureBanner(): ReactNode {
+  const { persistence } = useStores();
+  const failure = useStore(persistence, (state) => state.failure);
+  if (!failure) return null;
+
+  const retryAction = { label: 'Retry', onPress: persistence.retryFailures };
+  const actions = {
+    'write-failed': retryAction,
+    'read-failed': retryAction,
+    damaged: { label: 'Set aside', onPress: persistence.quarantineDamagedText },
+    'newer-format': undefined,
+  };
+  return (
+    <Banner
+      tone="error"
+      icon={TriangleAlert}
+      action={actions[failure]}
+      style={styles.banner}
+      {...FAILURE_TEXTS[failure]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ banner: { borderRadius: 0 } });

@@ -1,0 +1,94 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import { type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import Animated, { FadeInUp, FadeOut } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+
+import { useStores } from '@/state/stores-context';
+import type { Toast } from '@/state/toast-store';
+import { MAX_CONTENT_WIDTH, RADII, SPACING } from '@/theme/metrics';
+import { Button } from '@/ui/button';
+import { Icon } from '@/ui/icon';
+import { Text } from '@/ui/text';
+import { createThemedStyles } from '@/ui/theme';
+
+const SHORT_DURATION_MS = 2500;
+const LONG_DURATION_MS = 6000;
+/** Leaves the buttons of a navigation bar uncovered. */
+const TOP_OFFSET = 64;
+
+const TONE_ICONS = {
+  success: { icon: CircleCheck, color: 'success' },
+  error: { icon: CircleAlert, color: 'error' },
+  info: { icon: Info, color: 'accentText' },
+} as const;
+
+export function ToastHost(): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { toasts } = useStores();
+  const toast = useStore(toasts, (state) => state.toast);
+  return (
+    <View style={[styles.host, { top: insets.top + TOP_OFFSET }]}>
+      {toast && <ToastView key={toast.id} toast={toast} onDismiss={toasts.dismissToast} />}
+    </View>
+  );
+}
+
+function ToastView({ toast, onDismiss }: { toast: Toast; onDismiss: () => void }): ReactNode {
+  const styles = useStyles();
+  const { message, tone = 'success', action } = toast;
+  const durationMs = action || tone !== 'success' ? LONG_DURATION_MS : SHORT_DURATION_MS;
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+    const timeoutId = setTimeout(onDismiss, durationMs);
+    return () => clearTimeout(timeoutId);
+  }, [message, durationMs, onDismiss]);
+
+  function runAction(): void {
+    onDismiss();
+    action?.onPress();
+  }
+
+  return (
+    <Animated.View
+      entering={FadeInUp.duration(180)}
+      exiting={FadeOut.duration(120)}
+      style={[styles.toast, !action && styles.passive]}
+    >
+      <Icon {...TONE_ICONS[tone]} size={20} />
+      <Text role="alert" variant="label" style={styles.message}>
+        {message}
+      </Text>
+      {action && <Button variant="text" size="small" label={action.label} onPress={runAction} />}
+    </Animated.View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  host: {
+    position: 'absolute',
+    left: SPACING.lg,
+    right: SPACING.lg,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADII.card,
+    borderWidth: 1,
+    borderColor: colors.track,
+    backgroundColor: colors.surfaceRaised,
+    boxShadow: '0 8px 24px rgba(0, 0, 0, 0.35)',
+  },
+  passive: { pointerEvents: 'none' },
+  message: { flexShrink: 1, maxWidth: MAX_CONTENT_WIDTH, paddingVertical: SPACING.md },
+}));

@@ -1,0 +1,31 @@
+import type { Services } from '@/services/services';
+
+import { createFakeAudioOutput } from './audio';
+import { createFakeClock } from './clock';
+import { createFakeFiles } from './files';
+import { createFakeHaptics } from './haptics';
+import { createFakeHealthService } from './health';
+import { createFakeIdGenerator } from './id-generator';
+import { createFakePhotoLibrary } from './photo-library';
+import { createFakePurchaseService } from './purchase';
+import { createFakeStorage } from './storage';
+import { createFakeSystemShare } from './system-share';
+import { createFakeViewCapture } from './view-capture';
+
+export type FakeServices = ReturnType<typeof createFakeServices>;
+
+export function createFakeServices() {
+  return {
+    audio: createFakeAudioOutput(),
+    clock: createFakeClock(),
+    files: createFakeFiles(),
+    haptics: createFakeHaptics(),
+    health: createFakeHealthService(),
+    idGenerator: createFakeIdGenerator(),
+    photoLibrary: createFakePhotoLibrary(),
+    purchase: createFakePurchaseService(),
+    storage: createFakeStorage(),
+    systemShare: createFakeSystemShare(),
+    viewCapture: createFakeViewCapture(),
+  } satisfies Services;
+}
