@@ -21,3 +21,7 @@ export { createSimulation } from './simulation';
 export type { Simulation } from './simulation';
 export { getTokenIndex, listThrows } from './throw-events';
 export type { ThrowEvent } from './throw-events';
+export { createThumbnail } from './thumbnail';
+export type { Thumbnail, ThumbnailObject } from './thumbnail';
+export { computeArcPoint } from './thumbnail-arcs';
+export type { Arc, Point } from './thumbnail-arcs';

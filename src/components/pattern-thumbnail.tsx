@@ -1,0 +1,142 @@
+import { memo, useId } from 'react';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import Svg, { Circle, Defs, Path, RadialGradient, Rect, Stop } from 'react-native-svg';
+
+import { requireSiteswap } from '@/domain/siteswap';
+import { createThumbnail } from '@/domain/simulation';
+import type { Arc, ObjectType, PatternSettings, Point, ThumbnailObject } from '@/domain/simulation';
+import { STAGE_COLORS } from '@/theme/colors';
+
+/** Android's SVG renderer loses precision in a unit view box, so coordinates are scaled up. */
+const VIEW_BOX_SIZE = 1000;
+const CORNER_RADIUS = 240;
+const PATH_COLOR = '#8B82D6';
+const MIN_PATH_WIDTH_POINTS = 0.9;
+const MIN_PATH_WIDTH = 12;
+
+/** Along and across the axis of a club, in ball radii: a start point, then cubic segments. */
+const CLUB_OUTLINE = [
+  [-2.1, 0.14],
+  [-0.5, 0.14],
+  [0.1, 0.66],
+  [0.8, 0.66],
+  [1.3, 0.66],
+  [1.8, 0.42],
+  [2.1, 0.28],
+  [2.25, 0.18],
+  [2.25, -0.18],
+  [2.1, -0.28],
+  [1.8, -0.42],
+  [1.3, -0.66],
+  [0.8, -0.66],
+  [0.1, -0.66],
+  [-0.5, -0.14],
+  [-2.1, -0.14],
+  [-2.7, -0.8],
+  [-2.7, 0.8],
+  [-2.1, 0.14],
+];
+/** In ball radii. */
+const RING_RADIUS = 1.35;
+const RING_WIDTH = 0.55;
+
+interface PatternThumbnailProps {
+  /** A valid notation. */
+  notation: string;
+  /** Defaults to the pattern's default settings. Keep its identity stable between renders. */
+  settings?: PatternSettings;
+  /** Width and height in points. */
+  size: number;
+}
+
+/** A still of the pattern on a dark tile. Decorative: the surrounding row carries the label. */
+export const PatternThumbnail = memo(function PatternThumbnail({
+  notation,
+  settings,
+  size,
+}: PatternThumbnailProps): ReactElement {
+  const gradientId = useId();
+  const { arcs, objects, objectType, objectRadius } = createThumbnail(
+    requireSiteswap(notation),
+    settings,
+  );
+  return (
+    <View aria-hidden style={{ width: size, height: size, pointerEvents: 'none' }}>
+      <Svg width={size} height={size} viewBox={`0 0 ${VIEW_BOX_SIZE} ${VIEW_BOX_SIZE}`}>
+        <Defs>
+          <RadialGradient id={gradientId} r="70%">
+            <Stop offset={0} stopColor={STAGE_COLORS.center} />
+            <Stop offset={1} stopColor={STAGE_COLORS.edge} />
+          </RadialGradient>
+        </Defs>
+        <Rect
+          width={VIEW_BOX_SIZE}
+          height={VIEW_BOX_SIZE}
+          rx={CORNER_RADIUS}
+          fill={`url(#${gradientId})`}
+        />
+        <Path
+          d={[...new Set(arcs.map(formatArc))].join('')}
+          fill="none"
+          stroke={PATH_COLOR}
+          strokeLinecap="round"
+          strokeOpacity={0.75}
+          strokeWidth={Math.max((MIN_PATH_WIDTH_POINTS * VIEW_BOX_SIZE) / size, MIN_PATH_WIDTH)}
+        />
+        {objects.map((object, index) => (
+          <ObjectShape
+            key={index}
+            object={object}
+            objectType={objectType}
+            ballRadius={objectRadius}
+          />
+        ))}
+      </Svg>
+    </View>
+  );
+});
+
+interface ObjectShapeProps {
+  object: ThumbnailObject;
+  objectType: ObjectType;
+  ballRadius: number;
+}
+
+function ObjectShape({ object, objectType, ballRadius }: ObjectShapeProps): ReactElement {
+  const center = { cx: object.x * VIEW_BOX_SIZE, cy: object.y * VIEW_BOX_SIZE };
+  const radius = ballRadius * VIEW_BOX_SIZE;
+  switch (objectType) {
+    case 'ball':
+      return <Circle {...center} r={radius} fill={object.color} />;
+    case 'club':
+      return <Path d={formatClubOutline(object, ballRadius)} fill={object.color} />;
+    case 'ring':
+      return (
+        <Circle
+          {...center}
+          r={radius * RING_RADIUS}
+          fill="none"
+          stroke={object.color}
+          strokeWidth={radius * RING_WIDTH}
+        />
+      );
+  }
+}
+
+function formatPoint({ x, y }: Point): string {
+  return `${Math.round(x * VIEW_BOX_SIZE)} ${Math.round(y * VIEW_BOX_SIZE)}`;
+}
+
+function formatArc({ start, control, end }: Arc): string {
+  return `M${formatPoint(start)}Q${formatPoint(control)} ${formatPoint(end)}`;
+}
+
+function formatClubOutline({ x, y, angle }: ThumbnailObject, ballRadius: number): string {
+  const cosine = Math.cos(angle) * ballRadius;
+  const sine = Math.sin(angle) * ballRadius;
+  const [start, ...controlPoints] = CLUB_OUTLINE.map(([along, across]) =>
+    formatPoint({ x: x + along * cosine + across * sine, y: y - along * sine + across * cosine }),
+  );
+  return `M${start}C${controlPoints.join(' ')}Z`;
+}

@@ -1,0 +1,70 @@
+import { SIDE_SIGNS } from './dimensions';
+import { sampleFlight } from './flight';
+import { sampleHandCurve } from './hand-path';
+import { applyGrip } from './object-handling';
+import { createPlacement } from './placement';
+import type { Placement } from './placement';
+import type { Simulation } from './simulation';
+
+export interface Point {
+  readonly x: number;
+  readonly y: number;
+}
+
+/** A quadratic Bézier curve. */
+export interface Arc {
+  readonly start: Point;
+  readonly control: Point;
+  readonly end: Point;
+}
+
+/** `progress` runs from 0 at `start` to 1 at `end`. */
+export function computeArcPoint({ start, control, end }: Arc, progress: number): Point {
+  const startWeight = (1 - progress) ** 2;
+  const endWeight = progress ** 2;
+  const controlWeight = 1 - startWeight - endWeight;
+  return {
+    x: start.x * startWeight + control.x * controlWeight + end.x * endWeight,
+    y: start.y * startWeight + control.y * controlWeight + end.y * endWeight,
+  };
+}
+
+/** Returns the objects' paths from the front, in metres: one arc per flight and two per carry. */
+export function listArcs({ sections: [{ clip }], parameters }: Simulation): Arc[] {
+  const arcs = clip.flights.map((flight) =>
+    fitArc(0, flight.airtimeBeats, (beat, target) => sampleFlight(flight, beat, target)),
+  );
+  for (const hand of ['left', 'right'] as const) {
+    for (const curve of new Set(clip.handCurves[hand].flat())) {
+      if (!curve.start.keyframe.isHolding) continue;
+      const middleBeat = (curve.startBeat + curve.endBeat) / 2;
+      const sampleCarry = (beat: number, target: Placement): void => {
+        sampleHandCurve(curve, beat, target);
+        applyGrip(target, parameters.handling, SIDE_SIGNS[hand], 0);
+      };
+      arcs.push(
+        fitArc(curve.startBeat, middleBeat, sampleCarry),
+        fitArc(middleBeat, curve.endBeat, sampleCarry),
+      );
+    }
+  }
+  return arcs;
+}
+
+/** Returns the arc through a path's start, middle and end, which is exact for a parabola. */
+function fitArc(
+  startBeat: number,
+  endBeat: number,
+  samplePath: (beat: number, target: Placement) => void,
+): Arc {
+  const [start, middle, end] = [startBeat, (startBeat + endBeat) / 2, endBeat].map((beat) => {
+    const placement = createPlacement();
+    samplePath(beat, placement);
+    return placement;
+  });
+  const control = {
+    x: 2 * middle.x - (start.x + end.x) / 2,
+    y: 2 * middle.y - (start.y + end.y) / 2,
+  };
+  return { start, control, end };
+}
