@@ -1,0 +1,42 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { Files } from '@/services/files';
+
+import type { ReadonlyStore } from './readonly-store';
+
+const MAX_FILE_NAME_NOTATION_LENGTH = 24;
+
+export interface Snapshot {
+  /** A temporary file from the `Files` service. */
+  readonly fileUri: string;
+  readonly format: 'png' | 'gif';
+}
+
+/**
+ * Owns the file that Snapshot Preview shows. The URI is not a route parameter, because a link could
+ * then name any file to share or delete.
+ */
+export interface SnapshotStore extends ReadonlyStore<{ snapshot: Snapshot | null }> {
+  /** Deletes the file of the previous snapshot. */
+  replaceSnapshot(snapshot: Snapshot | null): void;
+}
+
+/** Returns a name that is valid in every file system and URI, such as `juggling-4-2x.gif`. */
+export function createSnapshotFileName(notation: string, format: Snapshot['format']): string {
+  const parts = notation.slice(0, MAX_FILE_NAME_NOTATION_LENGTH).split(/\W+/).filter(Boolean);
+  return `juggling-${parts.join('-')}.${format}`;
+}
+
+/** Also deletes the temporary files of earlier launches. */
+export function createSnapshotStore(files: Files): SnapshotStore {
+  const store = createStore<{ snapshot: Snapshot | null }>(() => ({ snapshot: null }));
+  files.clearTemporaryFiles();
+  return {
+    ...store,
+    replaceSnapshot(snapshot) {
+      const previousSnapshot = store.getState().snapshot;
+      store.setState({ snapshot });
+      if (previousSnapshot) files.deleteTemporaryFile(previousSnapshot.fileUri);
+    },
+  };
+}
