@@ -25,11 +25,14 @@ export function containsPatternLink(text: string): boolean {
 export function findLink(text: string): FoundLink | null {
   const appRemainder = sliceAfterLastMatch(text, APP_LINK_START);
   if (appRemainder !== null) {
-    return { source: 'app', body: trimLinkEnd(appRemainder.split(LINK_TERMINATOR, 1)[0]) };
+    return { source: 'app', body: trimLinkEnd(appRemainder.split(LINK_TERMINATOR, 1)[0], [')']) };
   }
   const labRemainder = sliceAfterLastMatch(text, JUGGLING_LAB_LINK_START);
   if (labRemainder === null) return null;
-  return { source: 'juggling-lab', body: trimLinkEnd(sliceJugglingLabQuery(labRemainder)) };
+  return {
+    source: 'juggling-lab',
+    body: trimLinkEnd(sliceJugglingLabQuery(labRemainder), [')', '%29']),
+  };
 }
 
 function sliceAfterLastMatch(text: string, pattern: RegExp): string | null {
@@ -50,8 +53,11 @@ function sliceJugglingLabQuery(remainder: string): string {
     : head;
 }
 
-/** Removes the punctuation of the surrounding message, and keeps an unescaped `(4,2x)*` whole. */
-function trimLinkEnd(link: string): string {
+/**
+ * Removes the punctuation of the surrounding message. Balanced brackets stay, as does a `*` after
+ * one of `pairEndings`, so that an unescaped `(4,2x)*` is kept whole.
+ */
+function trimLinkEnd(link: string, pairEndings: readonly string[]): string {
   const surplusCounts = Array.from(
     CLOSING_BRACKETS,
     (closer, index) => link.split(closer).length - link.split(OPENING_BRACKETS[index]).length,
@@ -64,8 +70,8 @@ function trimLinkEnd(link: string): string {
       if (surplusCounts[bracketIndex] <= 0) break;
       surplusCounts[bracketIndex]--;
     } else if (character === '*') {
-      const followsPair = link.endsWith(')*', end) && surplusCounts[0] <= 0;
-      if (followsPair || link.endsWith('%29*', end)) break;
+      if (surplusCounts[0] <= 0 && pairEndings.some((ending) => link.endsWith(ending, end - 1)))
+        break;
     } else if (!TRAILING_CHARACTER.test(character)) {
       break;
     }

@@ -1,8 +1,7 @@
 import { formatValue } from './format';
 import { requireSiteswap } from './parse';
-import { removeRepetitions } from './rotation';
 import { isVanilla } from './slots';
-import { computeStartState, listStates } from './states';
+import { computeStartState } from './states';
 import { findTransition } from './transition';
 import type { Hand, Siteswap } from './types';
 
@@ -21,12 +20,6 @@ export function countStartingObjects(siteswap: Siteswap): Record<Hand, number> {
   return siteswap.rhythm === 'sync'
     ? { left: evenSlotCount, right: oddSlotCount }
     : { left: oddSlotCount, right: evenSlotCount };
-}
-
-/** True when one repetition of `siteswap` visits no state twice. */
-export function isPrime(siteswap: Siteswap): boolean {
-  const stateKeys = listStates(removeRepetitions(siteswap)).map((state) => state.join());
-  return new Set(stateKeys).size === stateKeys.length;
 }
 
 /** Returns the shortest way in from the cascade or fountain and back; `null` unless vanilla. */

@@ -35,7 +35,7 @@ export function getSlotKey(slot: Slot): string {
   return slot.length > 1 ? slot.map(formatThrow).sort().join('') : formatSlot(slot);
 }
 
-function formatSlot(slot: Slot): string {
+export function formatSlot(slot: Slot): string {
   if (slot.length === 0) return '0';
   return slot.length === 1 ? formatThrow(slot[0]) : `[${slot.map(formatThrow).join('')}]`;
 }

@@ -1,14 +1,24 @@
-export { countStartingObjects, findGroundTransitions, isPrime } from './analysis';
+export { countStartingObjects, findGroundTransitions } from './analysis';
 export type { SiteswapError, SyntaxCause, TextRange, UnsupportedFeature } from './errors';
-export { formatNotation, formatThrow, formatValue } from './format';
+export { formatNotation, formatSlot, formatThrow, formatValue } from './format';
 export { MAX_THROW_VALUE, NOTATION_LIMITS, type NotationLimitName } from './limits';
 export { NotationSchema } from './notation-schema';
-export { linkThrows, listOrbits } from './orbits';
+export { listOrbits, rankThrow } from './orbits';
 export { parseSiteswap, requireSiteswap } from './parse';
 export { formatOrbit, listPracticeSteps } from './practice';
-export { findCanonicalRotation } from './rotation';
-export { createThrow, getSlotIndex, isVanilla } from './slots';
+export { findCanonicalRotation, removeRepetitions } from './rotation';
+export { createThrow, getSlotIndex, getSlotOffset, getSlotsPerToken, isVanilla } from './slots';
+export { isPrime, visitsGroundState } from './states';
 export { suggestSiteswaps } from './suggestions/suggest';
 export { canSwapLandings, swapLandings } from './swap';
 export { findTransition } from './transition';
-export type { Hand, Rhythm, ScheduledBeat, Siteswap, Slot, Throw, ThrowPosition } from './types';
+export type {
+  Hand,
+  Rhythm,
+  ScheduledBeat,
+  Siteswap,
+  Slot,
+  SlotSequence,
+  Throw,
+  ThrowPosition,
+} from './types';

@@ -13,7 +13,7 @@ export interface Orbit {
  * leaves that open in a multiplex: here a held object stays held, and the others keep their order
  * by height, which gives the same result in every rotation.
  */
-export function linkThrows(siteswap: Siteswap): ThrowPosition[][] {
+function linkThrows(siteswap: Siteswap): ThrowPosition[][] {
   function comparePositions(first: ThrowPosition, second: ThrowPosition): number {
     const rankDifference =
       rankThrow(getThrow(siteswap, first)) - rankThrow(getThrow(siteswap, second));
@@ -51,6 +51,7 @@ export function listOrbits(siteswap: Siteswap): Orbit[] {
   return orbits;
 }
 
-function rankThrow({ value, isCrossing, isHold }: Throw): number {
+/** Orders the throws of one hand: holds first, then by height. */
+export function rankThrow({ value, isCrossing, isHold }: Throw): number {
   return isHold ? 0 : 2 * value + Number(isCrossing);
 }
