@@ -1,0 +1,81 @@
+import { MathUtils } from 'three';
+
+import type { Simulation } from '@/domain/simulation';
+
+import { easeValue } from '../easing';
+import { FULL_TURN } from '../geometry/shape';
+
+import { createShot, SHOT_KEYS, VIEW_ORBITS, type CameraView, type Insets } from './shot';
+
+const ORBIT_RADIANS_PER_POINT = 0.008;
+const ELEVATION_RANGE = { min: -0.15, max: 1.1 };
+const ZOOM_RANGE = { min: 0.55, max: 5 };
+
+/** How far the juggler's own view can be turned from straight ahead, in radians. */
+const FIRST_PERSON_TURN = 0.45;
+
+/** A pattern higher than `fullFigureFrom` metres shows the floor; a lower one starts at the thighs. */
+const CROP = { fullFigureFrom: 2.7, floor: -0.14, thighs: 0.72 };
+
+/** Holds the shot that the user asked for, and eases `shot` towards it. */
+export class CameraControls {
+  readonly shot = createShot();
+  readonly targetShot = createShot();
+
+  setBounds({ min, max }: Simulation['bounds']): void {
+    Object.assign(this.targetShot, {
+      minX: min.x,
+      maxX: max.x,
+      minY: min.y,
+      maxY: max.y,
+      minZ: min.z,
+      maxZ: max.z,
+      cropHeight: max.y > CROP.fullFigureFrom ? CROP.floor : CROP.thighs,
+    });
+  }
+
+  setInsetFractions(insetFractions: Insets): void {
+    Object.assign(this.targetShot, insetFractions);
+  }
+
+  setView(view: CameraView): void {
+    const { shot, targetShot } = this;
+    Object.assign(targetShot, VIEW_ORBITS[view], { zoom: 1 });
+    // Removes whole turns, so that the camera takes the shorter way round.
+    shot.azimuth -= FULL_TURN * Math.round((shot.azimuth - targetShot.azimuth) / FULL_TURN);
+  }
+
+  orbitBy(deltaXPoints: number, deltaYPoints: number): void {
+    const { targetShot } = this;
+    const isFirstPerson = targetShot.firstPersonRatio === 1;
+    const maxTurn = isFirstPerson ? FIRST_PERSON_TURN : Infinity;
+    const maxElevation = Math.min(maxTurn, ELEVATION_RANGE.max);
+    const azimuth = targetShot.azimuth - ORBIT_RADIANS_PER_POINT * deltaXPoints;
+    const elevation = targetShot.elevation + ORBIT_RADIANS_PER_POINT * deltaYPoints;
+    this.moveAtOnce('azimuth', MathUtils.clamp(azimuth, Math.PI - maxTurn, Math.PI + maxTurn));
+    this.moveAtOnce('elevation', MathUtils.clamp(elevation, ELEVATION_RANGE.min, maxElevation));
+  }
+
+  zoomBy(scaleChange: number): void {
+    const zoom = this.targetShot.zoom * scaleChange;
+    this.moveAtOnce('zoom', MathUtils.clamp(zoom, ZOOM_RANGE.min, ZOOM_RANGE.max));
+  }
+
+  /** Returns whether `shot` has yet to reach its target. */
+  easeShot(easingRatio: number): boolean {
+    const { shot, targetShot } = this;
+    let isEasing = false;
+    for (const key of SHOT_KEYS) {
+      if (shot[key] === targetShot[key]) continue;
+      shot[key] = easeValue(shot[key], targetShot[key], easingRatio);
+      isEasing ||= shot[key] !== targetShot[key];
+    }
+    return isEasing;
+  }
+
+  /** A gesture follows the finger without easing. */
+  private moveAtOnce(key: 'azimuth' | 'elevation' | 'zoom', value: number): void {
+    this.shot[key] += value - this.targetShot[key];
+    this.targetShot[key] = value;
+  }
+}

@@ -1,0 +1,61 @@
+import { Vector3, type Vector3Tuple } from 'three';
+
+import { roundCorners } from './profile';
+import { createRing, listRatios, type Shape } from './shape';
+
+export type TubePoint = [x: number, y: number, z: number, radius: number];
+
+/** Latitudes of the rings that round off the end of a tube, from its rim to its pole. */
+const CAP_LATITUDES = [Math.PI / 6, Math.PI / 3, Math.PI / 2];
+
+export function createEllipsoid(
+  [centerX, centerY, centerZ]: Vector3Tuple,
+  [radiusX, radiusY, radiusZ]: Vector3Tuple,
+  columnCount = 12,
+): Shape {
+  // The poles are on the z axis, so the outline from the front has all `columnCount` points.
+  return listRatios(2 * Math.round(columnCount / 4) + 1).map((ratio) => {
+    const ringScale = Math.sin(Math.PI * ratio);
+    const z = centerZ - radiusZ * Math.cos(Math.PI * ratio);
+    return createRing(
+      columnCount,
+      (angle) =>
+        new Vector3(
+          centerX + radiusX * ringScale * Math.cos(angle),
+          centerY + radiusY * ringScale * Math.sin(angle),
+          z,
+        ),
+    );
+  });
+}
+
+/** A tube of varying radius with hemispherical ends. `path` must not start parallel to z. */
+export function createTube(path: TubePoint[], columnCount = 8, roundingPassCount = 1): Shape {
+  const rows = roundCorners(path, roundingPassCount);
+  const centers = rows.map((row) => new Vector3().fromArray(row));
+  const lastIndex = rows.length - 1;
+  const normal = new Vector3(0, 0, 1);
+
+  return rows.flatMap(([, , , radius], index) => {
+    const tangent = new Vector3()
+      .subVectors(centers[Math.min(index + 1, lastIndex)], centers[Math.max(index - 1, 0)])
+      .normalize();
+    normal.projectOnPlane(tangent).normalize();
+    const binormal = new Vector3().crossVectors(tangent, normal);
+
+    function createLatitudeRing(latitude: number): Vector3[] {
+      const center = centers[index].clone().addScaledVector(tangent, radius * Math.sin(latitude));
+      const ringRadius = radius * Math.cos(latitude);
+      return createRing(columnCount, (angle) =>
+        center
+          .clone()
+          .addScaledVector(normal, ringRadius * Math.cos(angle))
+          .addScaledVector(binormal, ringRadius * Math.sin(angle)),
+      );
+    }
+
+    const startCap = index === 0 ? CAP_LATITUDES.map((latitude) => -latitude).reverse() : [];
+    const endCap = index === lastIndex ? CAP_LATITUDES : [];
+    return [...startCap, 0, ...endCap].map(createLatitudeRing);
+  });
+}

@@ -1,0 +1,69 @@
+import { InstancedBufferGeometry } from 'three';
+
+import type { ObjectType } from '@/domain/simulation';
+
+import { createObjectModel } from '../model/objects';
+
+import { createLayer, replaceGeometry, type Layer } from './layer';
+import { LIGHTING_SHADER } from './lighting-shader';
+import { MATERIAL_UNIFORMS, MERGED_INPUTS, mergePrimitives } from './merge-primitives';
+import type { StageUniforms } from './uniforms';
+
+const vertexShader = /* glsl */ `
+  ${MERGED_INPUTS}
+  out vec3 worldPosition;
+  out vec3 worldNormal;
+  out vec3 albedo;
+  out vec2 finish;
+  out vec4 objectColor;
+
+  vec3 rotateVector(vec4 rotation, vec3 vector) {
+    return vector + 2.0 * cross(rotation.xyz, cross(rotation.xyz, vector) + rotation.w * vector);
+  }
+
+  void main() {
+    int material = int(materialIndex);
+    vec4 rotation = objectRotations[gl_InstanceID];
+    worldPosition = objectPositions[gl_InstanceID] + objectScale * rotateVector(rotation, position);
+    worldNormal = rotateVector(rotation, normal);
+    objectColor = objectColors[gl_InstanceID];
+    albedo = material == OBJECT_SHELL ? objectColor.rgb : materialColors[material];
+    finish = materialFinishes[material];
+    gl_Position = viewProjection * vec4(worldPosition, 1.0);
+  }
+`;
+
+const fragmentShader = /* glsl */ `
+  ${LIGHTING_SHADER}
+  const vec3 DIMMED_COLOR = vec3(0.035, 0.03, 0.07);
+  in vec3 worldPosition;
+  in vec3 worldNormal;
+  in vec3 albedo;
+  in vec2 finish;
+  in vec4 objectColor;
+
+  void main() {
+    vec3 normal = normalize(worldNormal);
+    vec3 toEye = normalize(eyePosition - worldPosition);
+    float facing = square(max(dot(normal, toEye), 0.0));
+    float transmission = max(albedo.r, max(albedo.g, albedo.b));
+    vec3 glow = objectColor.rgb * (0.9 + 1.3 * facing) + 0.75 * square(facing);
+    vec3 color = shadeSurface(albedo, finish, normal, toEye, vec2(1.0));
+    color += mix(0.05 * albedo, transmission * glow, glowRatio);
+    color = mix(DIMMED_COLOR + 0.1 * min(color, 1.0), color, objectColor.a);
+    outputColor = vec4(encodeColor(color), 1.0);
+  }
+`;
+
+/** One instance per object. It draws nothing before `setObjectModel`. */
+export function createObjectLayer(uniforms: StageUniforms): Layer {
+  return createLayer(new InstancedBufferGeometry(), {
+    uniforms: { ...uniforms, ...MATERIAL_UNIFORMS },
+    vertexShader,
+    fragmentShader,
+  });
+}
+
+export function setObjectModel(layer: Layer, objectType: ObjectType): void {
+  replaceGeometry(layer, mergePrimitives([createObjectModel(objectType)]));
+}

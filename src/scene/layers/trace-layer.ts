@@ -1,0 +1,121 @@
+import {
+  DoubleSide,
+  DynamicDrawUsage,
+  InstancedInterleavedBuffer,
+  InterleavedBufferAttribute,
+  MathUtils,
+  Uniform,
+} from 'three';
+
+import type { Pose, Simulation } from '@/domain/simulation';
+
+import {
+  createLayer,
+  createQuadGeometry,
+  OVERLAY_BLENDING,
+  replaceGeometry,
+  type Layer,
+} from './layer';
+import { TraceHistory } from './trace-history';
+import type { StageUniforms } from './uniforms';
+
+const POINT_ATTRIBUTES = ['previousPoint', 'startPoint', 'endPoint', 'nextPoint'];
+
+// Each instance is one segment of a ribbon that faces the camera.
+const vertexShader = /* glsl */ `
+  const float HALF_WIDTH = 0.017;
+  uniform int rowLength;
+  uniform float traceLength; // in samples
+  uniform float newestSampleAge; // in samples, from 0 to 1
+  in vec3 position;
+  ${POINT_ATTRIBUTES.map((name) => `in vec3 ${name};`).join('\n')}
+  out vec2 across; // signed distance from the centre line and the half width, in points
+  out vec4 tint;
+
+  vec2 projectToPoints(vec3 point) {
+    vec4 clip = viewProjection * vec4(point, 1.0);
+    return 0.5 * viewSize * clip.xy / clip.w;
+  }
+
+  void main() {
+    bool isEnd = position.x > 0.0;
+    float pointIndex = float(gl_InstanceID % rowLength) + (isEnd ? 1.0 : 0.0);
+    float life = 1.0 - clamp((pointIndex - 1.0 + newestSampleAge) / traceLength, 0.0, 1.0);
+    vec4 color = objectColors[gl_InstanceID / rowLength];
+
+    // The newest sample can coincide with the object, so the head looks one sample further.
+    bool looksAhead = isEnd || pointIndex == 0.0;
+    vec2 tangent = projectToPoints(looksAhead ? nextPoint : endPoint);
+    tangent -= projectToPoints(isEnd ? startPoint : previousPoint);
+    vec2 normal = vec2(-tangent.y, tangent.x) / max(length(tangent), 1e-4);
+
+    float halfWidth = HALF_WIDTH * sqrt(objectScale) * pointsPerMeter * mix(0.1, 1.0, square(life));
+    float feather = 1.0;
+    across = vec2(life > 0.0 ? position.y * (halfWidth + feather) : 0.0, halfWidth);
+    tint = vec4(encodeColor(color.rgb), smoothstep(0.0, 0.75, life) * mix(0.1, 0.88, color.a));
+    gl_Position = viewProjection * vec4(isEnd ? endPoint : startPoint, 1.0);
+    gl_Position.xy += 2.0 * across.x * normal / viewSize * gl_Position.w;
+  }
+`;
+
+const fragmentShader = /* glsl */ `
+  in vec2 across;
+  in vec4 tint;
+
+  void main() {
+    float edgeRatio = min(abs(across.x) / (across.y + 1.0), 1.0);
+    float alpha = tint.a * (1.0 - smoothstep(mix(0.35, 0.0, glowRatio), 1.0, edgeRatio));
+    vec3 color = tint.rgb + 0.35 * glowRatio * tint.a * square(1.0 - edgeRatio);
+    outputColor = vec4(color * alpha, alpha * (1.0 - 0.6 * glowRatio));
+  }
+`;
+
+/** The traces of all objects in one draw call. */
+export class TraceLayer {
+  readonly layer: Layer;
+  private readonly traceUniforms = {
+    rowLength: new Uniform(1),
+    traceLength: new Uniform(1),
+    newestSampleAge: new Uniform(0),
+  };
+  private history = new TraceHistory(0, 0);
+  private buffer = new InstancedInterleavedBuffer(this.history.points, 3);
+
+  constructor(uniforms: StageUniforms) {
+    this.layer = createLayer(createQuadGeometry(), {
+      ...OVERLAY_BLENDING,
+      uniforms: { ...uniforms, ...this.traceUniforms },
+      side: DoubleSide,
+      vertexShader,
+      fragmentShader,
+    });
+  }
+
+  updateTraces(simulation: Simulation, beat: number, pose: Pose, traceBeats: number): void {
+    const { objectCount } = simulation;
+    this.layer.visible = traceBeats > 0;
+    if (!this.layer.visible) return;
+    if (objectCount !== this.history.objectCount || traceBeats !== this.history.traceBeats) {
+      this.replaceHistory(new TraceHistory(objectCount, traceBeats));
+    }
+    this.history.advanceTo(simulation, beat, pose);
+    this.buffer.needsUpdate = true;
+    const samplePosition = beat * this.history.samplesPerBeat;
+    this.traceUniforms.newestSampleAge.value = MathUtils.euclideanModulo(samplePosition, 1);
+  }
+
+  /** expo-gl always uploads a whole buffer, so each history gets one of exactly its size. */
+  private replaceHistory(history: TraceHistory): void {
+    this.history = history;
+    this.buffer = new InstancedInterleavedBuffer(history.points, 3);
+    this.buffer.setUsage(DynamicDrawUsage);
+    const geometry = createQuadGeometry();
+    geometry.instanceCount = history.objectCount * history.rowLength;
+    POINT_ATTRIBUTES.forEach((name, index) => {
+      geometry.setAttribute(name, new InterleavedBufferAttribute(this.buffer, 3, 3 * index));
+    });
+    replaceGeometry(this.layer, geometry);
+    this.traceUniforms.rowLength.value = history.rowLength;
+    this.traceUniforms.traceLength.value = history.traceBeats * history.samplesPerBeat;
+  }
+}

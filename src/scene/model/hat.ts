@@ -1,0 +1,73 @@
+import { createEllipsoid, createTube } from '../geometry/primitives';
+import { createLoft, createProfile } from '../geometry/profile';
+import { deformShape, placeShape, type Shape } from '../geometry/shape';
+
+import { MATERIALS } from './materials';
+import { createPart, type Part } from './part';
+
+const CROWN_RADIUS = 0.112;
+const COLUMN_COUNT = 36;
+
+function createCrown(): Shape {
+  const profile = createProfile(
+    [
+      [0, CROWN_RADIUS],
+      [0.066, CROWN_RADIUS + 0.004],
+      [0.122, 0.08],
+      [0.126, 0],
+    ],
+    3,
+  );
+  return createLoft(profile, COLUMN_COUNT);
+}
+
+/** A brim with a rolled edge, curled up at the sides. */
+function createBrim(): Shape {
+  const profile = createProfile([
+    [-0.004, 0.09],
+    [-0.006, 0.145],
+    [0, 0.165],
+    [0.012, 0.162],
+    [0.004, 0.145],
+    [0.004, 0.1],
+  ]);
+  return deformShape(createLoft(profile, COLUMN_COUNT), (point) => {
+    const overhang = Math.max(0, Math.hypot(point.x, point.z) - CROWN_RADIUS);
+    return point.setY(point.y + 340 * (overhang * point.x) ** 2);
+  });
+}
+
+function createBand(): Shape {
+  const profile = createProfile([
+    [0.002, CROWN_RADIUS + 0.004],
+    [0.03, CROWN_RADIUS + 0.005],
+    [0.035, CROWN_RADIUS + 0.004],
+    [0.036, CROWN_RADIUS - 0.002],
+  ]);
+  return createLoft(profile, COLUMN_COUNT);
+}
+
+function createFeather(): Shape {
+  const vane = createTube(
+    [
+      [0, 0, 0, 0.003],
+      [0.002, 0.04, 0, 0.019],
+      [0.014, 0.08, 0, 0.017],
+      [0.04, 0.112, 0, 0.001],
+    ],
+    8,
+    2,
+  );
+  const flatVane = deformShape(vane, (point) => point.setZ(0.25 * point.z));
+  return placeShape(flatVane, [0.092, 0.02, 0.079], [0, 0.75, -0.12]);
+}
+
+/** A bowler hat. The origin is at the centre of its opening. */
+export function createHatParts(): Part[] {
+  const pin = createEllipsoid([0.092, 0.02, 0.079], [0.009, 0.009, 0.009], 8);
+  return [
+    createPart(MATERIALS.felt, createCrown(), createBrim()),
+    createPart(MATERIALS.waistcoat, createBand()),
+    createPart(MATERIALS.gold, createFeather(), pin),
+  ];
+}

@@ -1,0 +1,125 @@
+import { MathUtils, type Vector3Tuple } from 'three';
+
+import { createEllipsoid, createTube } from '../geometry/primitives';
+import {
+  computeSectionPoint,
+  createLoft,
+  createProfile,
+  projectOntoProfile,
+  sampleRows,
+} from '../geometry/profile';
+import { createRing, FULL_TURN, placeShape, type Shape } from '../geometry/shape';
+
+import { createFaceParts, createIrisParts } from './face';
+import { createHatParts } from './hat';
+import { MATERIALS } from './materials';
+import { createPart, createSymmetricPart, transformParts, type Part } from './part';
+import { HEAD_CENTER } from './proportions';
+
+// Coordinates in this file are relative to the centre of the skull.
+
+const SKULL_PROFILE = createProfile(
+  [
+    [-0.134, 0, 0, 0.03],
+    [-0.131, 0.05, 0.055, 0.026],
+    [-0.098, 0.102, 0.1, 0.012],
+    [-0.045, 0.124, 0.121, 0.003],
+    [0.015, 0.119, 0.121, -0.003],
+    [0.075, 0.113, 0.117, -0.004],
+    [0.125, 0.07, 0.075, -0.008],
+    [0.132, 0, 0, -0.008],
+  ],
+  2,
+);
+
+/** Rows of [angle from the nose, height]: forehead, temple, sideburn, over the ear, nape. */
+const HAIRLINE = [
+  [0, 0.1],
+  [0.75, 0.09],
+  [1.05, 0.05],
+  [1.15, -0.022],
+  [1.35, -0.026],
+  [1.45, 0.02],
+  [1.75, 0.015],
+  [2.1, -0.06],
+  [Math.PI, -0.088],
+];
+const HAIR_TOP = 0.112;
+
+/** Rows of [ratio from the hairline to `HAIR_TOP`, thickness]. */
+const HAIR_LAYERS = [
+  [0, -0.003],
+  [0.02, 0.005],
+  [0.12, 0.01],
+  [0.3, 0.012],
+  [0.5, 0.011],
+  [0.7, 0.005],
+  [1, -0.004],
+];
+
+const HAT_POSITION: Vector3Tuple = [0.006, 0.088, -0.016];
+const HAT_ROTATION: Vector3Tuple = [-0.2, 0, -0.1];
+
+function createHair(): Shape {
+  return HAIR_LAYERS.map(([ratio, thickness]) =>
+    createRing(60, (angle) => {
+      const [, hairlineY] = sampleRows(HAIRLINE, Math.min(angle, FULL_TURN - angle));
+      const section = sampleRows(SKULL_PROFILE, MathUtils.lerp(hairlineY, HAIR_TOP, ratio));
+      return computeSectionPoint(section, angle, thickness);
+    }),
+  );
+}
+
+function createForelocks(): Shape[] {
+  const longLock = createTube(
+    [
+      [0.035, 0.1, 0.076, 0.012],
+      [-0.005, 0.102, 0.098, 0.022],
+      [-0.055, 0.088, 0.094, 0.019],
+      [-0.094, 0.076, 0.072, 0.011],
+      [-0.122, 0.088, 0.062, 0.002],
+    ],
+    10,
+    2,
+  );
+  const shortLock = createTube(
+    [
+      [0.036, 0.098, 0.078, 0.011],
+      [0.07, 0.085, 0.078, 0.016],
+      [0.102, 0.058, 0.054, 0.007],
+    ],
+    10,
+    2,
+  );
+  return [longLock, shortLock];
+}
+
+function placeAtEar(shape: Shape): Shape {
+  return placeShape(shape, [0.126, -0.012, -0.004], [0, 0.75, -0.15]);
+}
+
+function placeOnNeck(shape: Shape): Shape {
+  return placeShape(shape, [0, HEAD_CENTER.y, HEAD_CENTER.z]);
+}
+
+function projectOntoSkull(shape: Shape): Shape {
+  return projectOntoProfile(shape, SKULL_PROFILE);
+}
+
+export function createHeadParts(): Part[] {
+  const ear = createEllipsoid([0, 0, 0], [0.023, 0.03, 0.011], 16);
+  const innerEar = createEllipsoid([0.002, 0, 0.008], [0.012, 0.018, 0.004]);
+  const parts = [
+    createPart(MATERIALS.skin, createLoft(SKULL_PROFILE, 40)),
+    createSymmetricPart(MATERIALS.skin, placeAtEar(ear)),
+    createSymmetricPart(MATERIALS.flushedSkin, placeAtEar(innerEar)),
+    createPart(MATERIALS.hair, createHair(), ...createForelocks()),
+    ...transformParts(createFaceParts(), projectOntoSkull),
+    ...transformParts(createHatParts(), (shape) => placeShape(shape, HAT_POSITION, HAT_ROTATION)),
+  ];
+  return transformParts(parts, placeOnNeck);
+}
+
+export function createEyeParts(): Part[] {
+  return transformParts(createIrisParts(), (shape) => placeOnNeck(projectOntoSkull(shape)));
+}

@@ -1,0 +1,34 @@
+export interface SurfaceMaterial {
+  /** sRGB hex. */
+  color: string;
+  /** Strength and tightness of the highlight, from 0 (cloth) to 1 (lacquer). */
+  gloss: number;
+  /** How far light bleeds past the terminator, from 0 (opaque) to 1 (skin). */
+  translucency: number;
+}
+
+function defineMaterial(color: string, gloss = 0, translucency = 0): SurfaceMaterial {
+  return { color, gloss, translucency };
+}
+
+/** The costume is muted so that the juggled objects are the brightest things on stage. */
+export const MATERIALS = {
+  skin: defineMaterial('#D9A07C', 0.16, 1),
+  flushedSkin: defineMaterial('#D68C6E', 0.26, 1),
+  hair: defineMaterial('#4A2A20', 0.3),
+  eyeWhite: defineMaterial('#F4EEE8', 0.3, 0.5),
+  iris: defineMaterial('#21141A', 0.5),
+  mouth: defineMaterial('#5C1F28'),
+  shirt: defineMaterial('#B9B3CC', 0, 0.3),
+  linen: defineMaterial('#D3CDDD', 0, 0.3),
+  waistcoat: defineMaterial('#662A4A', 0.1),
+  satin: defineMaterial('#41193A', 0.35),
+  wool: defineMaterial('#34365E', 0.06),
+  felt: defineMaterial('#2B2A4C', 0.22),
+  gold: defineMaterial('#C99A45', 0.55),
+  leather: defineMaterial('#7A4429', 0.75),
+  rubber: defineMaterial('#2A2536', 0.2),
+  /** Replaced by the colour of each object. */
+  objectShell: defineMaterial('#FFFFFF', 0.7, 0.7),
+  objectTrim: defineMaterial('#ECE8F2', 0.5, 0.4),
+};

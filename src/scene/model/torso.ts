@@ -1,0 +1,65 @@
+import { createEllipsoid } from '../geometry/primitives';
+import { computeSectionPoint, createLoft, createProfile } from '../geometry/profile';
+import { createRing, placeShape, type Shape } from '../geometry/shape';
+
+import { MATERIALS } from './materials';
+import { createPart, createSymmetricPart, transformParts, type Part } from './part';
+import { JOINT_HEIGHTS } from './proportions';
+import { createWaistcoatParts, TORSO_PROFILE } from './waistcoat';
+
+// Heights in this file are above the floor.
+
+const BOW_TIE_Y = 1.474;
+const BOW_TIE_Z = 0.076;
+
+/** Only the chest of the shirt shows, through the neckline of the waistcoat. */
+function createShirtFront(): Shape {
+  return TORSO_PROFILE.filter(([y]) => y > 1.2).map((section) =>
+    createRing(24, (angle) => computeSectionPoint(section, angle, 0.008 * Math.cos(angle) - 0.011)),
+  );
+}
+
+function createCollar(): Shape {
+  const profile = createProfile([
+    [1.462, 0.068, 0.072],
+    [1.505, 0.06, 0.062],
+    [1.516, 0.058, 0.06],
+    [1.514, 0.044],
+  ]);
+  return createLoft(profile, 24);
+}
+
+function createNeck(): Shape {
+  const profile = createProfile([
+    [1.49, 0.049],
+    [1.53, 0.046],
+    [1.59, 0.052],
+  ]);
+  return createLoft(profile, 20);
+}
+
+function createBowTieWing(): Shape {
+  const profile = createProfile(
+    [
+      [0, 0.007, 0.006],
+      [0.028, 0.021, 0.013],
+      [0.06, 0.034, 0.012],
+      [0.063, 0, 0],
+    ],
+    2,
+  );
+  return placeShape(createLoft(profile, 12), [0, BOW_TIE_Y, BOW_TIE_Z], [-0.35, 0, -Math.PI / 2]);
+}
+
+export function createTorsoParts(): Part[] {
+  const knot = createEllipsoid([0, BOW_TIE_Y, BOW_TIE_Z + 0.005], [0.013, 0.015, 0.013]);
+  const parts = [
+    createPart(MATERIALS.skin, createNeck()),
+    createPart(MATERIALS.shirt, createShirtFront()),
+    createPart(MATERIALS.linen, createCollar()),
+    createPart(MATERIALS.gold, knot),
+    createSymmetricPart(MATERIALS.gold, createBowTieWing()),
+    ...createWaistcoatParts(),
+  ];
+  return transformParts(parts, (shape) => placeShape(shape, [0, -JOINT_HEIGHTS.waist, 0]));
+}

@@ -1,0 +1,143 @@
+import { MathUtils, type Vector3 } from 'three';
+
+import { createEllipsoid, createTube } from '../geometry/primitives';
+import {
+  computeSectionPoint,
+  createProfile,
+  projectOntoProfile,
+  roundCorners,
+  sampleRows,
+} from '../geometry/profile';
+import { createRing, FULL_TURN, listRatios, type Shape } from '../geometry/shape';
+
+import { MATERIALS } from './materials';
+import { createPart, createSymmetricPart, transformParts, type Part } from './part';
+
+// Heights in this file are above the floor.
+
+/** The outer surface of the waistcoat. */
+export const TORSO_PROFILE = createProfile(
+  [
+    [0.9, 0.174, 0.128],
+    [0.98, 0.162, 0.12, 0.002],
+    [1.08, 0.142, 0.11, 0.004],
+    [1.2, 0.155, 0.119, 0.004],
+    [1.32, 0.176, 0.122],
+    [1.41, 0.184, 0.1, -0.006],
+    [1.456, 0.17, 0.08, -0.008],
+    [1.482, 0.1, 0.066, -0.008],
+    [1.498, 0.056, 0.054, -0.006],
+  ],
+  2,
+);
+
+const NECKLINE_BOTTOM = 1.235;
+const NECKLINE_TOP = 1.498;
+/** Below this height the rings bend to follow `HEM`. */
+const HEM_BLEND_TOP = 1.1;
+const FABRIC_THICKNESS = 0.012;
+
+/** Rows of [height, half width of the opening, width of the lapel]. */
+const NECKLINE = roundCorners(
+  [
+    [NECKLINE_BOTTOM, 0, 0.004],
+    [1.31, 0.04, 0.032],
+    [1.41, 0.066, 0.05],
+    [1.47, 0.064, 0.03],
+    [NECKLINE_TOP, 0.054, 0.004],
+  ],
+  1,
+);
+
+/** Rows of [angle from the front, height]: the notch, the point, the side and the back. */
+const HEM = [
+  [0, 0.985],
+  [0.26, 0.925],
+  [0.7, 0.962],
+  [1.4, 0.985],
+  [Math.PI, 0.975],
+];
+
+function computeFrontAngle(section: number[], x: number): number {
+  return Math.asin(Math.min(1, x / section[1]));
+}
+
+function createHemRing(ratio: number, offset: number): Vector3[] {
+  return listRatios(49).map((columnRatio) => {
+    const angle = FULL_TURN * columnRatio;
+    const [, hemY] = sampleRows(HEM, Math.min(angle, FULL_TURN - angle));
+    const section = sampleRows(TORSO_PROFILE, MathUtils.lerp(hemY, HEM_BLEND_TOP, ratio));
+    return computeSectionPoint(section, angle, offset);
+  });
+}
+
+/** Runs from one edge of the neckline to the other. The closing chord is hidden in the shirt. */
+function createChestRing(section: number[]): Vector3[] {
+  const edgeAngle = computeFrontAngle(section, sampleRows(NECKLINE, section[0])[1]);
+  return listRatios(49).map((ratio) => {
+    const isEdge = edgeAngle > 0 && (ratio === 0 || ratio === 1);
+    const angle = MathUtils.lerp(edgeAngle, FULL_TURN - edgeAngle, ratio);
+    return computeSectionPoint(section, angle, isEdge ? -FABRIC_THICKNESS : 0);
+  });
+}
+
+function createBody(): Shape {
+  return [
+    createHemRing(0, -2 * FABRIC_THICKNESS),
+    ...[0, 0.04, 0.25, 0.5, 0.75, 1].map((ratio) => createHemRing(ratio, 0)),
+    ...TORSO_PROFILE.filter(([y]) => y > HEM_BLEND_TOP).map(createChestRing),
+  ];
+}
+
+function createLapel(): Shape {
+  return listRatios(18).map((ratio) => {
+    const y = MathUtils.lerp(NECKLINE_BOTTOM, NECKLINE_TOP, Math.sin((ratio * Math.PI) / 2));
+    const section = sampleRows(TORSO_PROFILE, y);
+    const [, edgeX, width] = sampleRows(NECKLINE, y);
+    return createRing(10, (angle) => {
+      const x = edgeX + width * (0.4 + 0.5 * Math.sin(angle));
+      const offset = 0.002 + 0.006 * Math.cos(angle);
+      return computeSectionPoint(section, computeFrontAngle(section, x), offset);
+    });
+  });
+}
+
+/** Buttons, pockets and watch chain, with z above the fabric. */
+function createTrimParts(): Part[] {
+  const buttons = [1.02, 1.083, 1.146, 1.209].map((y) =>
+    createEllipsoid([0, y, 0.003], [0.0095, 0.0095, 0.005]),
+  );
+  const placket = createTube(
+    listRatios(6).map((ratio) => [0, MathUtils.lerp(0.987, NECKLINE_BOTTOM, ratio), 0, 0.002]),
+    6,
+    0,
+  );
+  const pocket = createTube([
+    [0.058, 1.078, 0, 0.005],
+    [0.088, 1.082, 0, 0.005],
+    [0.112, 1.087, 0, 0.005],
+  ]);
+  const chain = createTube(
+    [
+      [0, 1.083, 0.003, 0.002],
+      [0.022, 1.03, 0.004, 0.002],
+      [0.068, 1.026, 0.004, 0.002],
+      [0.086, 1.078, 0.005, 0.002],
+    ],
+    6,
+    2,
+  );
+  return [
+    createPart(MATERIALS.gold, ...buttons, chain),
+    createPart(MATERIALS.satin, placket),
+    createSymmetricPart(MATERIALS.satin, pocket),
+  ];
+}
+
+export function createWaistcoatParts(): Part[] {
+  return [
+    createPart(MATERIALS.waistcoat, createBody()),
+    createSymmetricPart(MATERIALS.satin, createLapel()),
+    ...transformParts(createTrimParts(), (shape) => projectOntoProfile(shape, TORSO_PROFILE)),
+  ];
+}
