@@ -1,0 +1,50 @@
+import { useEffect } from 'react';
+
+import { listThrows, type Simulation } from '@/domain/simulation';
+import type { Hand } from '@/domain/siteswap';
+import { useServices } from '@/services/services-context';
+import { createCueScheduler } from '@/state/cue-scheduler';
+import { useStores } from '@/state/stores-context';
+
+import type { BeatClock } from './use-beat-clock';
+
+function listReleasingHands(simulation: Simulation, beatIndex: number): Hand[] {
+  const releases = listThrows(simulation, beatIndex, beatIndex + 1).filter(({ isHold }) => !isHold);
+  return [...new Set(releases.map(({ hand }) => hand))];
+}
+
+function useAudioSession(isActive: boolean): void {
+  const { audio } = useServices();
+  const { toasts } = useStores();
+  useEffect(() => {
+    if (!isActive) return undefined;
+    audio.resume().catch(() => {
+      toasts.showToast({ message: 'Sound is not available right now', tone: 'error' });
+    });
+    return () => void audio.suspend();
+  }, [audio, isActive, toasts]);
+}
+
+/** Plays the cues that the settings of `simulation` switch on. `beatsPerSecond` is 0 when stopped. */
+export function useCues(clock: BeatClock, simulation: Simulation, beatsPerSecond: number): void {
+  const { audio, haptics } = useServices();
+  const hasSound = simulation.settings.soundOn && beatsPerSecond > 0;
+  const hasHaptics = simulation.settings.hapticOn && beatsPerSecond > 0;
+
+  useEffect(() => {
+    if (!hasSound && !hasHaptics) return undefined;
+    const scheduler = createCueScheduler({
+      audio: hasSound ? audio : null,
+      haptics: hasHaptics ? haptics : null,
+      beatsPerSecond,
+      listReleasingHands: (beatIndex) => listReleasingHands(simulation, beatIndex),
+    });
+    const unsubscribe = clock.subscribe(scheduler.advance);
+    return () => {
+      unsubscribe();
+      scheduler.cancel();
+    };
+  }, [audio, beatsPerSecond, clock, haptics, hasHaptics, hasSound, simulation]);
+
+  useAudioSession(hasSound);
+}

@@ -1,0 +1,46 @@
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import VideoOff from 'lucide-react-native/icons/video-off';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Insets } from '@/scene';
+import { SPACING } from '@/theme/metrics';
+import { Button } from '@/ui/button';
+import { Icon } from '@/ui/icon';
+import { Text } from '@/ui/text';
+import { ColorSchemeContext } from '@/ui/theme';
+
+interface SceneFailureProps {
+  insets: Insets;
+  onRetry: () => void;
+}
+
+export function SceneFailure({ insets, onRetry }: SceneFailureProps): ReactNode {
+  return (
+    <ColorSchemeContext value="dark">
+      <View style={[styles.container, insets]}>
+        <Icon icon={VideoOff} color="textSecondary" size={28} />
+        <Text role="alert" variant="bodyStrong" align="center" maxFontSizeMultiplier={1.4}>
+          The juggler could not be drawn
+        </Text>
+        <Button
+          label="Try again"
+          icon={RotateCw}
+          variant="secondary"
+          size="small"
+          onPress={onRetry}
+        />
+      </View>
+    </ColorSchemeContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    position: 'absolute',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+  },
+});

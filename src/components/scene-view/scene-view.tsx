@@ -1,0 +1,142 @@
+import { type ReactNode, type Ref, useEffect, useImperativeHandle, useMemo, useState } from 'react';
+import {
+  type LayoutChangeEvent,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { useReducedMotion } from 'react-native-reanimated';
+import { shallow } from 'zustand/shallow';
+
+import type { PatternSettings, Simulation } from '@/domain/simulation';
+import {
+  type Appearance,
+  type CameraView,
+  getDefaultCameraView,
+  type Insets,
+  type Size,
+} from '@/scene';
+import { STAGE_COLORS } from '@/theme/colors';
+
+import { createCameraGesture } from './camera-gesture';
+import { GlSurface } from './gl-surface';
+import { createSceneController, type SceneController } from './scene-controller';
+import { SceneFailure } from './scene-failure';
+import type { BeatClock } from '../player/use-beat-clock';
+import { useIsScreenVisible } from '../player/use-is-screen-visible';
+
+const NO_INSETS: Insets = { top: 0, right: 0, bottom: 0, left: 0 };
+
+export type SceneViewHandle = Pick<SceneController, 'resetCamera' | 'startRecording'>;
+
+interface SceneViewProps {
+  /** Describes the picture for screen readers. */
+  label: string;
+  simulation: Simulation;
+  clock: BeatClock;
+  /** Overrides what the settings of `simulation` specify. */
+  appearance?: Partial<Appearance>;
+  /** Defaults to the view that suits the object type. */
+  cameraView?: CameraView;
+  /** Points that controls cover. Change these rather than the view's size, which restarts GL. */
+  insets?: Insets;
+  /** Enables the camera gestures. */
+  isInteractive?: boolean;
+  /** Defaults to filling the parent. */
+  style?: StyleProp<ViewStyle>;
+  ref?: Ref<SceneViewHandle>;
+}
+
+function getAppearance(settings: PatternSettings): Appearance {
+  const { objectType, colors, lighting, traceOn } = settings;
+  const traceBeats = traceOn ? settings.traceBeats : 0;
+  return {
+    objectType,
+    colors,
+    lighting,
+    traceBeats,
+    showsThrowNumbers: false,
+    followedObjectIndex: null,
+  };
+}
+
+/** Returns the previous `value` for as long as the new one has the same fields. */
+function useShallowStableValue<Value>(value: Value): Value {
+  const [stableValue, setStableValue] = useState(value);
+  if (!shallow(value, stableValue)) setStableValue(value);
+  return stableValue;
+}
+
+/** Draws `simulation` at the beat of `clock`, without a React render per frame. */
+export function SceneView(props: SceneViewProps): ReactNode {
+  const {
+    label,
+    simulation,
+    clock,
+    isInteractive = true,
+    style = StyleSheet.absoluteFill,
+    ref,
+  } = props;
+  const appearance = useShallowStableValue({
+    ...getAppearance(simulation.settings),
+    ...props.appearance,
+  });
+  const insets = useShallowStableValue(props.insets ?? NO_INSETS);
+  const cameraView = props.cameraView ?? getDefaultCameraView(appearance.objectType);
+  const isVisible = useIsScreenVisible();
+  const isMotionReduced = useReducedMotion();
+  const [size, setSize] = useState<Size | null>(null);
+  const [hasFailed, setHasFailed] = useState(false);
+
+  const controller = useMemo(() => {
+    function reportFailure(error: unknown): void {
+      console.error('SceneView failed to draw', error);
+      setHasFailed(true);
+    }
+    return createSceneController({ clock, isMotionReduced, onFailure: reportFailure });
+  }, [clock, isMotionReduced]);
+  const gesture = useMemo(() => createCameraGesture(controller), [controller]);
+
+  useImperativeHandle(ref, () => controller, [controller]);
+  useEffect(() => clock.subscribe(controller.drawFrame), [clock, controller]);
+  useEffect(() => controller.setVisible(isVisible), [controller, isVisible]);
+  useEffect(() => {
+    controller.setContent({ simulation, appearance, insets, cameraView });
+  }, [appearance, cameraView, controller, insets, simulation]);
+
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // Rounding hides subpixel changes, and a collapsed view keeps its surface.
+    const [width, height] = [Math.round(layout.width), Math.round(layout.height)];
+    if (width > 0 && height > 0) setSize({ width, height });
+  }
+
+  const picture = (
+    <View
+      accessible
+      role="img"
+      aria-label={label}
+      collapsable={false}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+  return (
+    <View testID="scene-view" onLayout={handleLayout} style={[styles.container, style]}>
+      {hasFailed ? (
+        <SceneFailure insets={insets} onRetry={() => setHasFailed(false)} />
+      ) : (
+        <>
+          {size && (
+            <GlSurface key={`${size.width}x${size.height}`} controller={controller} size={size} />
+          )}
+          {isInteractive ? <GestureDetector gesture={gesture}>{picture}</GestureDetector> : picture}
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { overflow: 'hidden', backgroundColor: STAGE_COLORS.edge },
+});
