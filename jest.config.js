@@ -1,7 +1,14 @@
 // A zone with daylight saving, for the tests of local days. A test cannot change it from its sandbox.
 process.env.TZ = 'Europe/Berlin';
 
-const HEADLESS_DIRECTORIES = ['src/domain', 'src/scene', 'src/storage', 'plugins'];
+const HEADLESS_DIRECTORIES = [
+  'src/domain',
+  'src/scene',
+  'src/state',
+  'src/storage',
+  'src/theme',
+  'plugins',
+];
 
 /** Packages that publish untranspiled source or only ES modules for the `react-native` condition. */
 const TRANSPILED_PACKAGES = [
@@ -26,11 +33,15 @@ function createPlatformProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/{src,test}/**/*.test.ts?(x)'],
-    testPathIgnorePatterns: HEADLESS_DIRECTORIES.map((directory) => `<rootDir>/${directory}/`),
+    testPathIgnorePatterns: HEADLESS_DIRECTORIES.map(
+      (directory) => `<rootDir>/${directory}/.*\\.ts$`,
+    ),
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFilesAfterEnv: ['<rootDir>/test/jest-setup.ts'],
     moduleNameMapper: {
       ...pathAliases,
+      // Metro reads these packages from source; the worklets of their CommonJS builds do not run.
+      '^(@gorhom/bottom-sheet|react-native-reorderable-list)$': '<rootDir>/node_modules/$1/src',
       '^lucide-react-native/icons/(.*)$':
         '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
     },

@@ -1,9 +1,18 @@
 import '@expo/metro-runtime';
 
+import { Platform } from 'react-native';
+
 import { registerApp } from '@/register-app';
 
+import { redirectBrowserLink } from './browser-link';
+import { preventClippedViewScrolling } from './browser-scrolling';
 import { DevControls } from './dev-controls';
 import { createDevServices } from './dev-services';
+
+if (Platform.OS === 'web') {
+  preventClippedViewScrolling();
+  redirectBrowserLink();
+}
 
 const devServices = createDevServices();
 

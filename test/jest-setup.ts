@@ -21,3 +21,9 @@ beforeAll(() =>
     'worklet';
   }),
 );
+
+// The test renderer has no native node handles, which the bottom sheet reports on every mount.
+const logWarning = console.warn;
+console.warn = (message, ...details) => {
+  if (message !== "Couldn't find the scrollable node handle id!") logWarning(message, ...details);
+};

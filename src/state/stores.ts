@@ -2,10 +2,12 @@ import type { Favorite } from '@/domain/favorites';
 import type { Services } from '@/services/services';
 
 import { type CheckoutStore, createCheckoutStore } from './checkout-store';
+import { createCurrentPatternStore, type CurrentPatternStore } from './current-pattern-store';
 import { createEntitlementStore, type EntitlementStore } from './entitlement-store';
 import { createFavoritesStore, type FavoritesStore } from './favorites-store';
 import { createPersistence, type Persistence } from './persistence';
 import { createPreferencesStore, type PreferencesStore } from './preferences-store';
+import { createRecentsStore, type RecentsStore } from './recents-store';
 import type { ShareRequest } from './share-request';
 import { createSheetStore, type SheetStore } from './sheet-store';
 import { createSnapshotStore, type SnapshotStore } from './snapshot-store';
@@ -15,10 +17,12 @@ import { createWorkoutStores, type WorkoutStores } from './workout-stores';
 
 export interface Stores extends WorkoutStores {
   checkout: CheckoutStore;
+  currentPattern: CurrentPatternStore;
   entitlement: EntitlementStore;
   favorites: FavoritesStore;
   persistence: Persistence;
   preferences: PreferencesStore;
+  recents: RecentsStore;
   renameSheet: SheetStore<Favorite>;
   shareSheet: SheetStore<ShareRequest>;
   snapshots: SnapshotStore;
@@ -33,13 +37,18 @@ export function createStores(services: Services): Stores {
   const toasts = createToastStore();
   const entitlement = createEntitlementStore({ persistence, purchase, clock });
   const unlock = createUnlockStore(entitlement);
+  const favorites = createFavoritesStore(persistence, unlock, services);
+  const preferences = createPreferencesStore(persistence);
+  const recents = createRecentsStore(persistence, clock);
   return {
     ...createWorkoutStores(persistence, services),
     checkout: createCheckoutStore({ entitlement, toasts, purchase }),
+    currentPattern: createCurrentPatternStore({ favorites, preferences, recents, unlock }),
     entitlement,
-    favorites: createFavoritesStore(persistence, unlock, services),
+    favorites,
     persistence,
-    preferences: createPreferencesStore(persistence),
+    preferences,
+    recents,
     renameSheet: createSheetStore(),
     shareSheet: createSheetStore(),
     snapshots: createSnapshotStore(services.files),

@@ -20,6 +20,9 @@ const DARK_COLORS = {
   errorSurface: '#3A2136',
   destructive: '#C92F3D',
   onDestructive: '#FFFFFF',
+  /** Swipe actions, with `onDestructive` on them. */
+  neutralAction: '#56527A',
+  infoAction: '#2F66C8',
   favorite: '#FF5D5D',
   thumb: '#FFFFFF',
 };

@@ -10,8 +10,9 @@ interface ChipProps {
   label: string;
   onPress: () => void;
   accessibilityLabel?: string;
-  /** When defined, the chip is one option of a single choice. */
+  /** When defined, the chip is one option of a choice, and has `role`. */
   isSelected?: boolean;
+  role?: 'radio' | 'checkbox';
   /** Sets the label in the notation typeface. */
   isNotation?: boolean;
 }
@@ -21,13 +22,14 @@ export function Chip({
   onPress,
   accessibilityLabel = label,
   isSelected,
+  role = 'radio',
   isNotation = false,
 }: ChipProps): ReactNode {
   const styles = useStyles();
   return (
     <Touchable
       label={accessibilityLabel}
-      role={isSelected === undefined ? 'button' : 'radio'}
+      role={isSelected === undefined ? 'button' : role}
       aria-checked={isSelected}
       onPress={() => onPress()}
       style={[styles.chip, isSelected && styles.selected]}

@@ -6,6 +6,7 @@ import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { applyOrientationLock } from '@/components/player/screen-orientation';
 import { StoresContext } from '@/state/stores-context';
 import { DISPLAY_FONT_FAMILY } from '@/theme/typography';
 import { SheetHost } from '@/ui/sheet-host';
@@ -15,13 +16,15 @@ import { ToastHost } from './toast-host';
 import { useLoadedStores } from './use-loaded-stores';
 import { useRouteColorScheme } from './use-route-color-scheme';
 
-export function RootLayout(): ReactNode {
+/** `children` are the sheets that any screen can open. */
+export function RootLayout({ children }: { children: ReactNode }): ReactNode {
   const colors = useColors();
   const routeColorScheme = useRouteColorScheme();
   const stores = useLoadedStores();
   const [isFontLoaded, fontError] = useFonts({ [DISPLAY_FONT_FAMILY]: SpaceGrotesk_700Bold });
   const isReady = stores !== null && (isFontLoaded || fontError !== null);
 
+  useEffect(() => applyOrientationLock(), []);
   useEffect(() => {
     if (isReady) hideSplashScreen();
   }, [isReady]);
@@ -38,6 +41,7 @@ export function RootLayout(): ReactNode {
               contentStyle: { backgroundColor: colors.background },
             }}
           />
+          <ColorSchemeContext value={routeColorScheme}>{children}</ColorSchemeContext>
         </SheetHost>
         <ColorSchemeContext value="dark">
           <ToastHost />
