@@ -6,7 +6,7 @@ const VOID_METHODS = `
   bindTexture bindVertexArray blendEquation blendFuncSeparate bufferData bufferSubData clear
   clearColor clearDepth clearStencil colorMask compileShader cullFace depthFunc depthMask disable
   drawBuffers enable enableVertexAttribArray framebufferRenderbuffer framebufferTexture2D frontFace
-  pixelStorei readPixels renderbufferStorage scissor texImage2D texImage3D
+  pixelStorei readPixels renderbufferStorage scissor stencilMask texImage2D texImage3D
   texParameteri texStorage2D texSubImage2D uniform1f uniform1i uniform2f uniform2fv uniform3f
   uniform3fv uniform4fv uniformMatrix4fv useProgram vertexAttribDivisor vertexAttribPointer viewport
 `
