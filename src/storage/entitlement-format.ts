@@ -1,9 +1,9 @@
-import { entitlementSchema, FREE_ENTITLEMENT } from '@/domain/entitlement';
+import { EntitlementSchema, FREE_ENTITLEMENT } from '@/domain/entitlement';
 
 import { defineFieldsFormat } from './stored-format';
 
 export const ENTITLEMENT_FORMAT = defineFieldsFormat({
   key: 'entitlement',
-  schema: entitlementSchema,
+  schema: EntitlementSchema,
   defaultValue: FREE_ENTITLEMENT,
 });

@@ -5,7 +5,7 @@ const ABSENCE_CONFIRMATION_MS = 24 * 60 * 60 * 1000;
 
 const nullableTimestampSchema = v.nullable(v.pipe(v.string(), v.isoTimestamp()));
 
-export const entitlementSchema = v.object({
+export const EntitlementSchema = v.object({
   pro: v.boolean(),
   purchasedAt: nullableTimestampSchema,
   lastVerifiedAt: nullableTimestampSchema,
@@ -13,7 +13,7 @@ export const entitlementSchema = v.object({
   absentSince: nullableTimestampSchema,
 });
 
-export type Entitlement = v.InferOutput<typeof entitlementSchema>;
+export type Entitlement = v.InferOutput<typeof EntitlementSchema>;
 
 export const FREE_ENTITLEMENT: Entitlement = {
   pro: false,
