@@ -1,0 +1,20 @@
+import config from '../app.config';
+
+const viroIndex = config.plugins.findIndex((plugin) => plugin[0] === '@reactvision/react-viro');
+
+test("Viro's cloud provider and telemetry are off, and it has no other option such as a key", () => {
+  expect(config.plugins[viroIndex][1]).toEqual({
+    provider: 'none',
+    telemetry: false,
+    android: { xRMode: ['AR'] },
+    ios: { cameraUsagePermission: expect.any(String) },
+  });
+});
+
+test('the Viro corrections are listed immediately before Viro', () => {
+  expect(config.plugins[viroIndex - 1]).toBe('./plugins/with-viro-corrections');
+});
+
+test("expo-iap's verification service has no key", () => {
+  expect(JSON.stringify(config)).not.toMatch(/iapkit/i);
+});

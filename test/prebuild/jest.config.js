@@ -1,0 +1,1 @@
+module.exports = { rootDir: '../..', roots: ['<rootDir>/test/prebuild'], testTimeout: 180_000 };
