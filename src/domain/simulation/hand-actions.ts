@@ -79,8 +79,3 @@ export function findLeadThrow(throws: readonly LinkedThrow[]): LinkedThrow | nul
     return !isHold && value > (leadThrow?.scheduled.value ?? 0) ? candidate : leadThrow;
   }, null);
 }
-
-/** True for a hand-across: a 1 or a 2x. */
-export function isPass({ scheduled }: LinkedThrow): boolean {
-  return scheduled.isCrossing && scheduled.value <= 2;
-}

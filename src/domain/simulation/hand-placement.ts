@@ -1,8 +1,9 @@
 import type { Hand } from '@/domain/siteswap';
 
 import { getShoulderPosition, SIDE_SIGNS } from './dimensions';
-import { findLeadThrow, isPass } from './hand-actions';
+import { findLeadThrow } from './hand-actions';
 import type { HandAction, LinkedThrow } from './hand-actions';
+import { isPass } from './hand-styles/pattern-filters';
 import type { HandStyle, StylePoint, StyleStep } from './hand-styles/types';
 import { computeDistance, computeModulo, convertToRadians } from './math';
 import { METERS_PER_CENTIMETER } from './motion-parameters';
@@ -33,8 +34,10 @@ export function computeCatchPlacement(parameters: MotionParameters, action: Hand
   if (!arrival) return computeCarryPlacement(parameters, action.hand, style.rest ?? stepPoint);
 
   const point =
-    isPass(arrival) && style.pass ? style.pass.catch : widenPoint(style, stepPoint, arrival);
-  const stance = isPass(arrival) ? handling.stances.carry : handling.stances.catch;
+    isPass(arrival.scheduled) && style.pass
+      ? style.pass.catch
+      : widenPoint(style, stepPoint, arrival);
+  const stance = isPass(arrival.scheduled) ? handling.stances.carry : handling.stances.catch;
   const placement = convertPoint(parameters, action.hand, point, stance);
   applyLaneOffset(placement, parameters, action.arrivals);
   return clampToReach(placement, action.hand);
@@ -73,9 +76,10 @@ export function countTurns({ scheduled: { value } }: LinkedThrow): number {
 }
 
 function findPassReleasePoint({ pass }: HandStyle, leadThrow: LinkedThrow): StylePoint | undefined {
-  if (isPass(leadThrow)) return pass?.release;
+  if (isPass(leadThrow.scheduled)) return pass?.release;
   const arrival = findLeadThrow(leadThrow.source.arrivals);
-  return arrival && isPass(arrival) ? pass?.nextRelease : undefined;
+  const isReturn = arrival && isPass(arrival.scheduled) && leadThrow.scheduled.isCrossing;
+  return isReturn ? pass?.returnRelease : undefined;
 }
 
 function widenPoint(style: HandStyle, point: StylePoint, { scheduled }: LinkedThrow): StylePoint {

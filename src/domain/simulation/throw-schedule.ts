@@ -1,4 +1,4 @@
-import { getSlotIndex, listOrbits } from '@/domain/siteswap';
+import { getSlotIndex, listOrbits, rankThrow } from '@/domain/siteswap';
 import type { Hand, Siteswap, Throw, ThrowPosition } from '@/domain/siteswap';
 
 import { computeModulo } from './math';
@@ -125,8 +125,4 @@ export function getGripIndex(
 ): number {
   const ranks = slots[slotIndex].map(rankThrow);
   return ranks.filter((rank, index) => (rank - ranks[throwIndex] || index - throwIndex) < 0).length;
-}
-
-function rankThrow({ value, isCrossing, isHold }: Throw): number {
-  return isHold ? 0 : 2 * value + Number(isCrossing);
 }

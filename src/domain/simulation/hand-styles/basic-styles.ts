@@ -1,11 +1,12 @@
+import { createNotationFilter, hasOnlyThrees, isShowerLike } from './pattern-filters';
 import type { HandStyle, StyleStep } from './types';
 
-const INSIDE_THROW: StyleStep = { catch: [32, 3], release: [10, 0, 0, 12] };
-const OUTSIDE_THROW: StyleStep = { catch: [10, 0], release: [32, 3, 0, 20] };
+const INSIDE_THROW: StyleStep = { catch: [32, 3], release: [11, 0, 0, 12] };
+const OUTSIDE_THROW: StyleStep = { catch: [11], release: [32, 3, 0, 20] };
 
 /** Shared by the styles that adapt to any throw value. */
 const ADAPTIVE_OPTIONS = {
-  pass: { release: [18, 0, 0, 55], catch: [18, 0, 0, 45], nextRelease: [22, 0, 0, 10] },
+  pass: { release: [18, 0, 0, 55], catch: [18, 0, 0, 45] },
   rest: [25, -3],
   widensWithHeight: true,
 } as const satisfies Partial<HandStyle>;
@@ -16,9 +17,10 @@ export const NORMAL_STYLE: HandStyle = {
   fits: () => true,
   steps: [INSIDE_THROW],
   ...ADAPTIVE_OPTIONS,
+  pass: { ...ADAPTIVE_OPTIONS.pass, returnRelease: [27, 2, 0, 15] },
 };
 
-/** Styles that keep the arms uncrossed and suit a family of patterns. */
+/** Styles that move the cascade or fountain without crossing the arms. */
 export const BASIC_STYLES: readonly HandStyle[] = [
   NORMAL_STYLE,
   {
@@ -27,6 +29,69 @@ export const BASIC_STYLES: readonly HandStyle[] = [
     fits: () => true,
     steps: [OUTSIDE_THROW],
     ...ADAPTIVE_OPTIONS,
-    pass: { release: [16, 0, 0, 55], catch: [20, 0, 0, 45] },
+  },
+  {
+    id: 'half-shower',
+    label: 'Half shower',
+    fits: isShowerLike,
+    steps: [
+      { catch: [16, -4], release: [34, 12, 0, 25] },
+      { catch: [34, 12], release: [14, -4, 0, 12] },
+    ],
+    ...ADAPTIVE_OPTIONS,
+  },
+  {
+    id: 'tennis',
+    label: 'Tennis',
+    fits: hasOnlyThrees,
+    steps: [
+      { catch: [38, 18], release: [42, 20, 0, 25] },
+      { catch: [25, -2], release: [8, -4, 0, 12] },
+      { catch: [25, -2], release: [8, -4, 0, 12] },
+    ],
+  },
+  {
+    id: 'fountain-tennis',
+    label: 'Tennis',
+    fits: createNotationFilter('53444'),
+    steps: [
+      { catch: [46, 8], release: [48, 10, 0, 25] },
+      INSIDE_THROW,
+      INSIDE_THROW,
+      INSIDE_THROW,
+      INSIDE_THROW,
+    ],
+  },
+  {
+    id: 'wide',
+    label: 'Wide',
+    fits: ({ maxThrow }) => maxThrow > 2,
+    steps: [{ catch: [60, 10, -5], release: [38, 4, -3, 20] }],
+    pass: { release: [30, 2, 0, 55], catch: [32, 2, 0, 45] },
+    rest: [46, 2, -4],
+  },
+  {
+    id: 'overhead',
+    label: 'Overhead',
+    fits: ({ maxThrow }) => maxThrow > 2,
+    steps: [{ catch: [34, 80, -5], release: [13, 80, -5] }],
+    rest: [26, 74, -5],
+    scoopScale: 0.7,
+  },
+  {
+    id: 'claws',
+    label: 'Claws',
+    fits: hasOnlyThrees,
+    steps: [{ catch: [29, 22, 3, 175], release: [10, 16, 3, 155] }],
+  },
+  {
+    id: 'statue-of-liberty',
+    label: 'Statue of Liberty',
+    fits: hasOnlyThrees,
+    steps: [
+      { catch: [26, 82, -6], release: [14, 80, -6, 25] },
+      { catch: [34, 2], release: [10, 2] },
+    ],
+    scoopScale: 0.7,
   },
 ];

@@ -1,11 +1,19 @@
 import type { Siteswap } from '@/domain/siteswap';
 
 import { BASIC_STYLES, NORMAL_STYLE } from './basic-styles';
+import { CARRY_STYLES } from './carry-styles';
+import { COLUMN_STYLES } from './column-styles';
+import { CROSSED_STYLES } from './crossed-styles';
 import type { HandStyle } from './types';
 
 export const DEFAULT_HAND_STYLE_ID = NORMAL_STYLE.id;
 
-const HAND_STYLES: readonly HandStyle[] = [...BASIC_STYLES];
+export const HAND_STYLES: readonly HandStyle[] = [
+  ...BASIC_STYLES,
+  ...COLUMN_STYLES,
+  ...CROSSED_STYLES,
+  ...CARRY_STYLES,
+];
 
 export function isHandStyleId(id: string): boolean {
   return HAND_STYLES.some((style) => style.id === id);

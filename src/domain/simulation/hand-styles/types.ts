@@ -26,8 +26,8 @@ export interface StyleStep {
 interface PassPoints {
   readonly release: StylePoint;
   readonly catch: StylePoint;
-  /** Release of the throw that follows the catch. */
-  readonly nextRelease?: StylePoint;
+  /** Release of a crossing throw that follows the catch, as in a shower. */
+  readonly returnRelease?: StylePoint;
 }
 
 export interface HandStyle {

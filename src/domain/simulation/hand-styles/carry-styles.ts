@@ -1,0 +1,135 @@
+import { createColumnStep } from './column-styles';
+import { createNotationFilter } from './pattern-filters';
+import type { HandStyle, StylePoint, StyleStep } from './types';
+
+/** Low enough for a hand to follow the throw, in centimetres. */
+const FOLLOWED_PEAK_HEIGHT = 48;
+
+/**
+ * Returns the steps of `(4,2)`: the left hand throws in two columns, and the right hand rises from
+ * `base` in time with the object in the first.
+ */
+function createFollowingSteps(
+  followedColumn: StyleStep,
+  otherColumn: StyleStep,
+  base: Required<StylePoint>,
+): StyleStep[] {
+  const [outward, up, forward, palmDegrees] = base;
+  // The share of its peak that a parabola has reached at each keyframe of the carrying hand.
+  const [middle, high, peak] = [0.62, 0.95, 1].map((ratio): StylePoint => [
+    outward,
+    up + ratio * FOLLOWED_PEAK_HEIGHT,
+    forward,
+    palmDegrees,
+  ]);
+  const scoop: StylePoint = [outward, up - 7, forward, palmDegrees];
+  return [
+    followedColumn,
+    { catch: base, carry: [scoop], release: base, recovery: [middle] },
+    otherColumn,
+    { catch: high, carry: [peak], release: high, recovery: [middle] },
+  ];
+}
+
+/** Returns the steps of a synchronous pattern with `*` from those of its left hand. */
+function createMirroredSteps(leftSteps: readonly StyleStep[]): StyleStep[] {
+  const halfLength = leftSteps.length / 2;
+  return leftSteps.flatMap((step, index) => [
+    step,
+    leftSteps[(index + halfLength) % leftSteps.length],
+  ]);
+}
+
+/** Styles that move a held object during a 2. */
+export const CARRY_STYLES: readonly HandStyle[] = [
+  {
+    id: 'fake-columns',
+    label: 'Fake columns',
+    fits: createNotationFilter('(4,2)'),
+    steps: createFollowingSteps(createColumnStep(28), createColumnStep(0), [28, 0, 0, 60]),
+    peakHeight: FOLLOWED_PEAK_HEIGHT,
+  },
+  {
+    id: 'yo-yo',
+    label: 'Yo-yo',
+    fits: createNotationFilter('(4,2)'),
+    steps: createFollowingSteps(createColumnStep(0, -6), createColumnStep(26, -6), [0, 12, 0, 170]),
+    peakHeight: FOLLOWED_PEAK_HEIGHT,
+  },
+  {
+    id: 'oy-oy',
+    label: 'Oy-oy',
+    fits: createNotationFilter('(4,2)'),
+    steps: createFollowingSteps(
+      { ...createColumnStep(2, 14), recovery: [[26, 22]] },
+      createColumnStep(28, 14),
+      [0, -8, 0, 0],
+    ),
+    peakHeight: FOLLOWED_PEAK_HEIGHT,
+  },
+  {
+    id: 'factory',
+    label: 'Factory',
+    fits: createNotationFilter('(2,4)(2,4x)(2x,4)'),
+    steps: [
+      { catch: [16], release: [28, 0, 0, 30], recovery: [[28, 32, 0, 110]] },
+      createColumnStep(24),
+      { catch: [28, 54, 0, 170], release: [16, 58, 0, 180] },
+      createColumnStep(0),
+      { catch: [-20, 58, 0, 180], release: [-24, 54, 0, 180], recovery: [[-2, 46, -9, 110]] },
+      { catch: [24], release: [6] },
+    ],
+    peakHeight: FOLLOWED_PEAK_HEIGHT,
+  },
+  {
+    id: 'fake-mess',
+    label: 'Fake Mess',
+    fits: createNotationFilter('423'),
+    steps: [
+      { catch: [24, 0], carry: [[4, -9, 4]], release: [-20, -2, 6] },
+      { catch: [-22, 20], release: [0, 18, -4], recovery: [[22, 12]] },
+      { catch: [8, 0, 6], release: [4, 8, 2] },
+    ],
+    scoopScale: 0.5,
+  },
+  {
+    id: 'burkes-barrage',
+    label: 'Burke’s Barrage',
+    fits: createNotationFilter('423'),
+    steps: [
+      { catch: [36, 8, 0, 30], carry: [[10, -10, 4]], release: [-20, -2, 6] },
+      { catch: [-24, 26], release: [-2, 48, 0, 130], recovery: [[28, 42, 0, 90]] },
+      { catch: [8, 0, 4], release: [4, 8, 2] },
+    ],
+    scoopScale: 0.5,
+  },
+  {
+    id: 'takeouts',
+    label: 'Takeouts',
+    fits: createNotationFilter('(4,2)(4x,2)*'),
+    steps: createMirroredSteps([
+      { catch: [32, 0], release: [20, 0, 0, 15] },
+      { catch: [2], release: [0] },
+      { catch: [-20, 28, 0, 160], release: [-25, 24, 0, 170], recovery: [[-18, 44, 0, 170]] },
+      { catch: [4, 52, 0, 160], release: [30, 40, 0, 100], recovery: [[38, 18, 0, 40]] },
+    ]),
+    peakHeight: 56,
+    scoopScale: 0.7,
+  },
+  {
+    id: 'chops',
+    label: 'Chops',
+    fits: createNotationFilter('(4x,2)*'),
+    steps: createMirroredSteps([
+      { catch: [6, -4, 4, 30], release: [-18, -4, 6], recovery: [[16, -4]] },
+      {
+        catch: [34, 32],
+        carry: [[32, 48, 0, 70]],
+        release: [2, 22, -3, 120],
+        recovery: [[-4, 12, -3, 90]],
+      },
+    ]),
+    peakHeight: 64,
+    scoopScale: 0.5,
+  },
+];

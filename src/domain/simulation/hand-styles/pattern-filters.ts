@@ -1,0 +1,52 @@
+import { isVanilla } from '@/domain/siteswap';
+import type { Siteswap, Throw } from '@/domain/siteswap';
+
+/** True for a hand-across: a 1 or a 2x. */
+export function isPass({ isCrossing, value }: Throw): boolean {
+  return isCrossing && value <= 2;
+}
+
+function listReleases({ slots }: Siteswap): Throw[] {
+  return slots.flat().filter(({ isHold }) => !isHold);
+}
+
+/** For a style whose steps are choreographed for specific throws. */
+export function createNotationFilter(...notations: string[]): (siteswap: Siteswap) => boolean {
+  return ({ notation }) => notations.includes(notation);
+}
+
+export function isThrownVanilla(siteswap: Siteswap): boolean {
+  return isVanilla(siteswap) && siteswap.maxThrow > 2;
+}
+
+/** True for the three-object cascade and its drills, such as `330`. */
+export function hasOnlyThrees({ slots, hasMultiplex }: Siteswap): boolean {
+  return !hasMultiplex && slots.flat().every(({ value }) => value === 3);
+}
+
+export function hasOnlyStraightFours(siteswap: Siteswap): boolean {
+  return (
+    siteswap.maxThrow === 4 &&
+    listReleases(siteswap).every(({ value, isCrossing }) => value === 4 && !isCrossing)
+  );
+}
+
+/** True when every throw crosses and the first written throw is the highest. */
+export function isShowerLike(siteswap: Siteswap): boolean {
+  const { slots, maxThrow } = siteswap;
+  return (
+    maxThrow > 2 &&
+    slots[0].some(({ value }) => value === maxThrow) &&
+    listReleases(siteswap).every(({ isCrossing }) => isCrossing)
+  );
+}
+
+/** True for up to three objects with both a hand-across and a throw to the same hand. */
+export function isBoxLike(siteswap: Siteswap): boolean {
+  const releases = listReleases(siteswap);
+  return (
+    siteswap.objectCount <= 3 &&
+    releases.some(isPass) &&
+    releases.some(({ isCrossing }) => !isCrossing)
+  );
+}
