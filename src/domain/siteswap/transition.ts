@@ -4,7 +4,7 @@ import type { Siteswap } from './types';
 
 /**
  * Returns the fewest throw values that lead from the end of `source` to the start of `target`,
- * each as written. No value is higher than the highest throw of the two patterns.
+ * each as written. Each throw is as low as it can be, so none is higher than both patterns.
  */
 export function findTransition(source: Siteswap, target: Siteswap): number[] {
   if (!isVanilla(source) || !isVanilla(target) || source.objectCount !== target.objectCount) {
@@ -15,26 +15,17 @@ export function findTransition(source: Siteswap, target: Siteswap): number[] {
   const landingBeats = listLandingBeats(source);
   const targetBeats = listLandingBeats(target);
   const throwCount = countTransitionThrows(landingBeats, targetBeats);
-  const maxThrow = Math.max(source.maxThrow, target.maxThrow);
 
-  const values: number[] = [];
+  function isVacant(beat: number): boolean {
+    const isUsable = beat < throwCount || targetBeats.includes(beat - throwCount);
+    return isUsable && !landingBeats.includes(beat);
+  }
+
+  const values = new Array<number>(throwCount).fill(0);
   for (let beat = 0; beat < throwCount; beat++) {
-    if (!landingBeats.includes(beat)) {
-      values.push(0);
-      continue;
-    }
-    const vacantBeats = targetBeats
-      .map((targetBeat) => targetBeat + throwCount)
-      .filter((targetBeat) => !landingBeats.includes(targetBeat));
-    // When every vacant beat is out of reach, the object first lands where one is within reach.
-    const [landingBeat] =
-      vacantBeats[0] - beat <= maxThrow
-        ? vacantBeats
-        : vacantBeats
-            .map((vacantBeat) => vacantBeat - maxThrow)
-            .filter((intermediateBeat) => !landingBeats.includes(intermediateBeat));
-    landingBeats.push(landingBeat);
-    values.push(landingBeat - beat);
+    if (!landingBeats.includes(beat)) continue;
+    while (!isVacant(beat + values[beat])) values[beat]++;
+    landingBeats.push(beat + values[beat]);
   }
   return values;
 }

@@ -1,0 +1,106 @@
+import { type ReactNode, useMemo, useState } from 'react';
+import { View } from 'react-native';
+import Animated, {
+  type SharedValue,
+  useAnimatedReaction,
+  useAnimatedStyle,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import type { Simulation } from '@/domain/simulation';
+import { RADII } from '@/theme/metrics';
+import { createThemedStyles } from '@/ui/theme';
+
+import { EdgeFade } from './edge-fade';
+import { LadderFrame } from './ladder-frame';
+import { computeLadderScale, type LadderScale, NODE_SIZE, TILE_BEAT_COUNT } from './ladder-layout';
+import { LadderTile } from './ladder-tile';
+
+const PLAYHEAD_WIDTH = 2;
+
+interface LiveLadderProps {
+  simulation: Simulation;
+  colors: readonly string[];
+  beat: SharedValue<number>;
+}
+
+/** Scrolls past a fixed playhead on the UI thread. React renders only when a tile has passed. */
+export function LiveLadder({ simulation, colors, beat }: LiveLadderProps): ReactNode {
+  const styles = useStyles();
+  const { siteswap } = simulation;
+  const scale = useMemo(() => computeLadderScale(siteswap, NODE_SIZE), [siteswap]);
+  const [width, setWidth] = useState(0);
+  const currentTileIndex = useCurrentTileIndex(beat);
+
+  // One more tile than is visible, so that the next is drawn before it scrolls in.
+  const sideTileCount = Math.ceil(width / 2 / (TILE_BEAT_COUNT * scale.beatWidth));
+  const tileIndices = Array.from(
+    { length: 2 * sideTileCount + 2 },
+    (_, offset) => currentTileIndex - sideTileCount + offset,
+  );
+
+  return (
+    <LadderFrame>
+      <View
+        accessible
+        role="img"
+        aria-label={`Ladder diagram of ${siteswap.tokens.join(' ')}`}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        style={styles.viewport}
+      >
+        <View style={styles.playhead} />
+        {tileIndices.map((tileIndex) => (
+          <MovingTile key={tileIndex} tileIndex={tileIndex} scale={scale} beat={beat}>
+            <LadderTile
+              simulation={simulation}
+              colors={colors}
+              scale={scale}
+              tileIndex={tileIndex}
+            />
+          </MovingTile>
+        ))}
+        <EdgeFade side="left" />
+        <EdgeFade side="right" />
+      </View>
+    </LadderFrame>
+  );
+}
+
+function useCurrentTileIndex(beat: SharedValue<number>): number {
+  const [tileIndex, setTileIndex] = useState(0);
+  useAnimatedReaction(
+    () => Math.floor(beat.get() / TILE_BEAT_COUNT),
+    (index, previousIndex) => {
+      if (index !== previousIndex) scheduleOnRN(setTileIndex, index);
+    },
+  );
+  return tileIndex;
+}
+
+interface MovingTileProps {
+  tileIndex: number;
+  scale: LadderScale;
+  beat: SharedValue<number>;
+  children: ReactNode;
+}
+
+function MovingTile({ tileIndex, scale, beat, children }: MovingTileProps): ReactNode {
+  const styles = useStyles();
+  const { beatWidth, originX } = scale;
+  const animatedStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: (tileIndex * TILE_BEAT_COUNT - beat.get()) * beatWidth - originX }],
+  }));
+  return <Animated.View style={[styles.tile, animatedStyle]}>{children}</Animated.View>;
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  viewport: { flex: 1, overflow: 'hidden' },
+  tile: { position: 'absolute', left: '50%' },
+  playhead: {
+    flex: 1,
+    alignSelf: 'center',
+    width: PLAYHEAD_WIDTH,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.textPrimary,
+  },
+}));
