@@ -45,6 +45,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'test/e2e', use: { viewport: PHONE, colorScheme: 'dark' } },
+    { name: 'assets', testDir: 'scripts' },
     ...screenshotProjects,
   ],
   webServer: {

@@ -4,6 +4,8 @@ import { runOnUIAsync } from 'react-native-worklets';
 // The router's testing library installs a Reanimated mock that lacks `useFrameCallback`.
 jest.dontMock('react-native-reanimated');
 
+jest.mock('expo-gl', () => jest.requireActual('./gl-view'));
+
 // Jest has no layout engine, and FlashList renders no row in a list without a size.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const listLayout = { x: 0, y: 0, width: 390, height: 844 };

@@ -12,11 +12,13 @@ import { createPhotoLibrary } from './photo-library';
 import { createPurchaseService } from './purchase';
 import { createSystemShare } from './system-share';
 import { createViewCapture } from './view-capture';
+import { createWidgetService } from './widgets/widget-service';
 
 export function createNativeServices(): Services {
+  const clock = createSystemClock();
   return {
     audio: createAudioOutput(),
-    clock: createSystemClock(),
+    clock,
     files: createFiles(),
     haptics: createHaptics(),
     health: createHealthService(),
@@ -26,5 +28,6 @@ export function createNativeServices(): Services {
     storage: AsyncStorage,
     systemShare: createSystemShare(),
     viewCapture: createViewCapture(),
+    widgets: createWidgetService({ clock, storage: AsyncStorage }),
   };
 }

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 
 import { RenameSheet } from '@/features/favorites/rename-sheet';
+import { ShareSheet } from '@/features/share/share-sheet';
 import { RootLayout } from '@/features/shell/root-layout';
+import { UnlockSheet } from '@/features/unlock/unlock-sheet';
 
 export { ErrorScreen as ErrorBoundary } from '@/features/shell/error-screen';
 
@@ -12,6 +14,8 @@ export default function Layout(): ReactNode {
   return (
     <RootLayout>
       <RenameSheet />
+      <ShareSheet />
+      <UnlockSheet />
     </RootLayout>
   );
 }

@@ -10,6 +10,7 @@ import type { PhotoLibrary } from './photo-library';
 import type { PurchaseService } from './purchase';
 import type { SystemShare } from './system-share';
 import type { ViewCapture } from './view-capture';
+import type { WidgetService } from './widgets';
 
 /** Everything outside JavaScript that the app depends on. An entry point supplies it. */
 export interface Services {
@@ -24,4 +25,5 @@ export interface Services {
   storage: KeyValueStorage;
   systemShare: SystemShare;
   viewCapture: ViewCapture;
+  widgets: WidgetService;
 }

@@ -5,6 +5,7 @@ import { type CheckoutStore, createCheckoutStore } from './checkout-store';
 import { createCurrentPatternStore, type CurrentPatternStore } from './current-pattern-store';
 import { createEntitlementStore, type EntitlementStore } from './entitlement-store';
 import { createFavoritesStore, type FavoritesStore } from './favorites-store';
+import { createLearnedLessonsStore, type LearnedLessonsStore } from './learned-lessons-store';
 import { createPersistence, type Persistence } from './persistence';
 import { createPreferencesStore, type PreferencesStore } from './preferences-store';
 import { createRecentsStore, type RecentsStore } from './recents-store';
@@ -13,6 +14,7 @@ import { createSheetStore, type SheetStore } from './sheet-store';
 import { createSnapshotStore, type SnapshotStore } from './snapshot-store';
 import { createToastStore, type ToastStore } from './toast-store';
 import { createUnlockStore, type UnlockStore } from './unlock-store';
+import { createWidgetStore, type WidgetStore } from './widget-store';
 import { createWorkoutStores, type WorkoutStores } from './workout-stores';
 
 export interface Stores extends WorkoutStores {
@@ -20,6 +22,7 @@ export interface Stores extends WorkoutStores {
   currentPattern: CurrentPatternStore;
   entitlement: EntitlementStore;
   favorites: FavoritesStore;
+  learnedLessons: LearnedLessonsStore;
   persistence: Persistence;
   preferences: PreferencesStore;
   recents: RecentsStore;
@@ -28,6 +31,7 @@ export interface Stores extends WorkoutStores {
   snapshots: SnapshotStore;
   toasts: ToastStore;
   unlock: UnlockStore;
+  widgets: WidgetStore;
 }
 
 /** Creates the app's shared state and starts loading it. */
@@ -40,12 +44,15 @@ export function createStores(services: Services): Stores {
   const favorites = createFavoritesStore(persistence, unlock, services);
   const preferences = createPreferencesStore(persistence);
   const recents = createRecentsStore(persistence, clock);
+  const workoutStores = createWorkoutStores(persistence, services);
+  const { workouts } = workoutStores;
   return {
-    ...createWorkoutStores(persistence, services),
+    ...workoutStores,
     checkout: createCheckoutStore({ entitlement, toasts, purchase }),
     currentPattern: createCurrentPatternStore({ favorites, preferences, recents, unlock }),
     entitlement,
     favorites,
+    learnedLessons: createLearnedLessonsStore(persistence),
     persistence,
     preferences,
     recents,
@@ -54,16 +61,18 @@ export function createStores(services: Services): Stores {
     snapshots: createSnapshotStore(services.files),
     toasts,
     unlock,
+    widgets: createWidgetStore({ persistence, favorites, workouts, services }),
   };
 }
 
 /** Starts the launch work and the listeners of loaded `stores`. Returns the function that stops them. */
 export function startStores(stores: Stores): () => void {
-  const cleanups = [stores.checkout.startMonitoring()];
+  const cleanups = [stores.checkout.startMonitoring(), stores.widgets.startUpdates()];
   return () => cleanups.forEach((runCleanup) => runCleanup());
 }
 
 /** Re-reads what may have changed outside the app. Runs at launch and on each return to it. */
 export function refreshStores(stores: Stores): void {
   void stores.health.refreshStatus();
+  stores.widgets.refreshWidgets();
 }

@@ -11,6 +11,7 @@ import { createFakePurchaseService } from './purchase';
 import { createFakeStorage } from './storage';
 import { createFakeSystemShare } from './system-share';
 import { createFakeViewCapture } from './view-capture';
+import { createFakeWidgetService } from './widgets';
 
 export type FakeServices = ReturnType<typeof createFakeServices>;
 
@@ -27,5 +28,6 @@ export function createFakeServices() {
     storage: createFakeStorage(),
     systemShare: createFakeSystemShare(),
     viewCapture: createFakeViewCapture(),
+    widgets: createFakeWidgetService(),
   } satisfies Services;
 }
