@@ -2,3 +2,4 @@ export { createLibrarySettings, findTrick, LESSON_CHAPTERS, TRICKS } from './cat
 export { searchTricks } from './search';
 export { TRICK_LEVELS } from './types';
 export type { Lesson, LessonChapter, LibraryPattern, Trick, TrickLevel } from './types';
+export { computeLessonProgress, LESSONS } from './lesson-progress';

@@ -1,0 +1,1 @@
+export { SiteswapGuideScreen as default } from '@/features/learn/siteswap-guide-screen';

@@ -1,0 +1,38 @@
+import { router } from 'expo-router';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+
+import { computeLessonProgress, LESSONS } from '@/domain/library';
+import { useStores } from '@/state/stores-context';
+import { Card, Divider } from '@/ui/card';
+import { IconTile } from '@/ui/icon-tile';
+import { ListRow } from '@/ui/list-row';
+
+/** Leads to the lessons and to the siteswap guide. */
+export function LearningLinks(): ReactNode {
+  const learnedIds = useStore(useStores().learnedLessons, (state) => state.value);
+  const { learnedCount } = computeLessonProgress(learnedIds);
+  return (
+    <Card isPadded={false}>
+      <ListRow
+        title="Learn to juggle"
+        subtitle={
+          learnedCount === 0
+            ? `${LESSONS.length} lessons, from one ball to five`
+            : `${learnedCount} of ${LESSONS.length} lessons learned`
+        }
+        leading={<IconTile icon={GraduationCap} size={48} />}
+        onPress={() => router.navigate('/lessons')}
+      />
+      <Divider />
+      <ListRow
+        title="What is a siteswap?"
+        subtitle="Read the numbers in two minutes"
+        leading={<IconTile icon={BookOpen} size={48} />}
+        onPress={() => router.navigate('/siteswap-guide')}
+      />
+    </Card>
+  );
+}

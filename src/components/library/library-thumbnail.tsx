@@ -1,0 +1,19 @@
+import { memo, type ReactNode } from 'react';
+
+import { createLibrarySettings, type LibraryPattern } from '@/domain/library';
+
+import { PatternThumbnail } from '../pattern-thumbnail';
+
+export const LibraryThumbnail = memo(function LibraryThumbnail({
+  pattern,
+}: {
+  pattern: LibraryPattern;
+}): ReactNode {
+  return (
+    <PatternThumbnail
+      notation={pattern.notation}
+      settings={createLibrarySettings(pattern)}
+      size={48}
+    />
+  );
+});
