@@ -8,7 +8,8 @@ import { HAND_CYCLE_BEATS, listActionKeyframes } from './hand-keyframes';
 import { createHandCurves } from './hand-path';
 import type { HandCurve } from './hand-path';
 import type { MotionParameters } from './motion-parameters';
-import type { ScheduledThrow, ThrowSchedule } from './throw-schedule';
+import type { ScheduledThrow } from './scheduled-throws';
+import type { ThrowSchedule } from './throw-schedule';
 
 /** A hand curve depends on actions up to this many beats before and after it. */
 export const CURVE_MARGIN_BEATS = 2 * HAND_CYCLE_BEATS;

@@ -18,7 +18,7 @@ export const BODY = {
   headRadius: 0.135,
 } as const;
 
-export const BALL = { radius: 0.04 } as const;
+export const BALL = { radius: 0.045 } as const;
 
 export const CLUB = {
   length: 0.5,

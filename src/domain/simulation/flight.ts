@@ -1,8 +1,8 @@
 import { SIDE_SIGNS } from './dimensions';
 import type { LinkedThrow } from './hand-actions';
-import { computeCatchPlacement, computeReleasePlacement, countTurns } from './hand-placement';
+import { computeCatchPlacement, computeReleasePlacement } from './hand-placement';
 import type { MotionParameters } from './motion-parameters';
-import { applyGrip } from './object-handling';
+import { applyGrip, countTurns } from './object-handling';
 import type { Placement } from './placement';
 
 /** A parabola with constant spin. */
@@ -25,7 +25,7 @@ export function createFlight(parameters: MotionParameters, linkedThrow: LinkedTh
   applyGrip(end, handling, SIDE_SIGNS[target.hand], scheduled.landingGripIndex);
 
   const airtimeBeats = scheduled.value - dwellRatio;
-  const spinRadians = handling.spins ? 2 * Math.PI * countTurns(linkedThrow) : 0;
+  const spinRadians = handling.spins ? 2 * Math.PI * countTurns(scheduled.value) : 0;
   const velocity = {
     x: (end.x - start.x) / airtimeBeats,
     y: (end.y - start.y) / airtimeBeats + (gravity * airtimeBeats) / 2,

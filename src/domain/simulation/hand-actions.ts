@@ -1,7 +1,8 @@
 import type { Hand } from '@/domain/siteswap';
 
+import type { ScheduledThrow } from './scheduled-throws';
 import { getOppositeHand, getSegmentBeat } from './throw-schedule';
-import type { ScheduledThrow, ThrowSchedule } from './throw-schedule';
+import type { ThrowSchedule } from './throw-schedule';
 
 /** One hand's turn: it catches `dwellRatio` before `beat` and releases on it. */
 export interface HandAction {

@@ -5,11 +5,11 @@ import {
   computeCarryPlacement,
   computeCatchPlacement,
   computeReleasePlacement,
-  getStyleStep,
 } from './hand-placement';
 import type { StylePoint } from './hand-styles/types';
 import type { MotionParameters } from './motion-parameters';
 import type { Placement } from './placement';
+import { getStyleStep } from './style-points';
 
 /** A hand acts on every second beat in both rhythms. */
 export const HAND_CYCLE_BEATS = 2;
@@ -25,9 +25,12 @@ const FOLLOW_THROUGH_LIMIT = 0.08;
 const CATCH_APPROACH_LIMIT = 0.04;
 const CATCH_CUSHION_LIMIT = 0.06;
 
+/** Per beat. A hand's yaw and roll are at rest at every keyframe. */
+export type HandVelocity = Pick<Placement, 'x' | 'y' | 'z' | 'pitch'>;
+
 /** The hand's motion at the instant at which it catches or releases. */
 interface Contact {
-  readonly velocity: Placement;
+  readonly velocity: HandVelocity;
   readonly approachLimit: number;
   readonly departureLimit: number;
 }
@@ -88,14 +91,13 @@ export function listActionKeyframes(
 function createCatchContact({ style }: MotionParameters, flight: Flight): Contact {
   const { scoopScale = 1 } = style;
   const { velocity, gravity, airtimeBeats } = flight;
+  const speedRatio = CATCH_SPEED_RATIO * scoopScale;
   return {
     velocity: {
-      x: CATCH_SPEED_RATIO * velocity.x,
-      y: CATCH_SPEED_RATIO * (velocity.y - gravity * airtimeBeats),
-      z: CATCH_SPEED_RATIO * velocity.z,
+      x: speedRatio * velocity.x,
+      y: speedRatio * (velocity.y - gravity * airtimeBeats),
+      z: speedRatio * velocity.z,
       pitch: 0,
-      yaw: 0,
-      roll: 0,
     },
     approachLimit: CATCH_APPROACH_LIMIT * scoopScale,
     departureLimit: CATCH_CUSHION_LIMIT * scoopScale,
@@ -107,14 +109,13 @@ function createReleaseContact(
   { velocity }: Flight,
 ): Contact {
   const { scoopScale = 1 } = style;
+  const speedRatio = handling.releaseSpeedRatio * scoopScale;
   return {
     velocity: {
-      x: handling.releaseSpeedRatio * velocity.x,
-      y: handling.releaseSpeedRatio * velocity.y,
-      z: handling.releaseSpeedRatio * velocity.z,
+      x: speedRatio * velocity.x,
+      y: speedRatio * velocity.y,
+      z: speedRatio * velocity.z,
       pitch: RELEASE_SPIN_RATIO * velocity.pitch,
-      yaw: 0,
-      roll: 0,
     },
     approachLimit: WIND_UP_LIMIT * scoopScale,
     departureLimit: FOLLOW_THROUGH_LIMIT * scoopScale,

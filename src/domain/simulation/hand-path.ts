@@ -1,4 +1,4 @@
-import type { HandKeyframe } from './hand-keyframes';
+import type { HandKeyframe, HandVelocity } from './hand-keyframes';
 import { computeSmoothstep } from './math';
 import type { Placement } from './placement';
 
@@ -12,7 +12,7 @@ const FINGER_TRANSITION_BEATS = 0.15;
 /** A keyframe with the values that both adjacent curves share. */
 interface Knot {
   readonly keyframe: HandKeyframe;
-  readonly velocity: Placement;
+  readonly velocity: HandVelocity;
   readonly gripRatio: number;
 }
 
@@ -123,8 +123,6 @@ function createKnot(previous: HandKeyframe, keyframe: HandKeyframe, next: HandKe
       y: computeSlope('y'),
       z: computeSlope('z'),
       pitch: 0,
-      yaw: 0,
-      roll: 0,
     },
     gripRatio: getSteadyGripRatio(keyframe),
   };

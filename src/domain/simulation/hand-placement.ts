@@ -3,43 +3,39 @@ import type { Hand } from '@/domain/siteswap';
 import { getShoulderPosition, SIDE_SIGNS } from './dimensions';
 import { findLeadThrow } from './hand-actions';
 import type { HandAction, LinkedThrow } from './hand-actions';
-import { isPass } from './hand-styles/pattern-filters';
-import type { HandStyle, StylePoint, StyleStep } from './hand-styles/types';
+import type { StylePoint } from './hand-styles/types';
 import { computeDistance, computeModulo, convertToRadians } from './math';
 import { METERS_PER_CENTIMETER } from './motion-parameters';
 import type { MotionParameters } from './motion-parameters';
+import { countTurns } from './object-handling';
 import type { Stance } from './object-handling';
 import type { Placement } from './placement';
+import { getStyleStep, selectCatchPoint, selectReleasePoint } from './style-points';
 
 /** The origin of style points, in metres. */
-const NEUTRAL_HEIGHT = 1.1;
-const NEUTRAL_DEPTH = 0.31;
+const NEUTRAL_HEIGHT = 1.13;
+const NEUTRAL_DEPTH = 0.32;
 /** From the shoulder, in metres. Shorter than the arm, which leaves room for the scoop. */
-const MAX_POINT_DISTANCE = 0.6;
-/** Relative width gained per throw value above 3, and its limit. */
-const WIDTH_GAIN_PER_VALUE = 0.11;
-const MAX_WIDTH_SCALE = 1.5;
+const MAX_POINT_DISTANCE = 0.59;
 /** Clubs and rings point away from the centre line by this many radians per metre of x. */
 const YAW_PER_METER = 0.7;
 
-export function getStyleStep({ steps }: HandStyle, { stepIndex }: HandAction): StyleStep {
-  return steps[computeModulo(stepIndex, steps.length)];
-}
-
-/** Depends only on what lands, so a later change of pattern never moves a flight's end. */
 export function computeCatchPlacement(parameters: MotionParameters, action: HandAction): Placement {
-  const { style, handling } = parameters;
-  const stepPoint = getStyleStep(style, action).catch;
+  const {
+    style,
+    handling: { stances },
+  } = parameters;
   const arrival = findLeadThrow(action.arrivals);
-  if (!arrival) return computeCarryPlacement(parameters, action.hand, style.rest ?? stepPoint);
-
-  const point =
-    isPass(arrival.scheduled) && style.pass
-      ? style.pass.catch
-      : widenPoint(style, stepPoint, arrival);
-  const stance = isPass(arrival.scheduled) ? handling.stances.carry : handling.stances.catch;
-  const placement = convertPoint(parameters, action.hand, point, stance);
-  applyLaneOffset(placement, parameters, action.arrivals);
+  if (!arrival) {
+    return computeCarryPlacement(
+      parameters,
+      action.hand,
+      style.rest ?? getStyleStep(style, action).catch,
+    );
+  }
+  const stance = countTurns(arrival.scheduled.value) > 0 ? stances.catch : stances.carry;
+  const placement = convertPoint(parameters, action.hand, selectCatchPoint(style, arrival), stance);
+  applyLaneOffset(placement, parameters, arrival);
   return clampToReach(placement, action.hand);
 }
 
@@ -47,15 +43,26 @@ export function computeReleasePlacement(
   parameters: MotionParameters,
   action: HandAction,
 ): Placement {
-  const { style, handling } = parameters;
-  const stepPoint = getStyleStep(style, action).release;
+  const {
+    style,
+    handling: { stances },
+  } = parameters;
   const leadThrow = findLeadThrow(action.throws);
-  if (!leadThrow) return computeCarryPlacement(parameters, action.hand, style.rest ?? stepPoint);
-
-  const point = findPassReleasePoint(style, leadThrow) ?? widenPoint(style, stepPoint, leadThrow);
-  const stance = countTurns(leadThrow) > 0 ? handling.stances.release : handling.stances.carry;
-  const placement = convertPoint(parameters, action.hand, point, stance);
-  applyLaneOffset(placement, parameters, action.throws);
+  if (!leadThrow) {
+    return computeCarryPlacement(
+      parameters,
+      action.hand,
+      style.rest ?? getStyleStep(style, action).release,
+    );
+  }
+  const stance = countTurns(leadThrow.scheduled.value) > 0 ? stances.release : stances.carry;
+  const placement = convertPoint(
+    parameters,
+    action.hand,
+    selectReleasePoint(style, leadThrow),
+    stance,
+  );
+  applyLaneOffset(placement, parameters, leadThrow);
   return clampToReach(placement, action.hand);
 }
 
@@ -64,28 +71,8 @@ export function computeCarryPlacement(
   hand: Hand,
   point: StylePoint,
 ): Placement {
-  return clampToReach(
-    convertPoint(parameters, hand, point, parameters.handling.stances.carry),
-    hand,
-  );
-}
-
-/** Returns how many times a club or ring rotates in flight: none for a 1 or a 2. */
-export function countTurns({ scheduled: { value } }: LinkedThrow): number {
-  return value < 3 ? 0 : Math.floor(value / 2);
-}
-
-function findPassReleasePoint({ pass }: HandStyle, leadThrow: LinkedThrow): StylePoint | undefined {
-  if (isPass(leadThrow.scheduled)) return pass?.release;
-  const arrival = findLeadThrow(leadThrow.source.arrivals);
-  const isReturn = arrival && isPass(arrival.scheduled) && leadThrow.scheduled.isCrossing;
-  return isReturn ? pass?.returnRelease : undefined;
-}
-
-function widenPoint(style: HandStyle, point: StylePoint, { scheduled }: LinkedThrow): StylePoint {
-  if (!style.widensWithHeight) return point;
-  const widthScale = Math.min(1 + WIDTH_GAIN_PER_VALUE * (scheduled.value - 3), MAX_WIDTH_SCALE);
-  return [point[0] * widthScale, point[1], point[2], point[3]];
+  const { carry } = parameters.handling.stances;
+  return clampToReach(convertPoint(parameters, hand, point, carry), hand);
 }
 
 function convertPoint(
@@ -106,17 +93,20 @@ function convertPoint(
   };
 }
 
-/** Mirror-image throws would meet on the centre line, so one flies above and ahead of the other. */
+/**
+ * Separates flights whose paths cross in the front view: each throw value flies at its own depth,
+ * and one of two mirror-image throws flies above and ahead of the other.
+ */
 function applyLaneOffset(
   placement: Placement,
-  { handling }: MotionParameters,
-  throws: readonly LinkedThrow[],
+  { style, handling }: MotionParameters,
+  { scheduled, source, hasMirrorThrow }: LinkedThrow,
 ): void {
-  const mirroredThrow = throws.find(({ hasMirrorThrow }) => hasMirrorThrow);
-  if (!mirroredThrow) return;
-  const isUpperLane = computeModulo(mirroredThrow.source.stepIndex, 2) === 1;
-  placement.y += isUpperLane ? handling.laneOffset : -handling.laneOffset;
-  if (isUpperLane) placement.z += 2 * handling.laneOffset;
+  if (style.spreadsByValue) placement.z += scheduled.depthLane * handling.depthLaneSpacing;
+  if (hasMirrorThrow && computeModulo(source.stepIndex, 2) === 1) {
+    placement.y += handling.mirrorThrowOffset;
+    placement.z += handling.mirrorThrowOffset;
+  }
 }
 
 function clampToReach(placement: Placement, hand: Hand): Placement {

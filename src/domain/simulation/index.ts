@@ -2,7 +2,7 @@ export type { Bounds } from './bounds';
 export { findClosedLoop } from './closed-loop';
 export type { ClosedLoop } from './closed-loop';
 export { computePose, createPose } from './compute-pose';
-export { BALL, BODY, CLUB, RING } from './dimensions';
+export { BALL, BODY, CLUB, RING, SIDE_SIGNS } from './dimensions';
 export { getHandStyle, listHandStyles } from './hand-styles/catalog';
 export { listObjectOrbits, listOrbitColors } from './object-orbits';
 export type { HandPose, ObjectPose, Pose, Quaternion, Vector3 } from './pose';

@@ -31,8 +31,10 @@ export interface ObjectHandling {
   /** Hand speed over object speed at a release. The wrist supplies the rest. */
   readonly releaseSpeedRatio: number;
   readonly spins: boolean;
-  /** Half the gap in y and in z between two mirror-image throws. */
-  readonly laneOffset: number;
+  /** The gap in y and in z between two mirror-image throws. */
+  readonly mirrorThrowOffset: number;
+  /** 0 for an object that is too deep for lanes to separate. */
+  readonly depthLaneSpacing: number;
   readonly stances: Readonly<Record<'catch' | 'carry' | 'release', Stance>>;
   /** Indexed by grip. */
   readonly gripOffsets: readonly GripOffset[];
@@ -65,7 +67,8 @@ export const OBJECT_HANDLING: Readonly<Record<ObjectType, ObjectHandling>> = {
     heightScale: 1,
     releaseSpeedRatio: 1,
     spins: false,
-    laneOffset: 0.04,
+    mirrorThrowOffset: 0.075,
+    depthLaneSpacing: 2 * BALL.radius,
     stances: {
       catch: createStance(0, 0, 8),
       carry: createStance(0, 0, 0),
@@ -73,10 +76,10 @@ export const OBJECT_HANDLING: Readonly<Record<ObjectType, ObjectHandling>> = {
     },
     gripOffsets: [
       createClusterOffset(0, 0, 0),
-      createClusterOffset(-0.06, 0.012, 0.054),
-      createClusterOffset(0.042, 0.022, 0.066),
-      createClusterOffset(-0.016, 0.078, 0.03),
-      createClusterOffset(0.062, 0.054, -0.01),
+      createClusterOffset(-0.068, 0.012, 0.058),
+      createClusterOffset(0.048, 0.024, 0.073),
+      createClusterOffset(-0.018, 0.086, 0.03),
+      createClusterOffset(0.068, 0.06, -0.01),
     ],
   },
   club: {
@@ -86,7 +89,8 @@ export const OBJECT_HANDLING: Readonly<Record<ObjectType, ObjectHandling>> = {
     heightScale: 1.1,
     releaseSpeedRatio: 0.65,
     spins: true,
-    laneOffset: 0.06,
+    mirrorThrowOffset: 0.12,
+    depthLaneSpacing: 0,
     stances: {
       catch: createStance(0.04, 0.12, 55),
       carry: createStance(0, 0.06, 35),
@@ -101,7 +105,8 @@ export const OBJECT_HANDLING: Readonly<Record<ObjectType, ObjectHandling>> = {
     heightScale: 1.15,
     releaseSpeedRatio: 0.75,
     spins: true,
-    laneOffset: 0.06,
+    mirrorThrowOffset: 0.12,
+    depthLaneSpacing: 0,
     stances: {
       catch: createStance(0.16, 0.06, 65),
       carry: createStance(0.06, 0.04, 40),
@@ -110,6 +115,11 @@ export const OBJECT_HANDLING: Readonly<Record<ObjectType, ObjectHandling>> = {
     gripOffsets: createFanOffsets(0.018, -8, 12),
   },
 };
+
+/** Returns how many times a club or ring rotates in a throw of `value`: none for a 1 or a 2. */
+export function countTurns(value: number): number {
+  return value < 3 ? 0 : Math.floor(value / 2);
+}
 
 /** Turns the `placement` of a hand, in place, into that of the object at `gripIndex`. */
 export function applyGrip(

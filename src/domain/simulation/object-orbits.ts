@@ -3,8 +3,9 @@ import type { Siteswap } from '@/domain/siteswap';
 
 import { listPendingThrows } from './clip';
 import { listHandActions } from './hand-actions';
+import { getGripIndex } from './scheduled-throws';
 import { getPaletteColor } from './settings';
-import { createPatternSegment, getGripIndex } from './throw-schedule';
+import { createPatternSegment } from './throw-schedule';
 
 /** For each object of a simulation of `siteswap`, returns its index into `listOrbits(siteswap)`. */
 export function listObjectOrbits(siteswap: Siteswap): number[] {

@@ -1,13 +1,9 @@
-import { getSlotIndex, listOrbits, rankThrow } from '@/domain/siteswap';
-import type { Hand, Siteswap, Throw, ThrowPosition } from '@/domain/siteswap';
+import { getSlotIndex } from '@/domain/siteswap';
+import type { Hand, Siteswap } from '@/domain/siteswap';
 
 import { computeModulo } from './math';
-
-export interface ScheduledThrow extends Throw {
-  /** Position of the object in the throwing hand. Held objects come first, so they never shift. */
-  readonly gripIndex: number;
-  readonly landingGripIndex: number;
-}
+import { createTransitionThrow, listScheduledSlots } from './scheduled-throws';
+import type { ScheduledThrow } from './scheduled-throws';
 
 /** What one hand does on one beat of a segment. */
 interface ScheduledAction {
@@ -59,7 +55,7 @@ export function createPatternSegment(
   startBeat: number,
   startHand: Hand,
 ): ScheduleSegment {
-  const slots = assignGripIndices(siteswap);
+  const slots = listScheduledSlots(siteswap);
   const hands = { right: startHand, left: getOppositeHand(startHand) };
   const beats = siteswap.schedule.map((scheduledBeat, beat) => ({
     tokenIndex: scheduledBeat.tokenIndex,
@@ -82,47 +78,8 @@ export function createTransitionSegment(
 ): ScheduleSegment {
   const beats = values.map((value, beat) => {
     const hand = beat % 2 === 0 ? startHand : getOppositeHand(startHand);
-    const throws = value === 0 ? [] : [createVanillaThrow(value)];
+    const throws = value === 0 ? [] : [createTransitionThrow(value)];
     return { tokenIndex: null, actions: [{ hand, stepOffset: 0, throws }] };
   });
   return { startBeat, maxThrow: Math.max(0, ...values), beats };
-}
-
-function createVanillaThrow(value: number): ScheduledThrow {
-  return {
-    value,
-    isCrossing: value % 2 === 1,
-    isHold: value === 2,
-    gripIndex: 0,
-    landingGripIndex: 0,
-  };
-}
-
-/** Returns `siteswap.slots` with grip indices that keep every object in its orbit. */
-function assignGripIndices(siteswap: Siteswap): ScheduledThrow[][] {
-  const slots = siteswap.slots.map((): ScheduledThrow[] => []);
-  for (const { positions } of listOrbits(siteswap)) {
-    positions.forEach((position, index) => {
-      const { value, isCrossing, isHold } = siteswap.slots[position.slotIndex][position.throwIndex];
-      const gripIndex = getGripIndex(siteswap, position);
-      const landingGripIndex = getGripIndex(siteswap, positions[(index + 1) % positions.length]);
-      slots[position.slotIndex][gripIndex] = {
-        value,
-        isCrossing,
-        isHold,
-        gripIndex,
-        landingGripIndex,
-      };
-    });
-  }
-  return slots;
-}
-
-/** Orders a hand's objects as `listOrbits` pairs arrivals with throws: holds, then low to high. */
-export function getGripIndex(
-  { slots }: Siteswap,
-  { slotIndex, throwIndex }: ThrowPosition,
-): number {
-  const ranks = slots[slotIndex].map(rankThrow);
-  return ranks.filter((rank, index) => (rank - ranks[throwIndex] || index - throwIndex) < 0).length;
 }

@@ -2,13 +2,13 @@ import { createNotationFilter, hasOnlyThrees, isShowerLike } from './pattern-fil
 import type { HandStyle, StyleStep } from './types';
 
 const INSIDE_THROW: StyleStep = { catch: [32, 3], release: [11, 0, 0, 12] };
-const OUTSIDE_THROW: StyleStep = { catch: [11], release: [32, 3, 0, 20] };
+const FOUNTAIN_THROW: StyleStep = { catch: [39, 3], release: [20, 0, 0, 5] };
 
 /** Shared by the styles that adapt to any throw value. */
 const ADAPTIVE_OPTIONS = {
   pass: { release: [18, 0, 0, 55], catch: [18, 0, 0, 45] },
   rest: [25, -3],
-  widensWithHeight: true,
+  spreadsByValue: true,
 } as const satisfies Partial<HandStyle>;
 
 export const NORMAL_STYLE: HandStyle = {
@@ -16,6 +16,7 @@ export const NORMAL_STYLE: HandStyle = {
   label: 'Normal',
   fits: () => true,
   steps: [INSIDE_THROW],
+  sameHandStep: FOUNTAIN_THROW,
   ...ADAPTIVE_OPTIONS,
   pass: { ...ADAPTIVE_OPTIONS.pass, returnRelease: [27, 2, 0, 15] },
 };
@@ -27,7 +28,8 @@ export const BASIC_STYLES: readonly HandStyle[] = [
     id: 'reverse',
     label: 'Reverse cascade',
     fits: () => true,
-    steps: [OUTSIDE_THROW],
+    steps: [{ catch: [11], release: [32, 3, 0, 20] }],
+    sameHandStep: { catch: [20], release: [39, 3, 0, 15] },
     ...ADAPTIVE_OPTIONS,
   },
   {
@@ -55,12 +57,13 @@ export const BASIC_STYLES: readonly HandStyle[] = [
     label: 'Tennis',
     fits: createNotationFilter('53444'),
     steps: [
-      { catch: [46, 8], release: [48, 10, 0, 25] },
+      { catch: [48, 8], release: [48, 10, 0, 25] },
       INSIDE_THROW,
-      INSIDE_THROW,
-      INSIDE_THROW,
-      INSIDE_THROW,
+      FOUNTAIN_THROW,
+      FOUNTAIN_THROW,
+      FOUNTAIN_THROW,
     ],
+    spreadsByValue: true,
   },
   {
     id: 'wide',
@@ -89,8 +92,8 @@ export const BASIC_STYLES: readonly HandStyle[] = [
     label: 'Statue of Liberty',
     fits: hasOnlyThrees,
     steps: [
-      { catch: [26, 82, -6], release: [14, 80, -6, 25] },
-      { catch: [34, 2], release: [10, 2] },
+      { catch: [30, 78, -6], release: [12, 76, -4, 25] },
+      { catch: [14, 0, 4], release: [32, 2, -2, 15] },
     ],
     scoopScale: 0.7,
   },

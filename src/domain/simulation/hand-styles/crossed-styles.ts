@@ -2,7 +2,7 @@ import { hasOnlyThrees, isThrownVanilla } from './pattern-filters';
 import type { HandStyle } from './types';
 
 /** A shallow scoop keeps the upper arm clear of the lower. */
-const CROSSED_SCOOP_SCALE = 0.5;
+const CROSSED_SCOOP_SCALE = 0.6;
 
 /** Styles in which one arm passes over the other. */
 export const CROSSED_STYLES: readonly HandStyle[] = [
@@ -11,8 +11,8 @@ export const CROSSED_STYLES: readonly HandStyle[] = [
     label: 'Crossed arms',
     fits: hasOnlyThrees,
     steps: [
-      { catch: [-25, 24, -3], release: [-9, 22, -3] },
-      { catch: [-24, 4, 3], release: [-9, 2, 10] },
+      { catch: [-25, 23, -1], release: [-9, 26, -4] },
+      { catch: [-24, 2, 9], release: [-9, 0, 10] },
     ],
     scoopScale: CROSSED_SCOOP_SCALE,
   },
@@ -21,9 +21,9 @@ export const CROSSED_STYLES: readonly HandStyle[] = [
     label: 'Under the arm',
     fits: hasOnlyThrees,
     steps: [
-      { catch: [32], release: [-20, -4, 4], recovery: [[4, -6]] },
-      { catch: [0, 18], release: [10, 14] },
-      { catch: [28, 4], release: [14, 6] },
+      { catch: [32], release: [-19, -3, 7], recovery: [[4, -6]] },
+      { catch: [0, 18, 3], release: [10, 14, 8] },
+      { catch: [28, 4, -6], release: [15, 6, -6] },
     ],
     scoopScale: CROSSED_SCOOP_SCALE,
   },
@@ -32,8 +32,8 @@ export const CROSSED_STYLES: readonly HandStyle[] = [
     label: 'Over the arm',
     fits: hasOnlyThrees,
     steps: [
-      { catch: [34, 12], release: [-22, 18] },
-      { catch: [0, -4, 6], release: [10, -4, 6] },
+      { catch: [34, 12], release: [-22, 18, -2] },
+      { catch: [0, -4, 9], release: [10, -4, 7] },
       { catch: [28, 2], release: [14, -2] },
     ],
     scoopScale: CROSSED_SCOOP_SCALE,
@@ -43,8 +43,8 @@ export const CROSSED_STYLES: readonly HandStyle[] = [
     label: 'Windmill',
     fits: isThrownVanilla,
     steps: [
-      { catch: [22, -2, 4], release: [-20, -2, 6], recovery: [[2, -4, 4]] },
-      { catch: [-18, 20, -2], release: [28, 18, -2, 20] },
+      { catch: [22, -2, 4], release: [-19, 0, 12], recovery: [[2, -4, 4]] },
+      { catch: [-18, 20, -4], release: [28, 18, -2, 20] },
     ],
     scoopScale: CROSSED_SCOOP_SCALE,
   },
@@ -54,9 +54,9 @@ export const CROSSED_STYLES: readonly HandStyle[] = [
     fits: isThrownVanilla,
     // Three throws from one side: from the upper arm, with open arms, and from the lower arm.
     steps: [
-      { catch: [6, 20, -2], release: [-20, 20, -2] },
-      { catch: [4, -2, 4], release: [30, 6, 2, 20] },
-      { catch: [8, 0, 4], release: [-22, -2, 6] },
+      { catch: [0, 19, -5], release: [-20, 23, -2] },
+      { catch: [10, -3, 13], release: [30, 6, 5, 20] },
+      { catch: [3, 0, 10], release: [-22, -3] },
     ],
     scoopScale: CROSSED_SCOOP_SCALE,
   },
@@ -67,10 +67,10 @@ export const CROSSED_STYLES: readonly HandStyle[] = [
     // Each object keeps its lane, and the hands take the three lanes in turn.
     steps: [
       { catch: [20, 2, 3], release: [20, 0, 3] },
-      { catch: [0, 18, -2], release: [0, 18, -2] },
-      { catch: [-20, 0, 5], release: [-20, 0, 5] },
-      { catch: [-20, 20, -2], release: [-20, 20, -2] },
-      { catch: [0, 0, 7], release: [0, 0, 7] },
+      { catch: [0, 18, -2], release: [0, 20, -3] },
+      { catch: [-20, 0, 5], release: [-20, 0, 12] },
+      { catch: [-20, 23, -2], release: [-20, 25, -1] },
+      { catch: [0, -1, 9], release: [0, 0, 7] },
       { catch: [20, 12], release: [20, 12] },
     ],
     scoopScale: CROSSED_SCOOP_SCALE,

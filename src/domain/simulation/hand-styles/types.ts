@@ -37,11 +37,13 @@ export interface HandStyle {
   readonly fits: (siteswap: Siteswap) => boolean;
   /** One step per written throw, repeated: right, left, ... or, in pairs, left, right, ... */
   readonly steps: readonly StyleStep[];
+  /** Replaces the catch and release of a throw that returns to the same hand. */
+  readonly sameHandStep?: StyleStep;
   readonly pass?: PassPoints;
   /** Replaces `catch` when nothing lands and `release` when nothing is thrown. */
   readonly rest?: StylePoint;
-  /** Whether `outward` grows with the throw value. */
-  readonly widensWithHeight?: boolean;
+  /** Whether higher throws are wider and each throw value has its own depth. */
+  readonly spreadsByValue?: boolean;
   /** Scales the scoop and the follow-through. Below 1 where the arms pass close together. */
   readonly scoopScale?: number;
   /**
