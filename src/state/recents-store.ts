@@ -11,9 +11,8 @@ const MAX_RECENT_COUNT = 30;
 export interface RecentsStore extends PersistedStore<readonly RecentPattern[]> {
   /** Puts `pattern` first, in place of the entry with the same notation and name. */
   recordPattern(pattern: FavoriteDraft): void;
-  removePattern(recent: RecentPattern): void;
-  /** Undoes `removePattern`, unless the pattern has been recorded again since. */
-  restorePattern(recent: RecentPattern, index: number): void;
+  /** Returns the function that undoes the removal, unless the pattern is recorded again first. */
+  removePattern(recent: RecentPattern): () => void;
 }
 
 /** Named tricks share notations, so the name is part of an entry's identity. */
@@ -35,14 +34,13 @@ export function createRecentsStore(persistence: Persistence, clock: Clock): Rece
       void store.updateValue((recents) => insertRecent(removeRecent(recents, recent), recent, 0));
     },
     removePattern(recent) {
+      const index = findRecentIndex(store.getState().value, recent);
       void store.updateValue((recents) => removeRecent(recents, recent));
-    },
-    restorePattern(recent, index) {
-      void store.updateValue((recents) =>
-        recents.map(getRecentKey).includes(getRecentKey(recent))
-          ? recents
-          : insertRecent(recents, recent, index),
-      );
+      return () => {
+        void store.updateValue((recents) =>
+          findRecentIndex(recents, recent) < 0 ? insertRecent(recents, recent, index) : recents,
+        );
+      };
     },
   };
 }
@@ -57,4 +55,8 @@ function insertRecent(
 
 function removeRecent(recents: readonly RecentPattern[], recent: RecentPattern): RecentPattern[] {
   return recents.filter((other) => getRecentKey(other) !== getRecentKey(recent));
+}
+
+function findRecentIndex(recents: readonly RecentPattern[], recent: RecentPattern): number {
+  return recents.map(getRecentKey).indexOf(getRecentKey(recent));
 }

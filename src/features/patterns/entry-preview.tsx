@@ -1,0 +1,91 @@
+import { memo, type ReactNode, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { useStore } from 'zustand';
+
+import { PatternPreview } from '@/components/scene-view/pattern-preview';
+import { findExceededLimit } from '@/domain/entitlement';
+import { requireSiteswap } from '@/domain/siteswap';
+import { createInitialSettings } from '@/state/initial-settings';
+import { useStores } from '@/state/stores-context';
+import { useIsPro } from '@/state/use-is-pro';
+import { STAGE_COLORS } from '@/theme/colors';
+import { SPACING } from '@/theme/metrics';
+import { Badge } from '@/ui/badge';
+import { ColorSchemeContext } from '@/ui/theme';
+
+import type { Entry, PatternEntry } from './entry';
+
+const CASCADE_ENTRY: PatternEntry = {
+  kind: 'pattern',
+  siteswap: requireSiteswap('3'),
+  trick: null,
+  matchingTricks: [],
+};
+const SCRIM_OPACITY = 0.6;
+
+interface EntryPreviewProps {
+  entry: Entry;
+  height: number;
+}
+
+/** Plays the entry, or the cascade for an empty field. Other text dims the last pattern. */
+export const EntryPreview = memo(function EntryPreview({
+  entry,
+  height,
+}: EntryPreviewProps): ReactNode {
+  const preferences = useStore(useStores().preferences, (state) => state.value);
+  const [lastPattern, setLastPattern] = useState(CASCADE_ENTRY);
+  const currentPattern = getPattern(entry);
+  if (currentPattern && currentPattern !== lastPattern) setLastPattern(currentPattern);
+
+  const { siteswap, trick } = currentPattern ?? lastPattern;
+  const isLocked = findExceededLimit(siteswap, useIsPro()) !== null;
+  const isDimmed = currentPattern === null;
+  const settings = useMemo(() => {
+    const initialSettings = createInitialSettings(siteswap, preferences);
+    // Traces show the shape of the pattern at this size, also in a still.
+    return {
+      ...initialSettings,
+      handStyle: trick?.handStyle ?? initialSettings.handStyle,
+      traceOn: true,
+    };
+  }, [siteswap, trick, preferences]);
+  const scrimStyle = useAnimatedStyle(() => ({
+    opacity: withTiming(isDimmed ? SCRIM_OPACITY : 0),
+  }));
+
+  return (
+    <View>
+      <PatternPreview
+        siteswap={siteswap}
+        settings={settings}
+        isPlaying={!isLocked}
+        style={{ height }}
+      />
+      {isLocked && (
+        <View style={styles.badge}>
+          <ColorSchemeContext value="dark">
+            <Badge label="Plays with Pro" />
+          </ColorSchemeContext>
+        </View>
+      )}
+      <Animated.View style={[styles.scrim, scrimStyle]} />
+    </View>
+  );
+});
+
+function getPattern(entry: Entry): PatternEntry | null {
+  if (entry.kind === 'pattern') return entry;
+  return entry.kind === 'empty' ? CASCADE_ENTRY : null;
+}
+
+const styles = StyleSheet.create({
+  badge: { position: 'absolute', top: SPACING.md, right: SPACING.md },
+  scrim: {
+    position: 'absolute',
+    inset: 0,
+    backgroundColor: STAGE_COLORS.scrim,
+    pointerEvents: 'none',
+  },
+});

@@ -1,0 +1,113 @@
+import type { LucideIcon } from 'lucide-react-native';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import Link from 'lucide-react-native/icons/link';
+import { type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+
+import { describeSiteswapError } from '@/components/siteswap-error-text';
+import { formatCount } from '@/domain/text';
+import type { ColorName } from '@/theme/colors';
+import { SPACING } from '@/theme/metrics';
+import { Icon } from '@/ui/icon';
+import { Text } from '@/ui/text';
+
+import type { Entry, InvalidEntry, PatternEntry } from './entry';
+
+/** A screen reader hears the status once typing pauses for this long. */
+const ANNOUNCEMENT_DELAY_MS = 900;
+
+interface Status {
+  readonly icon: LucideIcon;
+  readonly color: ColorName;
+  readonly title: string;
+  readonly detail: string;
+}
+
+export function EntryStatus({ entry }: { entry: Entry }): ReactNode {
+  const { icon, color, title, detail } = describeEntry(entry);
+  const announcement = entry.kind === 'empty' ? null : `${title}. ${detail}`;
+
+  useEffect(() => {
+    if (announcement === null) return undefined;
+    const timeoutId = setTimeout(
+      () => AccessibilityInfo.announceForAccessibility(announcement),
+      ANNOUNCEMENT_DELAY_MS,
+    );
+    return () => clearTimeout(timeoutId);
+  }, [announcement]);
+
+  return (
+    <View accessible style={styles.status}>
+      <Icon icon={icon} color={color} size={20} />
+      <View style={styles.labels}>
+        <Text variant="label" color={color}>
+          {title}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          {detail}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+function describeEntry(entry: Entry): Status {
+  switch (entry.kind) {
+    case 'empty':
+      return {
+        icon: Info,
+        color: 'textSecondary',
+        title: 'Each number is a throw',
+        detail: 'The bigger it is, the higher it flies.',
+      };
+    case 'link':
+      return {
+        icon: Link,
+        color: 'accentText',
+        title: 'Pattern link',
+        detail: 'Open it to see the pattern.',
+      };
+    case 'pattern':
+      return describePatternEntry(entry);
+    case 'invalid':
+      return describeInvalidEntry(entry);
+  }
+}
+
+function describePatternEntry({ siteswap, trick }: PatternEntry): Status {
+  const objects = formatCount(siteswap.objectCount, 'object');
+  if (trick) {
+    return {
+      icon: BookOpen,
+      color: 'success',
+      title: trick.name,
+      detail: `${objects} · siteswap ${siteswap.notation}`,
+    };
+  }
+  const state = siteswap.isGroundState ? 'ground state' : 'excited state';
+  return {
+    icon: CircleCheck,
+    color: 'success',
+    title: 'Valid',
+    detail: `${objects} · period ${siteswap.period} · ${state}`,
+  };
+}
+
+function describeInvalidEntry({ error }: InvalidEntry): Status {
+  const { title, detail } = describeSiteswapError(error);
+  const isWord = error.code === 'syntax' && error.cause === 'word';
+  return {
+    icon: CircleAlert,
+    color: 'error',
+    title: isWord ? 'Not a siteswap or a trick in the library' : title,
+    detail,
+  };
+}
+
+const styles = StyleSheet.create({
+  status: { flexDirection: 'row', gap: SPACING.sm, paddingHorizontal: SPACING.xs },
+  labels: { flex: 1 },
+});

@@ -1,0 +1,45 @@
+import { searchTricks, type Trick } from '@/domain/library';
+import { containsPatternLink } from '@/domain/sharing';
+import {
+  parseSiteswap,
+  requireSiteswap,
+  type Siteswap,
+  type SiteswapError,
+  suggestSiteswaps,
+} from '@/domain/siteswap';
+
+export interface PatternEntry {
+  readonly kind: 'pattern';
+  readonly siteswap: Siteswap;
+  /** The best match when the text is a name; `null` when it is notation. */
+  readonly trick: Trick | null;
+  /** Notation such as `ca` can be the start of a name too. */
+  readonly matchingTricks: readonly Trick[];
+}
+
+export interface InvalidEntry {
+  readonly kind: 'invalid';
+  readonly error: SiteswapError;
+  readonly suggestions: readonly string[];
+}
+
+/** What the text in the Patterns field means. */
+export type Entry = { readonly kind: 'empty' | 'link' } | PatternEntry | InvalidEntry;
+
+export function interpretText(text: string): Entry {
+  if (containsPatternLink(text)) return { kind: 'link' };
+  const result = parseSiteswap(text);
+  const matchingTricks = resemblesName(text) ? searchTricks(text) : [];
+  if (result.ok) return { kind: 'pattern', siteswap: result.siteswap, trick: null, matchingTricks };
+  if (matchingTricks.length > 0) {
+    const [trick] = matchingTricks;
+    return { kind: 'pattern', siteswap: requireSiteswap(trick.notation), trick, matchingTricks };
+  }
+  if (result.error.code === 'empty') return { kind: 'empty' };
+  return { kind: 'invalid', error: result.error, suggestions: suggestSiteswaps(text) };
+}
+
+/** True when `text` has letters that stand apart from digits: `5 ball` does, and `5b` does not. */
+function resemblesName(text: string): boolean {
+  return /\b[a-z]+\b|[a-z]{3}/i.test(text.normalize('NFKC')) && !/^\s*[([]/.test(text);
+}

@@ -1,0 +1,58 @@
+import { createDefaultSettings } from '@/domain/simulation';
+import { requireSiteswap } from '@/domain/siteswap';
+
+import { captureScreenshot, openApp, test } from '../browser/fixture';
+
+const KEYBOARD_HEIGHT_RATIO = 0.32;
+
+function buildRecent(notation, ageMinutes, { name, ...settings } = {}) {
+  return {
+    notation,
+    name,
+    settings: { ...createDefaultSettings(requireSiteswap(notation)), ...settings },
+    viewedAt: new Date(Date.now() - ageMinutes * 60_000).toISOString(),
+  };
+}
+
+const recents = [
+  buildRecent('531', 5),
+  buildRecent('3', 200, { name: 'Mills Mess' }),
+  buildRecent('534', 1500, { objectType: 'club' }),
+  buildRecent('(6x,4)*', 5000, { objectType: 'ring' }),
+  buildRecent('555555522[54][22]2[54][22]2[54][22]2[52][52][52]', 30_000),
+];
+
+async function captureEntry(page, text, name) {
+  await page.getByRole('textbox', { name: 'Siteswap' }).fill(text);
+  await captureScreenshot(page, name);
+}
+
+test('first launch and each kind of entry', async ({ page }) => {
+  await openApp(page);
+  await page.getByText('Enter a siteswap such as 3 or 531').waitFor();
+  await captureScreenshot(page, 'patterns-empty');
+  await captureEntry(page, '441', 'patterns-valid');
+  await captureEntry(page, '432', 'patterns-collision');
+  await captureEntry(page, '33 4', 'patterns-average');
+  await captureEntry(page, '(4,2x)(2x,4', 'patterns-syntax');
+  await captureEntry(page, 'db97531', 'patterns-over-limit');
+  await captureEntry(page, 'mills', 'patterns-trick-search');
+  await captureEntry(page, 'chainsaw', 'patterns-unknown-name');
+  await captureEntry(page, `${'531441'.repeat(9)}432423`, 'patterns-long');
+});
+
+test('the space that a keyboard leaves', async ({ page }) => {
+  await openApp(page);
+  await page.addStyleTag({ content: `#root { height: ${100 * (1 - KEYBOARD_HEIGHT_RATIO)}% }` });
+  await captureEntry(page, '432', 'patterns-keyboard');
+});
+
+test('recent patterns', { tag: ['@tablet'] }, async ({ page }) => {
+  await openApp(page, { storedRecords: { recents } });
+  await page.getByRole('textbox', { name: 'Siteswap' }).fill('441');
+  await page.getByRole('textbox', { name: 'Siteswap' }).blur();
+  await captureScreenshot(page, 'patterns-recents');
+  await page.getByRole('button', { name: 'Remove 531 from Recent' }).click();
+  await page.getByRole('button', { name: /^5555555/ }).scrollIntoViewIfNeeded();
+  await captureScreenshot(page, 'patterns-recent-removed');
+});
