@@ -62,6 +62,7 @@ module.exports = {
       testEnvironment: 'node',
       testMatch: HEADLESS_DIRECTORIES.map((directory) => `<rootDir>/${directory}/**/*.test.ts`),
       moduleNameMapper: pathAliases,
+      transformIgnorePatterns: ['/node_modules/(?!three/examples/)'],
     },
     createPlatformProject('ios'),
     createPlatformProject('android'),

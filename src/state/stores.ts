@@ -5,6 +5,7 @@ import { type CheckoutStore, createCheckoutStore } from './checkout-store';
 import { createCurrentPatternStore, type CurrentPatternStore } from './current-pattern-store';
 import { createEntitlementStore, type EntitlementStore } from './entitlement-store';
 import { createFavoritesStore, type FavoritesStore } from './favorites-store';
+import { createGeneratorStore, type GeneratorStore } from './generator-store';
 import { createLearnedLessonsStore, type LearnedLessonsStore } from './learned-lessons-store';
 import { createPersistence, type Persistence } from './persistence';
 import { createPreferencesStore, type PreferencesStore } from './preferences-store';
@@ -22,6 +23,7 @@ export interface Stores extends WorkoutStores {
   currentPattern: CurrentPatternStore;
   entitlement: EntitlementStore;
   favorites: FavoritesStore;
+  generator: GeneratorStore;
   learnedLessons: LearnedLessonsStore;
   persistence: Persistence;
   preferences: PreferencesStore;
@@ -52,6 +54,7 @@ export function createStores(services: Services): Stores {
     currentPattern: createCurrentPatternStore({ favorites, preferences, recents, unlock }),
     entitlement,
     favorites,
+    generator: createGeneratorStore(persistence),
     learnedLessons: createLearnedLessonsStore(persistence),
     persistence,
     preferences,

@@ -8,6 +8,7 @@ import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { ActiveWorkoutBar } from '@/components/workout/active-workout-bar';
 import { MAX_CONTENT_WIDTH, SPACING } from '@/theme/metrics';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
@@ -37,6 +38,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   return (
     <View>
       <StorageFailureBanner />
+      <ActiveWorkoutBar />
       <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
         <View role="tablist" style={styles.tabs}>
           {state.routes.map((route, index) => {
