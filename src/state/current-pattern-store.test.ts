@@ -86,6 +86,20 @@ describe('changeSettings', () => {
     expect(getSavedSettings().bpm).toBe(160);
   });
 
+  test.each([
+    ['Mills Mess', 'Windmill'],
+    ['Finale', 'Finale'],
+  ])('the windmill hand style turns the name %s into %s', async (name, expectedName) => {
+    const { currentPattern, getPattern } = await createLoadedStores();
+    await currentPattern.loadPattern({
+      notation: '3',
+      name,
+      settings: { handStyle: 'mills-mess' },
+    });
+    currentPattern.changeSettings({ handStyle: 'windmill' });
+    expect(getPattern().name).toBe(expectedName);
+  });
+
   test('updates the recent', async () => {
     const { currentPattern, recents } = await loadFavorite();
     currentPattern.changeSettings({ objectType: 'ring' });

@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
+import { findTrick } from '@/domain/library';
 import { fitSettings, type PatternSettings } from '@/domain/simulation';
 import { requireSiteswap, type Siteswap } from '@/domain/siteswap';
 
@@ -53,6 +54,15 @@ interface Dependencies {
   preferences: Pick<PreferencesStore, 'getState'>;
   recents: Pick<RecentsStore, 'recordPattern'>;
   unlock: Pick<UnlockStore, 'requestAccess'>;
+}
+
+/** A library trick is defined by its hand style, so its name changes with that. */
+function applySettings(pattern: CurrentPattern, changes: Partial<PatternSettings>): CurrentPattern {
+  const { notation } = pattern.siteswap;
+  const settings = { ...pattern.settings, ...changes };
+  const trick = findTrick(notation, pattern.settings.handStyle);
+  if (!trick || trick.name !== pattern.name) return { ...pattern, settings };
+  return { ...pattern, settings, name: findTrick(notation, settings.handStyle)?.name };
 }
 
 export function createCurrentPatternStore(dependencies: Dependencies): CurrentPatternStore {
@@ -111,7 +121,7 @@ export function createCurrentPatternStore(dependencies: Dependencies): CurrentPa
   function changeSettings(changes: Partial<PatternSettings>): void {
     const { pattern } = store.getState();
     if (!pattern) return;
-    store.setState({ pattern: { ...pattern, settings: { ...pattern.settings, ...changes } } });
+    store.setState({ pattern: applySettings(pattern, changes) });
     if (saveTimeoutId !== null) clearTimeout(saveTimeoutId);
     saveTimeoutId = setTimeout(savePendingSettings, SAVE_DELAY_MS);
   }

@@ -1,0 +1,1 @@
+export { AnimationScreen as default } from '@/features/animation/animation-screen';

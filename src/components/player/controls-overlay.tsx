@@ -1,0 +1,83 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { MAX_CONTENT_WIDTH, RADII, SPACING } from '@/theme/metrics';
+import { createThemedStyles } from '@/ui/theme';
+
+import { SidePanel } from './side-panel';
+import { TransitionView } from './transition-view';
+import type { ScreenMode } from './use-screen-mode';
+import type { StageLayout } from './use-stage-layout';
+
+interface ControlsOverlayProps {
+  mode: ScreenMode;
+  layout: StageLayout;
+  header: ReactNode;
+  /** Stays on the lower edge of the scene, in full screen too. */
+  buttons: ReactNode;
+  panel: ReactNode;
+}
+
+/** Positions the controls around the scene and reports their sizes to `layout`. */
+export function ControlsOverlay({
+  mode,
+  layout,
+  header,
+  buttons,
+  panel,
+}: ControlsOverlayProps): ReactNode {
+  const styles = useStyles();
+  const safeArea = useSafeAreaInsets();
+  const hasControls = mode === 'controls';
+  const { left, right, bottom } = layout.sceneInsets;
+  const headerRight = layout.hasSidePanel ? layout.sidePanelWidth : right;
+
+  return (
+    <>
+      <TransitionView
+        isVisible={hasControls}
+        onLayout={({ nativeEvent }) => layout.setHeaderHeight(nativeEvent.layout.height)}
+        style={[styles.header, { left, right: headerRight, paddingTop: safeArea.top + SPACING.sm }]}
+      >
+        {header}
+      </TransitionView>
+      <TransitionView
+        isVisible={hasControls || mode === 'fullScreen'}
+        offsetY={-bottom}
+        style={[styles.buttons, { left, right }]}
+      >
+        {buttons}
+      </TransitionView>
+      {layout.hasSidePanel ? (
+        <SidePanel isVisible={hasControls} width={layout.sidePanelWidth}>
+          {panel}
+        </SidePanel>
+      ) : (
+        <TransitionView
+          isVisible={hasControls}
+          offsetY={hasControls ? 0 : layout.panelHeight}
+          onLayout={({ nativeEvent }) =>
+            layout.setPanelHeight(Math.round(nativeEvent.layout.height))
+          }
+          style={styles.panelContainer}
+        >
+          <View style={[styles.panel, { paddingBottom: safeArea.bottom }]}>{panel}</View>
+        </TransitionView>
+      )}
+    </>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  header: { position: 'absolute', top: 0, paddingHorizontal: SPACING.lg },
+  buttons: { position: 'absolute', bottom: SPACING.md, paddingHorizontal: SPACING.lg },
+  panelContainer: { position: 'absolute', left: 0, right: 0, bottom: 0, alignItems: 'center' },
+  panel: {
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { RADII } from '@/theme/metrics';
+import { createThemedStyles } from '@/ui/theme';
+
+import { TransitionView } from './transition-view';
+
+interface SidePanelProps {
+  isVisible: boolean;
+  width: number;
+  children: ReactNode;
+}
+
+/** Replaces the bottom panel and the sheets on a phone in landscape. */
+export function SidePanel({ isVisible, width, children }: SidePanelProps): ReactNode {
+  const styles = useStyles();
+  const { top, right, bottom } = useSafeAreaInsets();
+  return (
+    <TransitionView
+      isVisible={isVisible}
+      offsetX={isVisible ? 0 : width}
+      style={[styles.panel, { width, paddingTop: top }]}
+    >
+      <ScrollView
+        alwaysBounceVertical={false}
+        contentContainerStyle={[styles.content, { paddingRight: right, paddingBottom: bottom }]}
+      >
+        {children}
+      </ScrollView>
+    </TransitionView>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  panel: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    overflow: 'hidden',
+    borderTopLeftRadius: RADII.sheet,
+    borderBottomLeftRadius: RADII.sheet,
+    backgroundColor: colors.surface,
+  },
+  content: { flexGrow: 1, justifyContent: 'center' },
+}));

@@ -1,0 +1,63 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { SPACING } from '@/theme/metrics';
+import { IconButton } from '@/ui/icon-button';
+import { SectionHeader } from '@/ui/section-header';
+import { Sheet } from '@/ui/sheet';
+
+import { SidePanel } from './side-panel';
+import type { StageLayout } from './use-stage-layout';
+
+const MAX_HEIGHT_RATIO = 0.6;
+
+export interface StageSheetProps {
+  isOpen: boolean;
+  layout: StageLayout;
+  onClose: () => void;
+}
+
+interface StageSheetContent {
+  title: string;
+  accessory?: ReactNode;
+  children: ReactNode;
+}
+
+/** A sheet that leaves the juggler in view: below the scene, or beside it on a phone in landscape. */
+export function StageSheet(props: StageSheetProps & StageSheetContent): ReactNode {
+  const { layout, ...sheetProps } = props;
+  const { isOpen, title, accessory, children, onClose } = sheetProps;
+  const maxHeight = Math.round(useWindowDimensions().height * MAX_HEIGHT_RATIO);
+
+  if (!layout.hasSidePanel) {
+    return (
+      <Sheet
+        {...sheetProps}
+        maxHeight={maxHeight}
+        isBackdropDimmed={false}
+        onHeightChange={(height) => layout.setSheetHeight(Math.round(height))}
+      />
+    );
+  }
+
+  const actions = (
+    <View style={styles.actions}>
+      {accessory}
+      <IconButton icon={X} label="Close sheet" onPress={onClose} />
+    </View>
+  );
+  return (
+    <SidePanel isVisible={isOpen} width={layout.sidePanelWidth}>
+      <View style={styles.content}>
+        <SectionHeader title={title} accessory={actions} />
+        {children}
+      </View>
+    </SidePanel>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: SPACING.md, padding: SPACING.lg },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
+});

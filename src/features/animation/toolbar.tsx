@@ -1,0 +1,61 @@
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import Spline from 'lucide-react-native/icons/spline';
+import Vibrate from 'lucide-react-native/icons/vibrate';
+import Volume2 from 'lucide-react-native/icons/volume-2';
+import Waypoints from 'lucide-react-native/icons/waypoints';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { createDefaultSettings, type PatternSettings } from '@/domain/simulation';
+import type { Siteswap } from '@/domain/siteswap';
+import { useStores } from '@/state/stores-context';
+
+import { ToolButton } from './tool-button';
+
+interface ToolbarProps {
+  siteswap: Siteswap;
+  settings: PatternSettings;
+  isDiagramOpen: boolean;
+  onToggleDiagram: () => void;
+  onOpenSettings: () => void;
+}
+
+export function Toolbar(props: ToolbarProps): ReactNode {
+  const { siteswap, settings, isDiagramOpen, onToggleDiagram, onOpenSettings } = props;
+  const { soundOn, hapticOn } = settings;
+  const { changeSettings } = useStores().currentPattern;
+  const hasTrace = settings.traceOn && settings.traceBeats > 0;
+
+  function toggleTrace(): void {
+    // Switching on a trace of length 0 would show nothing.
+    const traceBeats = settings.traceBeats || createDefaultSettings(siteswap).traceBeats;
+    changeSettings({ traceOn: !hasTrace, traceBeats });
+  }
+
+  return (
+    <View style={styles.toolbar}>
+      <ToolButton icon={Spline} label="Trace" isOn={hasTrace} onPress={toggleTrace} />
+      <ToolButton
+        icon={Volume2}
+        label="Sound"
+        isOn={soundOn}
+        onPress={() => changeSettings({ soundOn: !soundOn })}
+      />
+      <ToolButton
+        icon={Vibrate}
+        label="Haptics"
+        isOn={hapticOn}
+        onPress={() => changeSettings({ hapticOn: !hapticOn })}
+      />
+      <ToolButton icon={Waypoints} label="Diagram" isOn={isDiagramOpen} onPress={onToggleDiagram} />
+      <ToolButton
+        icon={SlidersHorizontal}
+        label="Settings"
+        accessibilityLabel="Pattern settings"
+        onPress={onOpenSettings}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ toolbar: { flexDirection: 'row', marginHorizontal: -3 } });
