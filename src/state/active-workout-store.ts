@@ -1,6 +1,6 @@
 import { type ActorRefFrom, createActor, waitFor } from 'xstate';
 
-import { type ActiveWorkout, getYearMonth } from '@/domain/workout';
+import { type ActiveWorkout, getYearMonth, type WorkoutPattern } from '@/domain/workout';
 import type { Services } from '@/services/services';
 import { ACTIVE_WORKOUTS_FORMAT } from '@/storage/workout-formats';
 
@@ -15,7 +15,7 @@ type WorkoutActor = ActorRefFrom<typeof workoutMachine>;
 export interface ActiveWorkoutStore {
   readonly actor: WorkoutActor;
   /** Starts the timer at once, then asks for health permission and reads the body mass. */
-  startWorkout(patternNotation: string | null): Promise<void>;
+  startWorkout(pattern: WorkoutPattern): Promise<void>;
   /** Resolves with whether the ended workout is now in the history. */
   saveWorkout(): Promise<boolean>;
 }
@@ -35,7 +35,7 @@ function persistActor(
   history: WorkoutHistoryStore,
 ): void {
   const storedWorkouts = persistence.openStore(ACTIVE_WORKOUTS_FORMAT);
-  let previousWorkout: ActiveWorkout | null = null;
+  let persistedWorkout: ActiveWorkout | null = null;
 
   /** The process can die after the history is written and before the active workout is removed. */
   async function discardIfSaved({ id, localDate }: ActiveWorkout): Promise<void> {
@@ -46,9 +46,9 @@ function persistActor(
   }
 
   actor.subscribe(({ context: { workout } }) => {
-    if (workout === previousWorkout) return;
-    const changedId = (workout ?? previousWorkout)?.id;
-    previousWorkout = workout;
+    if (workout === persistedWorkout) return;
+    const changedId = (workout ?? persistedWorkout)?.id;
+    persistedWorkout = workout;
     void storedWorkouts.updateValue((workouts) => {
       const otherWorkouts = workouts.filter(({ id }) => id !== changedId);
       return workout ? [workout, ...otherWorkouts] : otherWorkouts;
@@ -57,6 +57,7 @@ function persistActor(
 
   storedWorkouts.subscribe(({ value: [workout] }) => {
     if (!workout || !actor.getSnapshot().matches('idle')) return;
+    persistedWorkout = workout;
     actor.send({ type: 'RESTORE', workout });
     void discardIfSaved(workout);
   });
@@ -84,8 +85,8 @@ export function createActiveWorkoutStore({
 
   return {
     actor,
-    startWorkout(patternNotation) {
-      actor.send({ type: 'START', patternNotation });
+    startWorkout(pattern) {
+      actor.send({ type: 'START', pattern });
       return healthStore.requestPermission();
     },
     async saveWorkout() {

@@ -9,8 +9,7 @@ import {
   type Workout,
 } from '@/domain/workout';
 import type { Services } from '@/services/services';
-import { defineWorkoutMonthFormat } from '@/storage/workout-formats';
-import { listWorkoutMonths } from '@/storage/workout-queries';
+import { defineWorkoutMonthFormat, listWorkoutMonths } from '@/storage/workout-formats';
 
 import type { PersistedStore } from './persisted-store';
 import type { Persistence } from './persistence';

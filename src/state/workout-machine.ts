@@ -10,6 +10,7 @@ import {
   startWorkout,
   type Workout,
   type WorkoutDetails,
+  type WorkoutPattern,
 } from '@/domain/workout';
 import type { Clock } from '@/services/clock';
 import type { IdGenerator } from '@/services/id-generator';
@@ -30,7 +31,7 @@ interface WorkoutContext extends WorkoutMachineInput {
 }
 
 type WorkoutEvent =
-  | { type: 'START'; patternNotation: string | null }
+  | { type: 'START'; pattern: WorkoutPattern }
   | { type: 'RESTORE'; workout: ActiveWorkout }
   | { type: 'UPDATE'; changes: Partial<WorkoutDetails & Pick<ActiveWorkout, 'bodyMassKg'>> }
   | { type: 'SHORTEN'; activeSeconds: number }
@@ -95,7 +96,7 @@ export const workoutMachine = setup({
           target: 'running',
           actions: assign({
             workout: ({ context: { clock, idGenerator }, event }) =>
-              startWorkout(idGenerator.createId(), event.patternNotation, clock.getCurrentDate()),
+              startWorkout(idGenerator.createId(), event.pattern, clock.getCurrentDate()),
           }),
         },
         RESTORE: {

@@ -2,13 +2,22 @@ import * as v from 'valibot';
 
 import { ActiveWorkoutSchema, type Workout, WorkoutSchema } from '@/domain/workout';
 
+import type { KeyValueStorage } from './key-value-storage';
 import { defineFieldsFormat, defineListFormat, type StoredFormat } from './stored-format';
 
-export const WORKOUT_MONTH_KEY_PREFIX = 'workouts/';
+const WORKOUT_MONTH_KEY_PREFIX = 'workouts/';
 
 /** One key per month keeps each row small and lets the app load old months on demand. */
 export function defineWorkoutMonthFormat(yearMonth: string): StoredFormat<readonly Workout[]> {
   return defineListFormat({ key: WORKOUT_MONTH_KEY_PREFIX + yearMonth, schema: WorkoutSchema });
+}
+
+/** Returns every stored month as `YYYY-MM`. */
+export async function listWorkoutMonths(storage: KeyValueStorage): Promise<string[]> {
+  const keys = await storage.getAllKeys();
+  return keys
+    .filter((key) => key.startsWith(WORKOUT_MONTH_KEY_PREFIX))
+    .map((key) => key.slice(WORKOUT_MONTH_KEY_PREFIX.length));
 }
 
 /** A list, because a second workout can start while the first has failed to load. */

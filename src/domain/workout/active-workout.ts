@@ -10,6 +10,7 @@ import {
   type Workout,
   WorkoutDetailsSchema,
   WorkoutIdSchema,
+  type WorkoutPattern,
 } from './workout';
 
 const DurationSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
@@ -32,7 +33,7 @@ export const ActiveWorkoutSchema = v.object({
 
 export type ActiveWorkout = v.InferOutput<typeof ActiveWorkoutSchema>;
 
-export function startWorkout(id: string, patternNotation: string | null, now: Date): ActiveWorkout {
+export function startWorkout(id: string, pattern: WorkoutPattern, now: Date): ActiveWorkout {
   return {
     id,
     state: 'running',
@@ -43,7 +44,8 @@ export function startWorkout(id: string, patternNotation: string | null, now: Da
     pausedMs: 0,
     shortenedSeconds: null,
     bodyMassKg: DEFAULT_BODY_MASS_KG,
-    patternNotation,
+    patternNotation: pattern.patternNotation,
+    patternName: pattern.patternName,
     bestRunCatches: null,
     notes: '',
   };
@@ -104,6 +106,7 @@ export function completeWorkout(workout: ActiveWorkout): Workout {
     pausedSeconds,
     kcal: computeEnergyKcal(activeSeconds, workout.bodyMassKg),
     patternNotation: workout.patternNotation,
+    patternName: workout.patternName,
     bestRunCatches: workout.bestRunCatches,
     notes: workout.notes.trim(),
     healthSampleId: null,

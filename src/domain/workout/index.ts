@@ -16,13 +16,16 @@ export { formatLocalDate, getYearMonth } from './local-date';
 export { computePersonalBests, getPersonalBestCatches } from './personal-best';
 export { computeDayTotals, computeStreakDays, computeWeekTotals, type DayTotals } from './totals';
 export {
+  fromPortableWorkout,
   MAX_BEST_RUN_CATCHES,
   MAX_NOTES_LENGTH,
   MIN_WORKOUT_SECONDS,
   needsHealthWrite,
-  type PortableWorkout,
+  NO_PATTERN,
   PortableWorkoutSchema,
+  toPortableWorkout,
   type Workout,
   type WorkoutDetails,
+  type WorkoutPattern,
   WorkoutSchema,
 } from './workout';

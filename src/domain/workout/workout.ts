@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { FavoriteNameSchema } from '@/domain/favorites';
 import { NOTATION_LIMITS } from '@/domain/siteswap';
 
 import { LocalDateSchema } from './local-date';
@@ -21,6 +22,8 @@ export const WorkoutDetailsSchema = v.object({
   patternNotation: v.nullable(
     v.pipe(v.string(), v.nonEmpty(), v.maxLength(NOTATION_LIMITS.characterCount)),
   ),
+  /** Tricks share notations: Mills Mess and the cascade are both `3`. */
+  patternName: v.nullable(FavoriteNameSchema),
   bestRunCatches: v.nullable(
     v.pipe(v.number(), v.integer(), v.minValue(1), v.maxValue(MAX_BEST_RUN_CATCHES)),
   ),
@@ -54,8 +57,23 @@ export const WorkoutSchema = v.object({
 });
 
 export type WorkoutDetails = v.InferOutput<typeof WorkoutDetailsSchema>;
+export type WorkoutPattern = Pick<WorkoutDetails, 'patternNotation' | 'patternName'>;
 export type PortableWorkout = v.InferOutput<typeof PortableWorkoutSchema>;
 export type Workout = v.InferOutput<typeof WorkoutSchema>;
+
+export const NO_PATTERN: WorkoutPattern = { patternNotation: null, patternName: null };
+
+export function toPortableWorkout({
+  healthSampleId,
+  isImported,
+  ...portableFields
+}: Workout): PortableWorkout {
+  return portableFields;
+}
+
+export function fromPortableWorkout(workout: PortableWorkout): Workout {
+  return { ...workout, healthSampleId: null, isImported: true };
+}
 
 export function needsHealthWrite(workout: Workout): boolean {
   return workout.healthSampleId === null && !workout.isImported;

@@ -1,0 +1,1 @@
+export { ActiveWorkoutScreen as default } from '@/features/workouts/active-workout-screen';

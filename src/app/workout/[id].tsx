@@ -1,0 +1,1 @@
+export { SavedWorkoutScreen as default } from '@/features/workouts/saved-workout-screen';

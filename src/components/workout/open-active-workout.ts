@@ -1,0 +1,5 @@
+import { router } from 'expo-router';
+
+export function openActiveWorkout(): void {
+  router.navigate('/active-workout');
+}

@@ -1,0 +1,33 @@
+import { useSelector } from '@xstate/react';
+import { useEffect, useState } from 'react';
+
+import { type ActiveWorkout, getActiveSeconds, recordCheckpoint } from '@/domain/workout';
+import { useServices } from '@/services/services-context';
+import { useStores } from '@/state/stores-context';
+import { useIsInForeground } from '@/ui/use-is-in-foreground';
+
+export function useActiveWorkout(): ActiveWorkout | null {
+  return useSelector(useStores().activeWorkout.actor, (snapshot) => snapshot.context.workout);
+}
+
+/** Returns the workout's active time, and renders again at each of its whole seconds. */
+export function useActiveSeconds(workout: ActiveWorkout): number {
+  const { clock } = useServices();
+  const { actor } = useStores().activeWorkout;
+  const isInForeground = useIsInForeground();
+  const [now, setNow] = useState(() => clock.getCurrentDate());
+
+  useEffect(() => {
+    if (workout.state !== 'running' || !isInForeground) return undefined;
+    let timeoutId = setTimeout(updateTime);
+    function updateTime(): void {
+      const date = clock.getCurrentDate();
+      timeoutId = setTimeout(updateTime, 1000 - (recordCheckpoint(workout, date).activeMs % 1000));
+      setNow(date);
+      actor.send({ type: 'TICK' });
+    }
+    return () => clearTimeout(timeoutId);
+  }, [workout, isInForeground, clock, actor]);
+
+  return getActiveSeconds(recordCheckpoint(workout, now));
+}

@@ -1,0 +1,57 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+
+import { formatCount } from '@/domain/text';
+import type { ActiveWorkout, Workout, WorkoutPattern } from '@/domain/workout';
+
+const DAYS_PER_WEEK = 7;
+
+export const WORKOUT_STATE_LABELS: Record<ActiveWorkout['state'], string> = {
+  running: 'Running',
+  paused: 'Paused',
+  ended: 'Not saved yet',
+};
+
+function splitDuration(totalSeconds: number): [hours: number, minutes: number, seconds: number] {
+  return [Math.floor(totalSeconds / 3600), Math.floor(totalSeconds / 60) % 60, totalSeconds % 60];
+}
+
+/** Returns text such as `9:05` or `1:09:05`. */
+export function formatDuration(totalSeconds: number): string {
+  const [firstPart, ...otherParts] = splitDuration(totalSeconds).slice(totalSeconds < 3600 ? 1 : 0);
+  return [firstPart, ...otherParts.map((part) => String(part).padStart(2, '0'))].join(':');
+}
+
+/** Returns text such as `9 minutes 5 seconds`; a screen reader reads `9:05` as a time of day. */
+export function formatSpokenDuration(totalSeconds: number): string {
+  const units = ['hour', 'minute', 'second'];
+  const parts = splitDuration(totalSeconds).flatMap((count, index) =>
+    count === 0 ? [] : formatCount(count, units[index]),
+  );
+  return parts.join(' ') || '0 seconds';
+}
+
+export function formatCatches(catchCount: number): string {
+  return formatCount(catchCount, 'catch', 'catches');
+}
+
+function formatDay(day: Date, today: Date): string {
+  const ageDays = differenceInCalendarDays(today, day);
+  if (ageDays === 0) return 'Today';
+  if (ageDays === 1) return 'Yesterday';
+  if (ageDays > 1 && ageDays < DAYS_PER_WEEK) return format(day, 'EEEE');
+  return format(day, day.getFullYear() === today.getFullYear() ? 'd MMM' : 'd MMM yyyy');
+}
+
+/** Returns text such as `Yesterday, 18:20`. */
+export function formatStartTime(
+  { localDate, startedAt }: Pick<Workout, 'localDate' | 'startedAt'>,
+  today: Date,
+): string {
+  return `${formatDay(parseISO(localDate), today)}, ${format(startedAt, 'HH:mm')}`;
+}
+
+export function getPatternTitle({ patternName, patternNotation }: WorkoutPattern): string {
+  return patternName ?? patternNotation ?? 'Free practice';
+}

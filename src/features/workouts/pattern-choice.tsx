@@ -1,0 +1,96 @@
+import Check from 'lucide-react-native/icons/check';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { describeSiteswapError } from '@/components/siteswap-error-text';
+import { getPatternTitle } from '@/components/workout/workout-text';
+import { NOTATION_LIMITS } from '@/domain/siteswap';
+import type { WorkoutPattern } from '@/domain/workout';
+import { useStores } from '@/state/stores-context';
+import { SPACING } from '@/theme/metrics';
+import { Icon } from '@/ui/icon';
+import { Text } from '@/ui/text';
+import { TextField } from '@/ui/text-field';
+import { Touchable } from '@/ui/touchable';
+
+import { findPatternOptions } from './pattern-options';
+import { PatternTitle } from './pattern-title';
+import { isSamePattern } from './workout-pattern';
+import { WorkoutThumbnail } from './workout-thumbnail';
+
+const THUMBNAIL_SIZE = 40;
+
+interface PatternChoiceProps {
+  selectedPattern: WorkoutPattern;
+  onSelect: (pattern: WorkoutPattern) => void;
+}
+
+/** One field that takes a siteswap and searches the favorites and recents. */
+export function PatternChoice({ selectedPattern, onSelect }: PatternChoiceProps): ReactNode {
+  const stores = useStores();
+  const favorites = useStore(stores.favorites, (state) => state.value);
+  const recents = useStore(stores.recents, (state) => state.value);
+  const [text, setText] = useState('');
+  const { groups, typedPattern, error } = findPatternOptions(text, favorites, recents);
+  const errorText = error && describeSiteswapError(error);
+
+  return (
+    <>
+      <TextField
+        label="Siteswap or name"
+        placeholder="Such as 531"
+        value={text}
+        onChangeText={setText}
+        onSubmitEditing={() => typedPattern && onSelect(typedPattern)}
+        errorMessage={errorText ? `${errorText.title}. ${errorText.detail}` : undefined}
+        maxLength={NOTATION_LIMITS.characterCount}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="done"
+      />
+      {groups.map(({ title, patterns }) => (
+        <View key={title} role="radiogroup" aria-label={title}>
+          <Text variant="label" color="textSecondary">
+            {title}
+          </Text>
+          {patterns.map((pattern) => (
+            <PatternOption
+              key={`${pattern.patternNotation} ${pattern.patternName}`}
+              pattern={pattern}
+              isSelected={isSamePattern(pattern, selectedPattern)}
+              onPress={() => onSelect(pattern)}
+            />
+          ))}
+        </View>
+      ))}
+    </>
+  );
+}
+
+interface PatternOptionProps {
+  pattern: WorkoutPattern;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function PatternOption({ pattern, isSelected, onPress }: PatternOptionProps): ReactNode {
+  return (
+    <Touchable
+      role="radio"
+      label={getPatternTitle(pattern)}
+      aria-checked={isSelected}
+      pressEffect="opacity"
+      onPress={onPress}
+      style={styles.option}
+    >
+      <WorkoutThumbnail pattern={pattern} size={THUMBNAIL_SIZE} />
+      <PatternTitle pattern={pattern} />
+      {isSelected && <Icon icon={Check} color="accentText" />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  option: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingTop: SPACING.sm },
+});
