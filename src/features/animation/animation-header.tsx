@@ -1,23 +1,15 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { FavoriteButton } from '@/components/favorite-button';
-import type { Siteswap } from '@/domain/siteswap';
-import { formatCount } from '@/domain/text';
+import { describeObjects } from '@/components/pattern-summary';
+import { StageHeader } from '@/components/player/stage-header';
 import type { CurrentPattern } from '@/state/current-pattern-store';
 import { useStores } from '@/state/stores-context';
-import { SPACING } from '@/theme/metrics';
 import { IconButton } from '@/ui/icon-button';
-import { navigateBack } from '@/ui/navigate-back';
-import { Text } from '@/ui/text';
 
 import { PatternNotes } from './pattern-notes';
 import type { PatternIdentity } from './use-pattern-identity';
-
-/** A longer title uses the smaller heading size. */
-const MAX_LARGE_TITLE_LENGTH = 9;
 
 interface AnimationHeaderProps {
   pattern: CurrentPattern;
@@ -26,57 +18,31 @@ interface AnimationHeaderProps {
   onShare: () => void;
 }
 
-function formatSubtitle({ notation, objectCount, isGroundState }: Siteswap, title: string): string {
-  const objects = formatCount(objectCount, 'object');
-  if (title !== notation) return `${notation} · ${objects}`;
-  return `${objects} · ${isGroundState ? 'ground state' : 'excited state'}`;
-}
-
-export function AnimationHeader({
-  pattern,
-  identity,
-  isCompact,
-  onShare,
-}: AnimationHeaderProps): ReactNode {
+export function AnimationHeader(props: AnimationHeaderProps): ReactNode {
+  const { pattern, isCompact, onShare } = props;
+  const { draft, trick } = props.identity;
+  const { notation, isGroundState } = pattern.siteswap;
   const { currentPattern } = useStores();
-  const { siteswap, favoriteId } = pattern;
-  const title = identity.draft.name ?? siteswap.notation;
-  const titleVariant = title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title';
-  const isOpenedAsTrick = pattern.name !== undefined && pattern.name === identity.trick?.name;
+  const title = draft.name ?? notation;
+  const objects = describeObjects(draft);
+  const state = isGroundState ? 'ground state' : 'excited state';
+  const subtitle = title === notation ? `${objects} · ${state}` : `${notation} · ${objects}`;
+  const isOpenedAsTrick = trick !== undefined && pattern.name === trick.name;
   return (
     <>
-      <View style={styles.bar}>
-        <IconButton variant="stage" icon={ChevronLeft} label="Back" onPress={navigateBack} />
-        <View style={styles.titles}>
-          <Text role="heading" variant={titleVariant} numberOfLines={1} maxFontSizeMultiplier={1.3}>
-            {title}
-          </Text>
-          <Text
-            variant="caption"
-            color="textSecondary"
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.3}
-          >
-            {formatSubtitle(siteswap, title)}
-          </Text>
-        </View>
+      <StageHeader title={title} subtitle={subtitle}>
         <FavoriteButton
-          pattern={identity.draft}
-          favoriteId={favoriteId}
+          pattern={draft}
+          favoriteId={pattern.favoriteId}
           onFavoriteIdChange={currentPattern.setFavoriteId}
         />
         <IconButton variant="stage" icon={Share} label="Share" onPress={onShare} />
-      </View>
+      </StageHeader>
       <PatternNotes
-        notation={siteswap.notation}
-        tip={identity.trick?.tip}
+        notation={notation}
+        tip={trick?.tip}
         isTipInitiallyOpen={isOpenedAsTrick && !isCompact}
       />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  titles: { flex: 1, paddingLeft: SPACING.xs },
-});
