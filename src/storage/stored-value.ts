@@ -59,16 +59,27 @@ function exceedsSizeLimit(text: string): boolean {
   );
 }
 
+function encodeText<Value>(
+  format: StoredFormat<Value>,
+  { value, unreadableRecords }: DecodedRecords<Value>,
+): string {
+  return JSON.stringify({
+    version: getCurrentVersion(format),
+    records: [...unreadableRecords, ...format.encodeRecords(value)],
+  });
+}
+
+export function fitsInStorage<Value>(format: StoredFormat<Value>, value: Value): boolean {
+  return !exceedsSizeLimit(encodeText(format, { value, unreadableRecords: [] }));
+}
+
 /** Rejects without writing when the encoded value exceeds `MAX_VALUE_BYTES`. */
 export async function writeStoredValue<Value>(
   storage: KeyValueStorage,
   format: StoredFormat<Value>,
-  { value, unreadableRecords }: DecodedRecords<Value>,
+  records: DecodedRecords<Value>,
 ): Promise<void> {
-  const text = JSON.stringify({
-    version: getCurrentVersion(format),
-    records: [...unreadableRecords, ...format.encodeRecords(value)],
-  });
+  const text = encodeText(format, records);
   if (exceedsSizeLimit(text)) {
     throw new RangeError(`value of key "${format.key}" exceeds ${MAX_VALUE_BYTES} bytes`);
   }

@@ -54,15 +54,29 @@ export function Screen({ isTab = false, children }: ScreenProps): ReactNode {
   );
 }
 
+interface ScreenScrollViewProps extends ScrollViewProps {
+  /** For the last child of a pushed screen: content scrolls under the home indicator. */
+  reachesBottomEdge?: boolean;
+  ref?: Ref<ScrollView>;
+}
+
 /** The scrolling content column of a `Screen`, with a gap between its children. */
 export function ScreenScrollView({
+  reachesBottomEdge = false,
   contentContainerStyle,
   ...scrollViewProps
-}: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactNode {
+}: ScreenScrollViewProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const overlap = reachesBottomEdge ? insets.bottom : 0;
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.scrollContent, contentContainerStyle]}
+      style={{ marginBottom: -overlap }}
+      contentContainerStyle={[
+        styles.scrollContent,
+        { paddingBottom: SPACING.xl + overlap },
+        contentContainerStyle,
+      ]}
       {...scrollViewProps}
     />
   );
@@ -80,7 +94,6 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     gap: SPACING.md,
     paddingTop: SPACING.md,
-    paddingBottom: SPACING.xl,
   },
   footer: { ...CONTENT_COLUMN_STYLE, gap: SPACING.sm, paddingVertical: SPACING.md },
 });

@@ -11,14 +11,13 @@ import { LibraryThumbnail } from './library-thumbnail';
 import { useOpenPattern } from '../player/use-open-pattern';
 
 export function TrickRow({ trick }: { trick: Trick }): ReactNode {
-  const { name, notation, handStyle, objectCount } = trick;
+  const { name, notation, handStyle } = trick;
   const openPattern = useOpenPattern();
   const isLocked = findExceededLimit(requireSiteswap(notation), useIsPro()) !== null;
-  const objectCountText = `${objectCount} ${objectCount === 1 ? 'object' : 'objects'}`;
   return (
     <ListRow
       title={name}
-      subtitle={name === notation ? objectCountText : `${notation} · ${objectCountText}`}
+      subtitle={name === notation ? undefined : `Siteswap ${notation}`}
       leading={<LibraryThumbnail pattern={trick} />}
       trailing={isLocked ? <Badge label="Pro" /> : undefined}
       accessibilityHint={isLocked ? 'Needs Pro' : undefined}

@@ -77,6 +77,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.lg,
     paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.sm,
+    paddingVertical: SPACING.md,
   },
 });

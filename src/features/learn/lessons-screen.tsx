@@ -101,7 +101,7 @@ export function LessonsScreen(): ReactNode {
   return (
     <Screen>
       <NavigationBar title="Learn to juggle" />
-      <ScreenScrollView>
+      <ScreenScrollView reachesBottomEdge>
         <ProgressCard learnedIds={learnedIds} />
         {LESSON_CHAPTERS.map((chapter) => (
           <ChapterSection key={chapter.id} chapter={chapter} learnedIds={learnedIds} />

@@ -20,7 +20,7 @@ export function SiteswapGuideScreen(): ReactNode {
       <View style={styles.player}>
         <ExamplePlayer notation={playingNotation} handStyle="normal" emphasis="notation" />
       </View>
-      <ScreenScrollView contentContainerStyle={styles.sections}>
+      <ScreenScrollView reachesBottomEdge contentContainerStyle={styles.sections}>
         {GUIDE_SECTIONS.map(({ title, text, hasThrowHeightChart, examples }) => (
           <Card key={title}>
             <View style={styles.labels}>
