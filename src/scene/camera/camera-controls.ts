@@ -8,11 +8,14 @@ import { FULL_TURN } from '../geometry/shape';
 import { createShot, SHOT_KEYS, VIEW_ORBITS, type CameraView, type Insets } from './shot';
 
 const ORBIT_RADIANS_PER_POINT = 0.008;
-const ELEVATION_RANGE = { min: -0.15, max: 1.1 };
+
 const ZOOM_RANGE = { min: 0.55, max: 5 };
 
-/** How far the juggler's own view can be turned from straight ahead, in radians. */
-const FIRST_PERSON_TURN = 0.45;
+/** In radians. */
+const ORBIT_LIMITS = {
+  audience: { maxTurn: Infinity, minElevation: -0.12, maxElevation: 0.9 },
+  firstPerson: { maxTurn: 0.45, minElevation: 0.45, maxElevation: 0.95 },
+};
 
 /** A pattern higher than `fullFigureFrom` metres shows the floor; a lower one starts at the thighs. */
 const CROP = { fullFigureFrom: 2.7, floor: -0.14, thighs: 0.72 };
@@ -48,12 +51,12 @@ export class CameraControls {
   orbitBy(deltaXPoints: number, deltaYPoints: number): void {
     const { targetShot } = this;
     const isFirstPerson = targetShot.firstPersonRatio === 1;
-    const maxTurn = isFirstPerson ? FIRST_PERSON_TURN : Infinity;
-    const maxElevation = Math.min(maxTurn, ELEVATION_RANGE.max);
+    const { maxTurn, minElevation, maxElevation } =
+      ORBIT_LIMITS[isFirstPerson ? 'firstPerson' : 'audience'];
     const azimuth = targetShot.azimuth - ORBIT_RADIANS_PER_POINT * deltaXPoints;
     const elevation = targetShot.elevation + ORBIT_RADIANS_PER_POINT * deltaYPoints;
     this.moveAtOnce('azimuth', MathUtils.clamp(azimuth, Math.PI - maxTurn, Math.PI + maxTurn));
-    this.moveAtOnce('elevation', MathUtils.clamp(elevation, ELEVATION_RANGE.min, maxElevation));
+    this.moveAtOnce('elevation', MathUtils.clamp(elevation, minElevation, maxElevation));
   }
 
   zoomBy(scaleChange: number): void {
@@ -75,6 +78,8 @@ export class CameraControls {
 
   /** A gesture follows the finger without easing. */
   private moveAtOnce(key: 'azimuth' | 'elevation' | 'zoom', value: number): void {
+    // A pinch reports a scale change of 0 / 0 when both fingers are on one point.
+    if (Number.isNaN(value)) return;
     this.shot[key] += value - this.targetShot[key];
     this.targetShot[key] = value;
   }

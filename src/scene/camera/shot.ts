@@ -46,7 +46,7 @@ export const VIEW_ORBITS: Record<
   front: { azimuth: 0, elevation: 0.04, firstPersonRatio: 0 },
   'three-quarter': { azimuth: 0.72, elevation: 0.06, firstPersonRatio: 0 },
   side: { azimuth: Math.PI / 2, elevation: 0.04, firstPersonRatio: 0 },
-  juggler: { azimuth: Math.PI, elevation: 0, firstPersonRatio: 1 },
+  juggler: { azimuth: Math.PI, elevation: 0.75, firstPersonRatio: 1 },
 };
 
 export const NO_INSETS: Insets = { top: 0, right: 0, bottom: 0, left: 0 };

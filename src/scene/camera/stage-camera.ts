@@ -1,7 +1,5 @@
 import { Box2, Camera, MathUtils, Vector2, Vector3 } from 'three';
 
-import { BODY } from '@/domain/simulation';
-
 import { FIGURE_EXTENT } from '../model/proportions';
 
 import type { Shot, Size } from './shot';
@@ -9,9 +7,8 @@ import type { Shot, Size } from './shot';
 /** The distance from the subject is `base + perMeter * subjectHeight`, in metres. */
 const AUDIENCE_DISTANCE = { base: 2.4, perMeter: 1.3 };
 
-/** Real eyes cannot take in the hands and the peaks together, so this view stands behind them. */
-const FIRST_PERSON_DISTANCE = { base: 0.45, perMeter: 0.62 };
-const FIRST_PERSON_HEIGHT = BODY.headCenterHeight + 0.22;
+/** Eyes cannot take in the hands and the peaks together, so this view backs away from the hands. */
+const FIRST_PERSON_DISTANCE = { base: 0.6, perMeter: 0.72 };
 
 /** The fraction of the free area that the subject fills. */
 const FILL_RATIO = 0.95;
@@ -37,17 +34,20 @@ export class StageCamera extends Camera {
   private readonly imageBounds = new Box2();
   private readonly imagePoint = new Vector2();
   private readonly imageCenter = new Vector2();
+  private readonly aimPoint = new Vector3();
   private readonly viewPoint = new Vector3();
 
   frameShot(shot: Shot, viewSize: Size): void {
     this.placeEye(shot);
     const { halfWidth, halfDepth, height } = FIGURE_EXTENT;
     const figureRatio = 1 - shot.firstPersonRatio;
+    const middleZ = (shot.minZ + shot.maxZ) / 2;
     this.imageBounds.makeEmpty();
     for (let corner = 0; corner < 8; corner++) {
       const x = corner & 1 ? shot.maxX : shot.minX;
       const y = corner & 2 ? shot.maxY : shot.minY;
-      const z = corner & 4 ? shot.maxZ : shot.minZ;
+      // From close up, the empty corners of the box would shrink the pattern; its middle plane is used.
+      const z = MathUtils.lerp(corner & 4 ? shot.maxZ : shot.minZ, middleZ, shot.firstPersonRatio);
       this.imageBounds.expandByPoint(this.projectPoint(x, y, z));
       this.imageBounds.expandByPoint(
         this.projectPoint(
@@ -64,7 +64,8 @@ export class StageCamera extends Camera {
     const { position, subjectCenter } = this;
     const { firstPersonRatio } = shot;
     const bottom = Math.min(shot.cropHeight, shot.minY);
-    this.subjectHeight = Math.max(shot.maxY, FIGURE_EXTENT.height) - bottom;
+    const top = Math.max(shot.maxY, FIGURE_EXTENT.height);
+    this.subjectHeight = top - bottom;
     subjectCenter.set(0, bottom + this.subjectHeight / 2, shot.maxZ / 2);
 
     const distance = MathUtils.lerp(
@@ -74,8 +75,12 @@ export class StageCamera extends Camera {
     );
     position.setFromSphericalCoords(distance, Math.PI / 2 - shot.elevation, shot.azimuth);
     position.add(subjectCenter);
-    position.y += firstPersonRatio * (FIRST_PERSON_HEIGHT - subjectCenter.y);
-    this.lookAt(subjectCenter);
+    position.y += firstPersonRatio * (shot.minY - subjectCenter.y);
+
+    // Aiming halfway in angle between the top and the bottom distorts both the least.
+    const toTop = this.viewPoint.copy(subjectCenter).setY(top).sub(position).normalize();
+    const toBottom = this.aimPoint.copy(subjectCenter).setY(bottom).sub(position).normalize();
+    this.lookAt(toBottom.add(toTop).add(position));
     this.updateMatrixWorld();
   }
 

@@ -5,9 +5,6 @@ import { createRing, listRatios, type Shape } from './shape';
 
 export type TubePoint = [x: number, y: number, z: number, radius: number];
 
-/** Latitudes of the rings that round off the end of a tube, from its rim to its pole. */
-const CAP_LATITUDES = [Math.PI / 6, Math.PI / 3, Math.PI / 2];
-
 export function createEllipsoid(
   [centerX, centerY, centerZ]: Vector3Tuple,
   [radiusX, radiusY, radiusZ]: Vector3Tuple,
@@ -33,6 +30,9 @@ export function createEllipsoid(
 export function createTube(path: TubePoint[], columnCount = 8, roundingPassCount = 1): Shape {
   const rows = roundCorners(path, roundingPassCount);
   const centers = rows.map((row) => new Vector3().fromArray(row));
+  const capLatitudes = listRatios(Math.ceil(columnCount / 4) + 2)
+    .slice(1)
+    .map((ratio) => (ratio * Math.PI) / 2);
   const lastIndex = rows.length - 1;
   const normal = new Vector3(0, 0, 1);
 
@@ -54,8 +54,8 @@ export function createTube(path: TubePoint[], columnCount = 8, roundingPassCount
       );
     }
 
-    const startCap = index === 0 ? CAP_LATITUDES.map((latitude) => -latitude).reverse() : [];
-    const endCap = index === lastIndex ? CAP_LATITUDES : [];
+    const startCap = index === 0 ? capLatitudes.map((latitude) => -latitude).reverse() : [];
+    const endCap = index === lastIndex ? capLatitudes : [];
     return [...startCap, 0, ...endCap].map(createLatitudeRing);
   });
 }

@@ -64,6 +64,7 @@ export function createReflectionLayer(uniforms: StageUniforms): Layer {
 
       void main() {
         float strength = 0.55 * square(1.0 - smoothstep(0.0, 0.95, -eyePosition.y - ray.y));
+        strength *= 1.0 - firstPersonRatio;
         vec3 color = mix(shadeTheater(ray), 0.55 * reflection, strength);
         outputColor = vec4(encodeColor(color) + computeDither(), 1.0);
       }

@@ -16,7 +16,7 @@ const vertexShader = /* glsl */ `
   out vec2 finish;
   out vec2 visibility;
   out vec3 objectLight;
-  out float opacity;
+  out float exposure;
 
   vec3 computeObjectLight() {
     vec3 light = vec3(0.0);
@@ -35,10 +35,10 @@ const vertexShader = /* glsl */ `
     return color * mix(vec3(1.0), vec3(1.0, 0.68, 0.72), blush);
   }
 
-  // The juggler's own view keeps the arms, fading out towards the shoulders.
-  float computeFirstPersonOpacity(int node) {
-    if (node >= FIRST_FOREARM) return 1.0;
-    return node >= FIRST_UPPER_ARM ? smoothstep(0.14, 0.29, position.y) : 0.0;
+  // In the juggler's own view only the hands are lit, and the forearms fade towards the elbows.
+  float computeFirstPersonLight(int node) {
+    if (node >= ${NODE_NAMES.indexOf('leftHand')}) return 1.0;
+    return node >= FIRST_FOREARM ? smoothstep(-0.04, 0.16, position.y) : 0.0;
   }
 
   void main() {
@@ -53,26 +53,28 @@ const vertexShader = /* glsl */ `
     // The key light is aimed at the chest and falls off towards the floor.
     visibility.x *= mix(0.62, 1.0, smoothstep(0.2, 1.3, worldPosition.y));
     objectLight = glowRatio > 0.0 ? glowRatio * computeObjectLight() : vec3(0.0);
-    opacity = mix(1.0, computeFirstPersonOpacity(node), smoothstep(0.5, 0.95, firstPersonRatio));
-    gl_Position = viewProjection * vec4(worldPosition, 1.0);
+    exposure = mix(1.0, computeFirstPersonLight(node), smoothstep(0.3, 0.85, firstPersonRatio));
+    bool isHidden = node < FIRST_FOREARM && firstPersonRatio > 0.85;
+    gl_Position = isHidden ? vec4(0.0, 0.0, 2.0, 1.0) : viewProjection * vec4(worldPosition, 1.0);
   }
 `;
 
 const fragmentShader = /* glsl */ `
   ${LIGHTING_SHADER}
+  const vec3 UNLIT_COLOR = vec3(0.085, 0.075, 0.16);
   in vec3 worldPosition;
   in vec3 worldNormal;
   in vec3 albedo;
   in vec2 finish;
   in vec2 visibility;
   in vec3 objectLight;
-  in float opacity;
+  in float exposure;
 
   void main() {
-    if (opacity < 0.01) discard;
     vec3 toEye = normalize(eyePosition - worldPosition);
     vec3 color = shadeSurface(albedo, finish, normalize(worldNormal), toEye, visibility);
-    outputColor = vec4(encodeColor(color + (albedo + 0.03) * objectLight) + computeDither(), opacity);
+    color = encodeColor(color + (albedo + 0.03) * objectLight);
+    outputColor = vec4(mix(UNLIT_COLOR, color, exposure) + computeDither(), 1.0);
   }
 `;
 
@@ -83,6 +85,5 @@ export function createFigureLayer(uniforms: StageUniforms): Layer {
     uniforms: { ...uniforms, ...MATERIAL_UNIFORMS },
     vertexShader,
     fragmentShader,
-    transparent: true,
   });
 }

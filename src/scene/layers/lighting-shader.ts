@@ -1,8 +1,8 @@
 /** The stage lights. They turn with the camera, so that every view is lit like the front one. */
 export const LIGHTING_SHADER = /* glsl */ `
-  const vec3 KEY_COLOR = vec3(1.02, 0.9, 0.76);
-  const vec3 SKY_COLOR = vec3(0.3, 0.29, 0.44);
-  const vec3 BOUNCE_COLOR = vec3(0.2, 0.13, 0.19);
+  const vec3 KEY_COLOR = vec3(1.08, 0.97, 0.82);
+  const vec3 SKY_COLOR = vec3(0.22, 0.22, 0.37);
+  const vec3 BOUNCE_COLOR = vec3(0.15, 0.095, 0.16);
   const vec3 COOL_RIM_COLOR = vec3(0.42, 0.58, 1.25);
   const vec3 WARM_RIM_COLOR = vec3(0.8, 0.36, 0.62);
   const vec3 GLOW_AMBIENT_TINT = vec3(0.075, 0.08, 0.15);
@@ -15,7 +15,7 @@ export const LIGHTING_SHADER = /* glsl */ `
   }
 
   vec3 getKeyDirection() {
-    return aimLight(vec3(-0.5, 0.55, 0.72));
+    return aimLight(vec3(-0.56, 0.52, 0.66));
   }
 
   // finish is gloss and translucency; visibility is that of the key light and of the sky.
@@ -29,12 +29,13 @@ export const LIGHTING_SHADER = /* glsl */ `
 
     float alignment = max(dot(normal, normalize(toKey + toEye)), 0.0);
     float sharpness = square(finish.x);
-    color += KEY_COLOR * visibility.x * sharpness * pow(alignment, 8.0 + 110.0 * sharpness);
+    vec3 highlight = KEY_COLOR * mix(sqrt(albedo), vec3(1.0), sharpness);
+    color += highlight * visibility.x * sharpness * pow(alignment, 8.0 + 110.0 * sharpness);
     color *= mix(vec3(1.0), GLOW_AMBIENT_TINT, glowRatio);
 
     float grazing = square(1.0 - clamp(dot(normal, toEye), 0.0, 1.0));
     vec3 rim = COOL_RIM_COLOR * max(dot(normal, aimLight(vec3(0.9, 0.35, -0.2))), 0.0);
     rim += WARM_RIM_COLOR * max(dot(normal, aimLight(vec3(-0.9, 0.2, -0.45))), 0.0);
-    return color + rim * grazing * visibility.y * (0.16 + 0.6 * albedo) * (1.0 - 0.6 * glowRatio);
+    return color + rim * grazing * visibility.y * (0.24 + 0.7 * albedo) * (1.0 - 0.6 * glowRatio);
   }
 `;

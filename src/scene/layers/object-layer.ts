@@ -35,7 +35,7 @@ const vertexShader = /* glsl */ `
 
 const fragmentShader = /* glsl */ `
   ${LIGHTING_SHADER}
-  const vec3 DIMMED_COLOR = vec3(0.035, 0.03, 0.07);
+  const vec3 DIMMED_COLOR = vec3(0.05, 0.045, 0.1);
   in vec3 worldPosition;
   in vec3 worldNormal;
   in vec3 albedo;
@@ -47,10 +47,10 @@ const fragmentShader = /* glsl */ `
     vec3 toEye = normalize(eyePosition - worldPosition);
     float facing = square(max(dot(normal, toEye), 0.0));
     float transmission = max(albedo.r, max(albedo.g, albedo.b));
-    vec3 glow = objectColor.rgb * (0.9 + 1.3 * facing) + 0.75 * square(facing);
-    vec3 color = shadeSurface(albedo, finish, normal, toEye, vec2(1.0));
+    vec3 glow = objectColor.rgb * (0.85 + 1.1 * facing) + 0.42 * square(facing);
+    vec3 color = shadeSurface(albedo, finish, normal, toEye, vec2(1.0, 1.1));
     color += mix(0.05 * albedo, transmission * glow, glowRatio);
-    color = mix(DIMMED_COLOR + 0.1 * min(color, 1.0), color, objectColor.a);
+    color = mix(DIMMED_COLOR * (0.5 + facing) + 0.08 * min(color, 1.0), color, objectColor.a);
     outputColor = vec4(encodeColor(color), 1.0);
   }
 `;

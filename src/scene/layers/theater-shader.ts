@@ -37,7 +37,9 @@ export const THEATER_SHADER = /* glsl */ `
     pool = pool * pool + 0.5 * (1.0 - smoothstep(0.45, 1.12, radius));
     float inlay = computeLineCoverage(radius - RING_RADIUS, 0.007, pixelSize);
     inlay += 0.4 * computeLineCoverage(radius - RING_RADIUS + 0.05, 0.003, pixelSize);
-    return mix(POOL_COLOR * pool, INLAY_COLOR, 0.7 * inlay) * computeFootShadow(point);
+    // In the juggler's own view the floor is behind the hands, so it is dimmed.
+    float light = mix(computeFootShadow(point), 0.12, firstPersonRatio);
+    return light * mix(POOL_COLOR * pool, INLAY_COLOR, 0.7 * inlay);
   }
 
   // Returns linear colour. The ray need not be a unit vector.

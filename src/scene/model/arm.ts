@@ -24,29 +24,26 @@ const FINGERS = [
 const FINGER_SPREAD = { joint: 1.12, tip: 1.14 };
 
 export function createUpperArmParts(): Part[] {
-  const length = BODY.upperArmLength;
-  const sleeve = createProfile(
+  const sleeve = createTube(
     [
-      [-0.056, 0],
-      [-0.054, 0.04],
-      [0, 0.061],
-      [0.1, 0.056],
-      [0.15, 0.047],
-      [0.2, 0.054],
-      [length, ELBOW_RADIUS],
-      [length + 0.02, 0.036],
+      [0, 0, 0, 0.059],
+      [0, 0.1, 0, 0.059],
+      [0, 0.15, 0, 0.046],
+      [0, 0.2, 0, 0.055],
+      [0, BODY.upperArmLength, 0, ELBOW_RADIUS],
     ],
+    COLUMN_COUNT,
     2,
   );
   const garter = createProfile([
-    [0.136, 0.048],
+    [0.138, 0.048],
     [0.138, 0.054],
     [0.162, 0.053],
-    [0.164, 0.047],
+    [0.162, 0.047],
   ]);
   return [
-    createPart(MATERIALS.shirt, createLoft(sleeve, COLUMN_COUNT)),
-    createPart(MATERIALS.satin, createLoft(garter, COLUMN_COUNT)),
+    createPart(MATERIALS.shirt, sleeve),
+    createPart(MATERIALS.waistcoat, createLoft(garter, COLUMN_COUNT)),
   ];
 }
 

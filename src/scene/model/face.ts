@@ -1,10 +1,10 @@
 import { createEllipsoid, createTube } from '../geometry/primitives';
-import { deformShape, mirrorShape, placeShape, type Shape } from '../geometry/shape';
+import { deformShape, placeShape, type Shape } from '../geometry/shape';
 
 import { MATERIALS } from './materials';
 import { createPart, createSymmetricPart, type Part } from './part';
 
-// Features are modelled flat: x and y are relative to the centre of the skull, z is above the skin.
+// Features are modelled flat: x and y are relative to the centre of the face, z is above the skin.
 
 const EYE_X = 0.046;
 const EYE_Y = 0.012;
@@ -12,11 +12,11 @@ const EYE_Y = 0.012;
 function createEyelid(): Shape {
   const eyelid = createTube(
     [
-      [-0.0205, 0.002, 0.001, 0.001],
-      [-0.016, 0.021, 0.003, 0.0022],
-      [0.001, 0.027, 0.003, 0.003],
-      [0.017, 0.019, 0.003, 0.0028],
-      [0.022, 0, 0.001, 0.0012],
+      [-0.02, 0, 0.001, 0.001],
+      [-0.016, 0.018, 0.004, 0.0026],
+      [0.001, 0.0245, 0.005, 0.0036],
+      [0.017, 0.017, 0.004, 0.0032],
+      [0.0215, -0.002, 0.001, 0.0012],
     ],
     6,
   );
@@ -69,7 +69,7 @@ export function createFaceParts(): Part[] {
     createPart(MATERIALS.eyeWhite, bendUpwards(teeth)),
     createSymmetricPart(
       MATERIALS.eyeWhite,
-      createEllipsoid([EYE_X, EYE_Y, 0], [0.0205, 0.025, 0.004], 20),
+      createEllipsoid([EYE_X, EYE_Y, 0], [0.02, 0.023, 0.003], 20),
     ),
     createSymmetricPart(MATERIALS.hair, createEyebrow(), createMoustacheHalf(), createEyelid()),
   ];
@@ -78,12 +78,14 @@ export function createFaceParts(): Part[] {
 /** Both irises, which slide over the whites as one node. Their catchlights are on the same side. */
 export function createIrisParts(): Part[] {
   const irisX = EYE_X - 0.002;
-  const iris = createEllipsoid([irisX, EYE_Y, 0.004], [0.014, 0.018, 0.003], 16);
+  const iris = createEllipsoid([irisX, EYE_Y, 0.003], [0.0152, 0.0188, 0.003], 16);
+  const pupil = createEllipsoid([irisX, EYE_Y + 0.0015, 0.0048], [0.0112, 0.0142, 0.002], 16);
   const catchlights = [irisX, -irisX].map((x) =>
     createEllipsoid([x - 0.0045, EYE_Y + 0.007, 0.0065], [0.004, 0.004, 0.0012], 8),
   );
   return [
-    createPart(MATERIALS.iris, iris, mirrorShape(iris)),
+    createSymmetricPart(MATERIALS.iris, iris),
+    createSymmetricPart(MATERIALS.pupil, pupil),
     createPart(MATERIALS.eyeWhite, ...catchlights),
   ];
 }

@@ -6,6 +6,7 @@ import {
   createLoft,
   createProfile,
   projectOntoProfile,
+  roundCorners,
   sampleRows,
 } from '../geometry/profile';
 import { createRing, FULL_TURN, placeShape, type Shape } from '../geometry/shape';
@@ -20,10 +21,10 @@ import { HEAD_CENTER } from './proportions';
 
 const SKULL_PROFILE = createProfile(
   [
-    [-0.134, 0, 0, 0.03],
-    [-0.131, 0.05, 0.055, 0.026],
-    [-0.098, 0.102, 0.1, 0.012],
-    [-0.045, 0.124, 0.121, 0.003],
+    [-0.131, 0, 0, 0.044],
+    [-0.128, 0.04, 0.048, 0.04],
+    [-0.096, 0.093, 0.096, 0.016],
+    [-0.042, 0.123, 0.121, 0.003],
     [0.015, 0.119, 0.121, -0.003],
     [0.075, 0.113, 0.117, -0.004],
     [0.125, 0.07, 0.075, -0.008],
@@ -33,36 +34,44 @@ const SKULL_PROFILE = createProfile(
 );
 
 /** Rows of [angle from the nose, height]: forehead, temple, sideburn, over the ear, nape. */
-const HAIRLINE = [
-  [0, 0.1],
-  [0.75, 0.09],
-  [1.05, 0.05],
-  [1.15, -0.022],
-  [1.35, -0.026],
-  [1.45, 0.02],
-  [1.75, 0.015],
-  [2.1, -0.06],
-  [Math.PI, -0.088],
-];
-const HAIR_TOP = 0.112;
+const HAIRLINE = roundCorners(
+  [
+    [0, 0.1],
+    [0.75, 0.09],
+    [1.08, 0.05],
+    [1.16, -0.02],
+    [1.36, -0.026],
+    [1.45, 0.024],
+    [1.8, 0.018],
+    [2.05, -0.07],
+    [2.7, -0.094],
+    [Math.PI, -0.096],
+  ],
+  1,
+);
+const HAIR_TOP = 0.122;
 
 /** Rows of [ratio from the hairline to `HAIR_TOP`, thickness]. */
 const HAIR_LAYERS = [
   [0, -0.003],
   [0.02, 0.005],
-  [0.12, 0.01],
-  [0.3, 0.012],
+  [0.1, 0.01],
+  [0.22, 0.012],
+  [0.36, 0.012],
   [0.5, 0.011],
-  [0.7, 0.005],
-  [1, -0.004],
+  [0.65, 0.009],
+  [0.8, 0.006],
+  [0.9, 0.003],
+  [1, 0],
 ];
 
-const HAT_POSITION: Vector3Tuple = [0.006, 0.088, -0.016];
+const FACE_CENTER_Y = -0.006;
+const HAT_POSITION: Vector3Tuple = [0.006, 0.092, -0.018];
 const HAT_ROTATION: Vector3Tuple = [-0.2, 0, -0.1];
 
 function createHair(): Shape {
   return HAIR_LAYERS.map(([ratio, thickness]) =>
-    createRing(60, (angle) => {
+    createRing(72, (angle) => {
       const [, hairlineY] = sampleRows(HAIRLINE, Math.min(angle, FULL_TURN - angle));
       const section = sampleRows(SKULL_PROFILE, MathUtils.lerp(hairlineY, HAIR_TOP, ratio));
       return computeSectionPoint(section, angle, thickness);
@@ -73,11 +82,11 @@ function createHair(): Shape {
 function createForelocks(): Shape[] {
   const longLock = createTube(
     [
-      [0.035, 0.1, 0.076, 0.012],
-      [-0.005, 0.102, 0.098, 0.022],
-      [-0.055, 0.088, 0.094, 0.019],
-      [-0.094, 0.076, 0.072, 0.011],
-      [-0.122, 0.088, 0.062, 0.002],
+      [0.035, 0.1, 0.078, 0.012],
+      [-0.002, 0.099, 0.1, 0.021],
+      [-0.052, 0.088, 0.096, 0.019],
+      [-0.096, 0.066, 0.072, 0.013],
+      [-0.128, 0.072, 0.058, 0.002],
     ],
     10,
     2,
@@ -103,7 +112,7 @@ function placeOnNeck(shape: Shape): Shape {
 }
 
 function projectOntoSkull(shape: Shape): Shape {
-  return projectOntoProfile(shape, SKULL_PROFILE);
+  return projectOntoProfile(placeShape(shape, [0, FACE_CENTER_Y, 0]), SKULL_PROFILE);
 }
 
 export function createHeadParts(): Part[] {

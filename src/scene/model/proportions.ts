@@ -7,7 +7,7 @@ export const SHIN_LENGTH = JOINT_HEIGHTS.knee - JOINT_HEIGHTS.ankle;
 export const THIGH_LENGTH = JOINT_HEIGHTS.waist - JOINT_HEIGHTS.knee;
 
 /** The centre of the skull, relative to the neck joint. */
-export const HEAD_CENTER = { y: BODY.headCenterHeight + 0.025 - JOINT_HEIGHTS.neck, z: 0.008 };
+export const HEAD_CENTER = { y: BODY.headCenterHeight + 0.018 - JOINT_HEIGHTS.neck, z: 0.008 };
 
 /** The space that the figure occupies with its elbows at its sides, hat included. */
 export const FIGURE_EXTENT = { halfWidth: 0.33, halfDepth: 0.2, height: 1.9 };

@@ -1,6 +1,11 @@
-import { createEllipsoid } from '../geometry/primitives';
-import { computeSectionPoint, createLoft, createProfile } from '../geometry/profile';
-import { createRing, placeShape, type Shape } from '../geometry/shape';
+import { createEllipsoid, createTube } from '../geometry/primitives';
+import {
+  computeSectionPoint,
+  createLoft,
+  createProfile,
+  projectOntoProfile,
+} from '../geometry/profile';
+import { createRing, deformShape, listRatios, placeShape, type Shape } from '../geometry/shape';
 
 import { MATERIALS } from './materials';
 import { createPart, createSymmetricPart, transformParts, type Part } from './part';
@@ -15,14 +20,31 @@ const BOW_TIE_Z = 0.076;
 /** Only the chest of the shirt shows, through the neckline of the waistcoat. */
 function createShirtFront(): Shape {
   return TORSO_PROFILE.filter(([y]) => y > 1.2).map((section) =>
-    createRing(24, (angle) => computeSectionPoint(section, angle, 0.008 * Math.cos(angle) - 0.011)),
+    createRing(24, (angle) => computeSectionPoint(section, angle, 0.008 * Math.cos(angle) - 0.012)),
+  );
+}
+
+function createShirtPlacket(): Shape {
+  const tube = createTube(
+    listRatios(10).map((ratio) => [0, 1.262 + 0.19 * ratio, 0, 0.011]),
+    8,
+    0,
+  );
+  const flatTube = deformShape(tube, (point) => point.setZ(0.2 * point.z - 0.004));
+  return projectOntoProfile(flatTube, TORSO_PROFILE);
+}
+
+function createShirtButton(y: number): Shape {
+  return projectOntoProfile(
+    createEllipsoid([0, y, -0.001], [0.0042, 0.0042, 0.002], 8),
+    TORSO_PROFILE,
   );
 }
 
 function createCollar(): Shape {
   const profile = createProfile([
-    [1.462, 0.068, 0.072],
-    [1.505, 0.06, 0.062],
+    [1.462, 0.067, 0.068, 0.004],
+    [1.505, 0.061, 0.062],
     [1.516, 0.058, 0.06],
     [1.514, 0.044],
   ]);
@@ -31,9 +53,9 @@ function createCollar(): Shape {
 
 function createNeck(): Shape {
   const profile = createProfile([
-    [1.49, 0.049],
-    [1.53, 0.046],
-    [1.59, 0.052],
+    [1.49, 0.051],
+    [1.53, 0.05],
+    [1.59, 0.062, 0.07, -0.01],
   ]);
   return createLoft(profile, 20);
 }
@@ -56,7 +78,8 @@ export function createTorsoParts(): Part[] {
   const parts = [
     createPart(MATERIALS.skin, createNeck()),
     createPart(MATERIALS.shirt, createShirtFront()),
-    createPart(MATERIALS.linen, createCollar()),
+    createPart(MATERIALS.linen, createCollar(), createShirtPlacket()),
+    createPart(MATERIALS.satin, ...[1.31, 1.36, 1.41].map(createShirtButton)),
     createPart(MATERIALS.gold, knot),
     createSymmetricPart(MATERIALS.gold, createBowTieWing()),
     ...createWaistcoatParts(),

@@ -23,9 +23,9 @@ export const TORSO_PROFILE = createProfile(
     [1.08, 0.142, 0.11, 0.004],
     [1.2, 0.155, 0.119, 0.004],
     [1.32, 0.176, 0.122],
-    [1.41, 0.184, 0.1, -0.006],
-    [1.456, 0.17, 0.08, -0.008],
-    [1.482, 0.1, 0.066, -0.008],
+    [1.405, 0.186, 0.102, -0.005],
+    [1.455, 0.2, 0.072, -0.006],
+    [1.478, 0.125, 0.064, -0.007],
     [1.498, 0.056, 0.054, -0.006],
   ],
   2,
@@ -35,6 +35,8 @@ const NECKLINE_BOTTOM = 1.235;
 const NECKLINE_TOP = 1.498;
 /** Below this height the rings bend to follow `HEM`. */
 const HEM_BLEND_TOP = 1.1;
+const BELT_Y = 1.085;
+const FOLD_ANGLE = 0.015;
 const FABRIC_THICKNESS = 0.012;
 
 /** Rows of [height, half width of the opening, width of the lapel]. */
@@ -52,7 +54,7 @@ const NECKLINE = roundCorners(
 /** Rows of [angle from the front, height]: the notch, the point, the side and the back. */
 const HEM = [
   [0, 0.985],
-  [0.26, 0.925],
+  [0.33, 0.925],
   [0.7, 0.962],
   [1.4, 0.985],
   [Math.PI, 0.975],
@@ -62,30 +64,43 @@ function computeFrontAngle(section: number[], x: number): number {
   return Math.asin(Math.min(1, x / section[1]));
 }
 
+/** Runs from one front edge to the other. Both fold under, which hides the closing chord. */
+function createOpenRing(
+  edgeAngle: number,
+  computePoint: (angle: number, offset: number) => Vector3,
+): Vector3[] {
+  const endAngle = FULL_TURN - edgeAngle;
+  const angles = listRatios(41).map((ratio) =>
+    MathUtils.lerp(edgeAngle + FOLD_ANGLE, endAngle - FOLD_ANGLE, ratio),
+  );
+  return [
+    computePoint(edgeAngle, -FABRIC_THICKNESS),
+    ...[edgeAngle, ...angles, endAngle].map((angle) => computePoint(angle, 0)),
+    computePoint(endAngle, -FABRIC_THICKNESS),
+  ];
+}
+
 function createHemRing(ratio: number, offset: number): Vector3[] {
-  return listRatios(49).map((columnRatio) => {
-    const angle = FULL_TURN * columnRatio;
+  return createOpenRing(0, (angle, foldOffset) => {
     const [, hemY] = sampleRows(HEM, Math.min(angle, FULL_TURN - angle));
     const section = sampleRows(TORSO_PROFILE, MathUtils.lerp(hemY, HEM_BLEND_TOP, ratio));
-    return computeSectionPoint(section, angle, offset);
+    return computeSectionPoint(section, angle, offset + foldOffset);
   });
 }
 
-/** Runs from one edge of the neckline to the other. The closing chord is hidden in the shirt. */
 function createChestRing(section: number[]): Vector3[] {
   const edgeAngle = computeFrontAngle(section, sampleRows(NECKLINE, section[0])[1]);
-  return listRatios(49).map((ratio) => {
-    const isEdge = edgeAngle > 0 && (ratio === 0 || ratio === 1);
-    const angle = MathUtils.lerp(edgeAngle, FULL_TURN - edgeAngle, ratio);
-    return computeSectionPoint(section, angle, isEdge ? -FABRIC_THICKNESS : 0);
-  });
+  return createOpenRing(edgeAngle, (angle, offset) => computeSectionPoint(section, angle, offset));
 }
 
 function createBody(): Shape {
+  const chestSections = [...TORSO_PROFILE, sampleRows(TORSO_PROFILE, NECKLINE_BOTTOM)]
+    .filter(([y]) => y > HEM_BLEND_TOP)
+    .sort(([firstY], [secondY]) => firstY - secondY);
   return [
     createHemRing(0, -2 * FABRIC_THICKNESS),
     ...[0, 0.04, 0.25, 0.5, 0.75, 1].map((ratio) => createHemRing(ratio, 0)),
-    ...TORSO_PROFILE.filter(([y]) => y > HEM_BLEND_TOP).map(createChestRing),
+    ...chestSections.map(createChestRing),
   ];
 }
 
@@ -98,6 +113,17 @@ function createLapel(): Shape {
       const x = edgeX + width * (0.4 + 0.5 * Math.sin(angle));
       const offset = 0.002 + 0.006 * Math.cos(angle);
       return computeSectionPoint(section, computeFrontAngle(section, x), offset);
+    });
+  });
+}
+
+function createBackBelt(): Shape {
+  return listRatios(12).map((ratio) => {
+    const beltAngle = Math.PI + MathUtils.lerp(-0.9, 0.9, ratio);
+    const thickness = ratio === 0 || ratio === 1 ? -0.001 : 0.005;
+    return createRing(8, (angle) => {
+      const section = sampleRows(TORSO_PROFILE, BELT_Y - 0.016 * Math.sin(angle));
+      return computeSectionPoint(section, beltAngle, thickness * (0.4 + 0.6 * Math.cos(angle)));
     });
   });
 }
@@ -135,7 +161,10 @@ function createTrimParts(): Part[] {
 }
 
 export function createWaistcoatParts(): Part[] {
+  const beltButton = createEllipsoid([0.035, BELT_Y, -0.11], [0.008, 0.008, 0.005]);
   return [
+    createPart(MATERIALS.satin, createBackBelt()),
+    createSymmetricPart(MATERIALS.gold, beltButton),
     createPart(MATERIALS.waistcoat, createBody()),
     createSymmetricPart(MATERIALS.satin, createLapel()),
     ...transformParts(createTrimParts(), (shape) => projectOntoProfile(shape, TORSO_PROFILE)),

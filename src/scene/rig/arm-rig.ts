@@ -1,6 +1,6 @@
 import { MathUtils, Vector3 } from 'three';
 
-import { BODY, type HandPose } from '@/domain/simulation';
+import { BODY, SIDE_SIGNS, type HandPose } from '@/domain/simulation';
 import type { Hand } from '@/domain/siteswap';
 
 import { JOINT_HEIGHTS } from '../model/proportions';
@@ -29,9 +29,13 @@ const CROSSED: ArmPosture = {
   pole: new Vector3(1, -0.35, 0.6),
 };
 const RAISED: ArmPosture = {
-  shoulder: new Vector3(SHOULDER_X - 0.012, SHOULDER_Y + 0.016, 0.008),
-  pole: new Vector3(0.9, -0.7, 0.25),
+  shoulder: new Vector3(SHOULDER_X - 0.012, SHOULDER_Y + 0.028, 0.008),
+  pole: new Vector3(0.72, -0.9, 0.25),
 };
+
+/** Where each posture takes over, in metres past the centre line and above the floor. */
+const CROSSING_RANGE = { start: -0.16, end: 0.16 };
+const RAISING_RANGE = { start: 1.28, end: 1.8 };
 
 /** Poses one arm so that its hand holds the grip point. */
 export class ArmRig {
@@ -47,12 +51,12 @@ export class ArmRig {
   constructor(skeleton: Skeleton, hand: Hand) {
     const upperArm = skeleton[`${hand}UpperArm`];
     const forearm = skeleton[`${hand}Forearm`];
-    this.sideSign = hand === 'left' ? 1 : -1;
+    this.sideSign = SIDE_SIGNS[hand];
     this.torso = skeleton.torso;
     this.shoulder = upperArm.position;
     this.elbow = forearm.position;
     this.chain = new TwoBoneChain(upperArm, forearm, BODY.upperArmLength, BODY.forearmLength);
-    this.handRig = new HandRig(skeleton, hand, this.sideSign);
+    this.handRig = new HandRig(skeleton, hand);
   }
 
   /** Requires the torso to be posed. */
@@ -67,8 +71,12 @@ export class ArmRig {
 
   private blendPostures({ position }: HandPose, otherHandPose: HandPose): void {
     const { pole, shoulder, sideSign, torso } = this;
-    const crossRatio = MathUtils.smoothstep(-sideSign * position.x, -0.16, 0.16);
-    const raiseRatio = MathUtils.smoothstep(position.y, 1.2, 1.65);
+    const crossRatio = MathUtils.smoothstep(
+      -sideSign * position.x,
+      CROSSING_RANGE.start,
+      CROSSING_RANGE.end,
+    );
+    const raiseRatio = MathUtils.smoothstep(position.y, RAISING_RANGE.start, RAISING_RANGE.end);
 
     shoulder.lerpVectors(RELAXED.shoulder, CROSSED.shoulder, crossRatio);
     shoulder.lerp(RAISED.shoulder, raiseRatio).x *= sideSign;

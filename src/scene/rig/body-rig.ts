@@ -17,7 +17,7 @@ const WAIST = { crouch: 0.011, bounce: 0.007, sway: 0.035 };
 const TORSO = { twist: 0.4, tilt: 0.028 };
 
 /** Fractions of the angle to the gaze target that each node turns through. */
-const GAZE_SHARE = { torsoPitch: 0.035, headPitch: 0.3, headYaw: 0.4, headRoll: 0.08 };
+const GAZE_SHARE = { torsoPitch: 0.035, headPitch: 0.25, headYaw: 0.4, headRoll: 0.08 };
 
 /** The gaze target is treated as at least this far ahead, which keeps the head calm. */
 const MIN_GAZE_DEPTH = 0.45;

@@ -1,6 +1,6 @@
 import { Euler, MathUtils, Matrix4, Vector3 } from 'three';
 
-import { BODY, type HandPose } from '@/domain/simulation';
+import { SIDE_SIGNS, type HandPose } from '@/domain/simulation';
 import type { Hand } from '@/domain/siteswap';
 
 import { HAND } from '../model/proportions';
@@ -10,27 +10,27 @@ import type { RigNode, Skeleton } from './skeleton';
 
 const HINGE_AXIS = new Vector3(1, 0, 0);
 
-/** 1 would keep the palm exactly on `HandPose.palmNormal`; less lets it follow the forearm. */
-const WRIST_FLEXIBILITY = 0.72;
+/** The heights between which a hand changes to its overhead posture, in metres. */
+const OVERHEAD_HEIGHTS = { start: 1.55, end: 1.8 };
 
 /** Orients one hand about its grip point and closes its fingers. */
 export class HandRig {
+  private readonly sideSign: number;
   private readonly palm: RigNode;
   private readonly fingers: RigNode;
   private readonly fingertips: RigNode;
   private readonly thumb: RigNode;
+  /** Above the head, the fingers of an upturned hand point inwards and back. */
+  private readonly overheadBias: Vector3;
   private readonly fingerAxis = new Vector3();
   private readonly palmNormal = new Vector3();
   private readonly knuckleAxis = new Vector3();
   private readonly basis = new Matrix4();
   private readonly thumbAngles = new Euler(0, 0, 0, 'ZXY');
 
-  /** `sideSign` is the sign of x on the side of `hand`. */
-  constructor(
-    skeleton: Skeleton,
-    hand: Hand,
-    private readonly sideSign: number,
-  ) {
+  constructor(skeleton: Skeleton, hand: Hand) {
+    this.sideSign = SIDE_SIGNS[hand];
+    this.overheadBias = new Vector3(-0.35 * this.sideSign, 0, -0.35);
     this.palm = skeleton[`${hand}Hand`];
     this.fingers = skeleton[`${hand}Fingers`];
     this.fingertips = skeleton[`${hand}Fingertips`];
@@ -40,22 +40,29 @@ export class HandRig {
   /** Points the hand away from `elbow` and returns the resulting position of the wrist. */
   placeWrist(handPose: HandPose, grip: Grip, elbow: Vector3): Vector3 {
     const { fingerAxis, knuckleAxis, palmNormal } = this;
-    palmNormal.copy(handPose.palmNormal);
+    const { position, palmNormal: requestedNormal } = handPose;
+    // The turn to a claw is applied about the forearm, which may itself point along that normal.
+    const upRatio = Math.sign(requestedNormal.y) * Math.hypot(requestedNormal.y, requestedNormal.z);
+    const roll = this.sideSign * grip.pronation * upRatio - Math.atan2(requestedNormal.x, upRatio);
+    const overheadRatio =
+      MathUtils.smoothstep(position.y, OVERHEAD_HEIGHTS.start, OVERHEAD_HEIGHTS.end) *
+      Math.max(upRatio, 0);
+
+    palmNormal.set(0, 1, upRatio * requestedNormal.z).normalize();
     fingerAxis
-      .subVectors(handPose.position, elbow)
-      .addScaledVector(palmNormal, -WRIST_FLEXIBILITY * fingerAxis.dot(palmNormal))
+      .subVectors(position, elbow)
+      .addScaledVector(palmNormal, -grip.wristFlexibility * fingerAxis.dot(palmNormal))
+      .addScaledVector(this.overheadBias, grip.wristFlexibility * overheadRatio)
       .normalize();
     knuckleAxis.crossVectors(fingerAxis, palmNormal).normalize();
-
-    const roll = this.sideSign * grip.pronation * handPose.palmNormal.y;
     palmNormal
       .crossVectors(knuckleAxis, fingerAxis)
       .multiplyScalar(Math.cos(roll))
       .addScaledVector(knuckleAxis, Math.sin(roll));
 
     return this.palm.position
-      .copy(handPose.position)
-      .addScaledVector(fingerAxis, -BODY.handLength)
+      .copy(position)
+      .addScaledVector(fingerAxis, -grip.wristDistance)
       .addScaledVector(palmNormal, -grip.palmDistance - HAND.palmHalfThickness);
   }
 

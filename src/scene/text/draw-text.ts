@@ -38,14 +38,19 @@ function truncateGlyphs(glyphs: Glyph[], maxWidth: number): Glyph[] {
   return [...glyphs.slice(0, overflowIndex), ellipsis];
 }
 
+/** A field of even size can be centred on a whole pixel. */
+function roundUpToEven(value: number): number {
+  return 2 * Math.ceil(value / 2);
+}
+
 function rasterizeLine(glyphs: Glyph[], scale: number): DistanceField {
   const field = createDistanceField(
-    Math.ceil(scale * measureGlyphs(glyphs)),
-    Math.ceil(scale * LINE_HEIGHT),
+    roundUpToEven(scale * measureGlyphs(glyphs)),
+    roundUpToEven(scale * LINE_HEIGHT),
     scale * PEN_RADIUS + 1,
   );
   const baseline = (field.height + scale * DIGIT_HEIGHT) / 2;
-  let left = (scale * GLYPH_SPACING) / 2;
+  let left = (field.width - scale * (measureGlyphs(glyphs) - GLYPH_SPACING)) / 2;
   for (const glyph of glyphs) {
     drawGlyph(field, glyph, { left, baseline, scale });
     left += scale * (glyph.width + GLYPH_SPACING);

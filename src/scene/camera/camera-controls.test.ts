@@ -1,0 +1,64 @@
+import { simulatePattern } from '@test/scene-fixtures';
+
+import { CameraControls } from './camera-controls';
+import { StageCamera } from './stage-camera';
+
+test('a drag turns the shot without easing', () => {
+  const controls = new CameraControls();
+
+  controls.orbitBy(-100, 0);
+
+  expect(controls.shot.azimuth).toBeCloseTo(0.8);
+});
+
+test.each(['1', '3', 'f1'])('no drag takes the camera below the floor for %s', (notation) => {
+  const controls = new CameraControls();
+  const camera = new StageCamera();
+  controls.setBounds(simulatePattern(notation).bounds);
+
+  controls.orbitBy(0, -10_000);
+  camera.frameShot(controls.targetShot, { width: 390, height: 844 });
+
+  expect(camera.position.y).toBeGreaterThan(0);
+});
+
+test.each([
+  [0, 0.55],
+  [1000, 5],
+])('a pinch by %d stops at a zoom of %d', (scaleChange, expectedZoom) => {
+  const controls = new CameraControls();
+
+  controls.zoomBy(scaleChange);
+
+  expect(controls.shot.zoom).toBeCloseTo(expectedZoom);
+});
+
+test('a pinch whose scale change is NaN leaves the zoom unchanged', () => {
+  const controls = new CameraControls();
+
+  controls.zoomBy(NaN);
+
+  expect(controls.shot.zoom).toBe(1);
+});
+
+test('choosing a view resets the orbit and the zoom', () => {
+  const controls = new CameraControls();
+  controls.orbitBy(50, 50);
+  controls.zoomBy(2);
+
+  controls.setView('front');
+  controls.easeShot(1);
+
+  expect(controls.shot).toEqual(new CameraControls().shot);
+});
+
+test('after several full turns a new view is at most half a turn away', () => {
+  const controls = new CameraControls();
+  controls.orbitBy(3000, 0);
+
+  controls.setView('side');
+
+  expect(Math.abs(controls.shot.azimuth - controls.targetShot.azimuth)).toBeLessThanOrEqual(
+    Math.PI,
+  );
+});

@@ -1,0 +1,120 @@
+import { Color, MathUtils } from 'three';
+
+import type { SurfaceMaterial } from '../model/materials';
+import type { Primitive } from '../model/primitive';
+
+import { GlbWriter } from './glb-writer';
+import type { Keyframe } from './keyframes';
+
+/** The name of the only animation in an exported file. */
+export const GLB_CLIP_NAME = 'juggle';
+
+export interface ExportedNode {
+  name: string;
+  parentName: string | null;
+  primitives: Primitive[];
+}
+
+export interface Channel {
+  nodeIndex: number;
+  path: 'translation' | 'rotation' | 'scale';
+  keyframes: Keyframe[];
+}
+
+function describeMaterial({ color, gloss }: SurfaceMaterial): object {
+  return {
+    pbrMetallicRoughness: {
+      baseColorFactor: [...new Color(color).toArray(), 1],
+      metallicFactor: 0,
+      roughnessFactor: MathUtils.lerp(0.9, 0.2, gloss),
+    },
+  };
+}
+
+function writeGeometry(writer: GlbWriter, { positions, normals, indices }: Primitive): object {
+  const options = { componentCount: 3, usage: 'vertices' } as const;
+  return {
+    attributes: {
+      POSITION: writer.addAccessor(positions, { ...options, hasRange: true }),
+      NORMAL: writer.addAccessor(normals, options),
+    },
+    indices: writer.addAccessor(indices, { componentCount: 1, usage: 'indices' }),
+  };
+}
+
+/** Writes one mesh per node. Geometry that several nodes use is stored once. */
+function writeMeshes(writer: GlbWriter, nodes: ExportedNode[]): object {
+  const allPrimitives = nodes.flatMap((node) => node.primitives);
+  const materials = Array.from(new Set(allPrimitives.map((primitive) => primitive.material)));
+  const geometries = new Map<Float32Array, object>();
+  for (const primitive of allPrimitives) {
+    if (geometries.has(primitive.positions)) continue;
+    geometries.set(primitive.positions, writeGeometry(writer, primitive));
+  }
+  const meshes = nodes.map((node) => ({
+    primitives: node.primitives.map(({ positions, material }) => ({
+      ...geometries.get(positions),
+      material: materials.indexOf(material),
+    })),
+  }));
+  return { meshes, materials: materials.map(describeMaterial) };
+}
+
+/** Each node rests at its first keyframe. */
+function describeHierarchy(nodes: ExportedNode[], channels: Channel[]): object {
+  function listChildren(parentName: string | null): number[] | undefined {
+    const indices = nodes.flatMap((node, index) => (node.parentName === parentName ? index : []));
+    return indices.length > 0 ? indices : undefined;
+  }
+
+  return {
+    scene: 0,
+    scenes: [{ nodes: listChildren(null) }],
+    nodes: nodes.map(({ name }, index) => {
+      const transform = channels
+        .filter(({ nodeIndex }) => nodeIndex === index)
+        .map(({ path, keyframes }) => [path, keyframes[0].value]);
+      return { name, mesh: index, children: listChildren(name), ...Object.fromEntries(transform) };
+    }),
+  };
+}
+
+function isAnimated({ keyframes }: Channel): boolean {
+  const firstValue = keyframes[0].value;
+  return keyframes.some(({ value }) => value.some((entry, index) => entry !== firstValue[index]));
+}
+
+function writeSampler(writer: GlbWriter, { keyframes }: Channel, secondsPerBeat: number): object {
+  const componentCount = keyframes[0].value.length;
+  const times = Float32Array.from(keyframes, ({ beat }) => beat * secondsPerBeat);
+  const values = new Float32Array(keyframes.flatMap(({ value }) => value));
+  return {
+    input: writer.addAccessor(times, { componentCount: 1, usage: 'animation', hasRange: true }),
+    output: writer.addAccessor(values, { componentCount, usage: 'animation' }),
+    interpolation: 'LINEAR',
+  };
+}
+
+/** Returns a GLB file of rigid `nodes` with one clip, and yields between short steps. */
+export function* serializeGlb(
+  nodes: ExportedNode[],
+  channels: Channel[],
+  secondsPerBeat: number,
+): Generator<void, Uint8Array> {
+  const writer = new GlbWriter();
+  const animatedChannels = channels.filter(isAnimated);
+  const samplers: object[] = [];
+  for (const channel of animatedChannels) {
+    samplers.push(writeSampler(writer, channel, secondsPerBeat));
+    yield;
+  }
+  const targets = animatedChannels.map(({ nodeIndex, path }, sampler) => ({
+    sampler,
+    target: { node: nodeIndex, path },
+  }));
+  return writer.createFile({
+    ...describeHierarchy(nodes, channels),
+    ...writeMeshes(writer, nodes),
+    animations: [{ name: GLB_CLIP_NAME, samplers, channels: targets }],
+  });
+}
