@@ -1,0 +1,17 @@
+import { createWidget } from 'expo-widgets';
+
+import type { WidgetService } from '@/services/widgets';
+import { WIDGET_STYLE } from '@/theme/widget-style';
+
+import { IosWidgetLayout } from './ios-widget-layout';
+
+/** WidgetKit steps through the timeline by itself, so midnight needs no running app. */
+export function createWidgetService(): WidgetService {
+  return {
+    async updateWidget(name, timeline) {
+      createWidget(name, IosWidgetLayout).updateTimeline(
+        timeline.map(({ date, card }) => ({ date, props: { card, style: WIDGET_STYLE } })),
+      );
+    },
+  };
+}

@@ -1,0 +1,1 @@
+export { OpenFavoriteScreen as default } from '@/features/widget-link/open-favorite-screen';

@@ -1,0 +1,56 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+
+import type { Favorite } from '@/domain/favorites';
+import { getCustomName } from '@/domain/sharing';
+import { requireSiteswap } from '@/domain/siteswap';
+
+import type { WidgetCard, WidgetSource } from './card';
+import { WIDGET_ACCENT_COLORS } from './options';
+import { drawPatternPicture } from './pattern-picture';
+
+type FavoriteContent = Omit<WidgetCard, 'heading' | 'unit' | 'accentColor'>;
+
+/** Returns the marked favorite or, with none marked, the next one on each local calendar day. */
+function selectTodaysFavorite(favorites: readonly Favorite[], date: Date): Favorite | undefined {
+  const dayNumber = Math.abs(differenceInCalendarDays(date, new Date(1970, 0, 1)));
+  const markedFavorite = favorites.find((favorite) => favorite.isWidgetFavorite);
+  return markedFavorite ?? favorites[dayNumber % favorites.length];
+}
+
+function createEmptyContent(): FavoriteContent {
+  return {
+    value: '',
+    caption: 'No favourite yet',
+    detail: 'Tap a heart to add one',
+    summary: 'No favourite yet',
+    picture: drawPatternPicture(requireSiteswap('3')),
+    url: 'jugglingpatterns://favorites',
+  };
+}
+
+function createFavoriteContent(favorite: Favorite): FavoriteContent {
+  const { id, name, notation, settings } = favorite;
+  const siteswap = requireSiteswap(notation);
+  const { objectCount } = siteswap;
+  const objects = `${objectCount} ${settings.objectType}${objectCount === 1 ? '' : 's'}`;
+  const tempo = `${settings.bpm} bpm`;
+  const isNamed = getCustomName(favorite) !== null;
+  return {
+    value: notation,
+    caption: isNamed ? name : objects,
+    detail: isNamed ? `${objects} · ${tempo}` : tempo,
+    summary: isNamed ? `${name} · ${notation}` : `${notation} · ${objects}`,
+    picture: drawPatternPicture(siteswap, settings),
+    url: `jugglingpatterns://open-favorite?id=${encodeURIComponent(id)}`,
+  };
+}
+
+export function createFavoriteCard({ favorites, options }: WidgetSource, date: Date): WidgetCard {
+  const favorite = selectTodaysFavorite(favorites, date);
+  return {
+    heading: 'Today’s Favourite',
+    unit: '',
+    accentColor: WIDGET_ACCENT_COLORS[options.accent],
+    ...(favorite ? createFavoriteContent(favorite) : createEmptyContent()),
+  };
+}

@@ -1,0 +1,24 @@
+import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useCallback } from 'react';
+
+import { useOpenPattern } from '@/components/player/use-open-pattern';
+import { findFavorite } from '@/domain/favorites';
+import { useStores } from '@/state/stores-context';
+
+/** The target of the favorite widget. It forwards to Animation, with Favourites underneath. */
+export function OpenFavoriteScreen(): ReactNode {
+  const { id = null } = useLocalSearchParams<{ id?: string }>();
+  const { favorites, toasts } = useStores();
+  const openPattern = useOpenPattern();
+
+  useFocusEffect(
+    useCallback(() => {
+      const favorite = findFavorite(favorites.getState().value, id);
+      router.dismissTo('/favorites');
+      if (favorite) void openPattern({ ...favorite, favoriteId: favorite.id });
+      else toasts.showToast({ message: 'That favourite is no longer saved', tone: 'info' });
+    }, [id, favorites, toasts, openPattern]),
+  );
+
+  return null;
+}
