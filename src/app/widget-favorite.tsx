@@ -1,0 +1,1 @@
+export { WidgetFavoriteScreen as default } from '@/features/settings/widget-favorite-screen';

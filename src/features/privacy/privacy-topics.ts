@@ -1,0 +1,60 @@
+import type { LucideIcon } from 'lucide-react-native';
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import Scan from 'lucide-react-native/icons/scan';
+import Share from 'lucide-react-native/icons/share';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import Store from 'lucide-react-native/icons/store';
+import { Platform } from 'react-native';
+
+interface PrivacyTopic {
+  icon: LucideIcon;
+  title: string;
+  paragraphs: readonly string[];
+}
+
+const ARCORE_DISCLOSURE =
+  'AR runs on Google Play Services for AR. That service, which belongs to Google, sends identifiers and diagnostics to Google under the Google Privacy Policy.';
+
+export function listPrivacyTopics(healthStoreName: string): PrivacyTopic[] {
+  const isAndroid = Platform.OS === 'android';
+  return [
+    {
+      icon: Smartphone,
+      title: 'On this device',
+      paragraphs: [
+        'Favourites, workouts, recent patterns and settings are stored here and nowhere else. Deleting the app deletes them.',
+        'They are left out of cloud backups, so export a backup in Settings before you change phones.',
+      ],
+    },
+    {
+      icon: HeartPulse,
+      title: 'Health',
+      paragraphs: [
+        `If you allow it, the app writes the time and estimated energy of each saved workout to ${healthStoreName}. It reads only your latest weight, to make that estimate.`,
+        'Deleting a workout removes it there too. The app passes health data to nobody.',
+      ],
+    },
+    {
+      icon: Scan,
+      title: 'Camera and photos',
+      paragraphs: [
+        'The camera is on only while AR is open. The app can add the pictures you save to your photos, and cannot see the rest.',
+        ...(isAndroid ? [ARCORE_DISCLOSURE] : []),
+      ],
+    },
+    {
+      icon: Share,
+      title: 'Sharing',
+      paragraphs: [
+        'A pattern link holds the notation, name and settings of that one pattern. Links, pictures and backup files go only where you send them.',
+      ],
+    },
+    {
+      icon: Store,
+      title: 'Purchases',
+      paragraphs: [
+        `${isAndroid ? 'Google Play' : 'The App Store'} handles the payment for Pro. The app asks it for the price and whether you own Pro, and never sees your name or payment details.`,
+      ],
+    },
+  ];
+}

@@ -1,0 +1,86 @@
+import { type ReactNode, useId } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Defs, LinearGradient, Rect, Stop, SvgXml } from 'react-native-svg';
+
+import { formatPictureSvg, type WidgetCard } from '@/domain/widgets';
+import { SPACING } from '@/theme/metrics';
+import { computeValueFontSize, WIDGET_STYLE } from '@/theme/widget-style';
+import { Text } from '@/ui/text';
+
+/** The side of a small widget on a mid-sized iPhone, in points. */
+const PREVIEW_SIZE = 158;
+const SINGLE_LINE = { numberOfLines: 1, allowFontScaling: false };
+
+/** A picture of a small home-screen widget. */
+export function WidgetPreview({ card }: { card: WidgetCard }): ReactNode {
+  const gradientId = useId();
+  const valueSize = computeValueFontSize(card.value, WIDGET_STYLE.small.valueSize);
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`${card.heading} widget, ${card.summary}`}
+      style={styles.widget}
+    >
+      <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
+        <Defs>
+          <LinearGradient id={gradientId} x2="0%" y2="100%">
+            <Stop offset={0} stopColor={WIDGET_STYLE.topColor} />
+            <Stop offset={1} stopColor={WIDGET_STYLE.bottomColor} />
+          </LinearGradient>
+        </Defs>
+        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+      </Svg>
+      <View style={styles.content}>
+        <Text
+          {...SINGLE_LINE}
+          variant="micro"
+          style={[styles.heading, { color: card.accentColor }]}
+        >
+          {card.heading}
+        </Text>
+        <View style={styles.picture}>
+          <SvgXml xml={formatPictureSvg(card.picture)} width="100%" height="100%" />
+        </View>
+        {card.value !== '' && (
+          <View style={styles.valueRow}>
+            <Text
+              {...SINGLE_LINE}
+              variant="heading"
+              style={[styles.value, { fontSize: valueSize }]}
+            >
+              {card.value}
+            </Text>
+            <Text {...SINGLE_LINE} variant="caption" style={styles.unit}>
+              {card.unit}
+            </Text>
+          </View>
+        )}
+        <Text {...SINGLE_LINE} variant="caption" style={styles.caption}>
+          {card.caption}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  widget: {
+    flexShrink: 1,
+    width: PREVIEW_SIZE,
+    height: PREVIEW_SIZE,
+    borderRadius: WIDGET_STYLE.cornerRadius,
+    overflow: 'hidden',
+  },
+  content: {
+    flex: 1,
+    paddingVertical: WIDGET_STYLE.small.paddingVertical,
+    paddingHorizontal: WIDGET_STYLE.small.paddingHorizontal,
+  },
+  heading: { fontSize: WIDGET_STYLE.small.headingSize },
+  picture: { flex: 1 },
+  valueRow: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.xs },
+  value: { flexShrink: 1, color: WIDGET_STYLE.primaryColor },
+  unit: { color: WIDGET_STYLE.secondaryColor },
+  caption: { color: WIDGET_STYLE.primaryColor },
+});
