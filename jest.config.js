@@ -42,6 +42,8 @@ function createPlatformProject(platform) {
       ...pathAliases,
       // Metro reads these packages from source; the worklets of their CommonJS builds do not run.
       '^(@gorhom/bottom-sheet|react-native-reorderable-list)$': '<rootDir>/node_modules/$1/src',
+      '^(react-native-gesture-handler)/(ReanimatedSwipeable)$':
+        '<rootDir>/node_modules/$1/src/components/$2',
       '^lucide-react-native/icons/(.*)$':
         '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
     },
