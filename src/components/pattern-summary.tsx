@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { FavoriteDraft } from '@/domain/favorites';
+import { describeObjects, type FavoriteDraft } from '@/domain/favorites';
 import { getCustomName } from '@/domain/sharing';
-import { requireSiteswap } from '@/domain/siteswap';
 import { SPACING } from '@/theme/metrics';
 import { Text } from '@/ui/text';
 
@@ -15,12 +14,6 @@ interface PatternSummaryProps {
   pattern: FavoriteDraft;
   /** Badges after the description. */
   children?: ReactNode;
-}
-
-/** Returns text such as `3 clubs`. */
-export function describeObjects({ notation, settings }: FavoriteDraft): string {
-  const { objectCount } = requireSiteswap(notation);
-  return `${objectCount} ${settings.objectType}${objectCount === 1 ? '' : 's'}`;
 }
 
 /** Returns text such as `441 · 3 clubs`, without the notation when the name already is that. */
@@ -71,3 +64,4 @@ const styles = StyleSheet.create({
   },
   description: { flexShrink: 1 },
 });
+export { describeObjects };

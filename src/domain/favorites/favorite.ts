@@ -1,7 +1,8 @@
 import * as v from 'valibot';
 
 import { type PatternSettings, PatternSettingsSchema } from '@/domain/simulation';
-import { NotationSchema } from '@/domain/siteswap';
+import { NotationSchema, requireSiteswap } from '@/domain/siteswap';
+import { formatCount } from '@/domain/text';
 
 import { FavoriteNameSchema, MAX_NAME_LENGTH, normalizeFavoriteName, truncateName } from './name';
 
@@ -31,6 +32,11 @@ export interface FavoriteDraft {
 
 export function getDraftName({ name = '', notation }: FavoriteDraft): string {
   return normalizeFavoriteName(name, notation);
+}
+
+/** Returns text such as `3 clubs`. */
+export function describeObjects({ notation, settings }: FavoriteDraft): string {
+  return formatCount(requireSiteswap(notation).objectCount, settings.objectType);
 }
 
 export function createFavorite(draft: FavoriteDraft, id: string, createdAt: string): Favorite {

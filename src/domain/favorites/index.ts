@@ -1,4 +1,10 @@
-export { copyFavorite, createFavorite, FavoriteSchema, getDraftName } from './favorite';
+export {
+  copyFavorite,
+  createFavorite,
+  describeObjects,
+  FavoriteSchema,
+  getDraftName,
+} from './favorite';
 export type { Favorite, FavoriteDraft } from './favorite';
 export {
   findFavorite,

@@ -18,10 +18,10 @@ function foldText(text: string): string {
  * Returns the favorites in which each word of `query` occurs in the name, the notation or the
  * object type. Case, accents and apostrophes are ignored.
  */
-export function searchFavorites(
-  favorites: readonly Favorite[],
+export function searchFavorites<Item extends Required<FavoriteDraft>>(
+  favorites: readonly Item[],
   query: string,
-): readonly Favorite[] {
+): readonly Item[] {
   const words = foldText(query).split(/\s+/).filter(Boolean);
   if (words.length === 0) return favorites;
   return favorites.filter(({ name, notation, settings }) => {

@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+
+import { findExceededLimit, FREE_LIMITS } from '@/domain/entitlement';
+import { useStores } from '@/state/stores-context';
+import { useIsPro } from '@/state/use-is-pro';
+import { Chip } from '@/ui/chip';
+
+/** The use of the free tier's favorites, as a button that opens the unlock sheet. */
+export function FavoriteCountBadge({ favoriteCount }: { favoriteCount: number }): ReactNode {
+  const { unlock } = useStores();
+  const isPro = useIsPro();
+  if (isPro || favoriteCount === 0) return null;
+
+  // A backup or a refund can leave more favorites than the limit.
+  const label = findExceededLimit({ favoriteCount }, isPro)
+    ? 'Limit reached'
+    : `${favoriteCount} of ${FREE_LIMITS.favoriteCount}`;
+  return (
+    <Chip
+      label={label}
+      accessibilityLabel={`${label}. Unlock unlimited favourites`}
+      onPress={unlock.openSheet}
+    />
+  );
+}

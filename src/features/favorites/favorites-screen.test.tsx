@@ -1,0 +1,151 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { buildFavorite } from '@test/build-favorite';
+import { launchWithFavorites, listVisibleNames, selectMenuAction } from '@test/favorites-flows';
+import { advanceTime, pressControl } from '@test/render-app';
+
+const FAVORITES = [buildFavorite('Tower'), buildFavorite('Shower', { notation: '51' })];
+const MANY_FAVORITES = [...FAVORITES, ...[...'abcdef'].map((name) => buildFavorite(name))];
+
+function getRow(name: string) {
+  return screen.getByRole('button', { name: new RegExp(`^${name},`) });
+}
+
+async function enterText(label: string, text: string) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+  await advanceTime();
+}
+
+describe('list', () => {
+  test('shows how many free favorites are used', async () => {
+    await launchWithFavorites(FAVORITES);
+
+    expect(screen.getByText('2 of 5')).toBeOnTheScreen();
+  });
+
+  test('marks a pattern over the free limits', async () => {
+    await launchWithFavorites([buildFavorite('Seven', { notation: '7' })]);
+
+    expect(getRow('Seven')).toHaveAccessibleName('Seven, 7 · 7 balls, Pro');
+  });
+
+  test('opens a favorite in Animation', async () => {
+    await launchWithFavorites(FAVORITES);
+
+    await pressControl(/^Shower,/);
+
+    expect(screen.getByRole('img', { name: 'Juggler throwing 51' })).toBeOnTheScreen();
+  });
+
+  test('duplicates once on a double tap of the swipe action', async () => {
+    await launchWithFavorites([buildFavorite('Tower')]);
+    const swipeAction = screen.getByLabelText('Duplicate', { includeHiddenElements: true });
+
+    fireEvent.press(swipeAction);
+    fireEvent.press(swipeAction);
+    await advanceTime();
+
+    expect(listVisibleNames()).toEqual(['Tower', 'Tower copy']);
+  });
+
+  test('keeps a favorite whose deletion is cancelled', async () => {
+    await launchWithFavorites(FAVORITES);
+
+    await selectMenuAction('Tower', 'Delete');
+    await pressControl('Cancel');
+
+    expect(listVisibleNames()).toEqual(['Tower', 'Shower']);
+  });
+
+  test('marks the widget favorite', async () => {
+    await launchWithFavorites(FAVORITES);
+
+    await selectMenuAction('Tower', 'Show in widget');
+
+    expect(getRow('Tower')).toHaveAccessibleName('Tower, 441 · 3 balls, Widget');
+  });
+
+  test('reorders through a screen-reader action', async () => {
+    await launchWithFavorites(FAVORITES);
+
+    fireEvent(getRow('Tower'), 'accessibilityAction', { nativeEvent: { actionName: 'moveDown' } });
+    await advanceTime();
+
+    expect(listVisibleNames()).toEqual(['Shower', 'Tower']);
+  });
+});
+
+describe('search', () => {
+  test('is absent from a short list', async () => {
+    await launchWithFavorites(FAVORITES);
+
+    expect(screen.queryByLabelText('Search favourites')).toBeNull();
+  });
+
+  test('filters a long list', async () => {
+    await launchWithFavorites(MANY_FAVORITES);
+
+    await enterText('Search favourites', 'show');
+
+    expect(listVisibleNames()).toEqual(['Shower']);
+  });
+
+  test('offers no reordering of its results', async () => {
+    await launchWithFavorites(MANY_FAVORITES);
+
+    await enterText('Search favourites', 'ower');
+    await pressControl('More actions for Tower');
+
+    expect(screen.queryByRole('button', { name: 'Move down' })).toBeNull();
+  });
+});
+
+describe('rename sheet', () => {
+  beforeEach(async () => {
+    await launchWithFavorites([buildFavorite('Tower')]);
+    await selectMenuAction('Tower', 'Rename');
+  });
+
+  test('accepts 40 emoji', async () => {
+    await enterText('Name', '🤹🏽‍♀️'.repeat(40));
+    await pressControl('Save');
+
+    expect(listVisibleNames()).toEqual(['🤹🏽‍♀️'.repeat(40)]);
+  });
+
+  test('refuses 41 characters', async () => {
+    await enterText('Name', 'a'.repeat(41));
+
+    expect(screen.getByText('Use 40 characters or fewer.')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+  });
+
+  test('offers to save the typed name after a tap outside', async () => {
+    await enterText('Name', 'Half-box');
+    await pressControl('Close sheet');
+    await pressControl('Save');
+
+    expect(listVisibleNames()).toEqual(['Half-box']);
+  });
+});
+
+describe('heart in Animation', () => {
+  beforeEach(async () => {
+    await launchWithFavorites(FAVORITES);
+    await pressControl(/^Shower,/);
+    await pressControl('Remove from Favourites');
+  });
+
+  test('ignores the second tap of a double tap', async () => {
+    await pressControl('Save to Favourites');
+    await pressControl('Back');
+
+    expect(listVisibleNames()).toEqual(['Tower']);
+  });
+
+  test('restores a removed favorite on Undo', async () => {
+    await pressControl('Undo');
+
+    expect(screen.getByRole('button', { name: 'Remove from Favourites' })).toBeOnTheScreen();
+  });
+});

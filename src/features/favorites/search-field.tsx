@@ -1,0 +1,67 @@
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { TextInput, View } from 'react-native';
+
+import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/theme/metrics';
+import { getMaxFontScale, TEXT_STYLES } from '@/theme/typography';
+import { Icon } from '@/ui/icon';
+import { IconButton } from '@/ui/icon-button';
+import { createThemedStyles, useColors } from '@/ui/theme';
+
+interface SearchFieldProps {
+  query: string;
+  onChange: (query: string) => void;
+}
+
+export function SearchField({ query, onChange }: SearchFieldProps): ReactNode {
+  const styles = useStyles();
+  const colors = useColors();
+  return (
+    <View style={styles.field}>
+      <Icon icon={Search} color="textSecondary" size={18} />
+      <TextInput
+        aria-label="Search favourites"
+        placeholder="Name or siteswap"
+        placeholderTextColor={colors.textSecondary}
+        cursorColor={colors.accentText}
+        maxFontSizeMultiplier={getMaxFontScale('body')}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        value={query}
+        onChangeText={onChange}
+        style={styles.input}
+      />
+      {query !== '' && (
+        <IconButton
+          variant="plain"
+          icon={X}
+          color="textSecondary"
+          label="Clear search"
+          onPress={() => onChange('')}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  field: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingLeft: SPACING.lg,
+    borderRadius: RADII.button,
+    backgroundColor: colors.surfaceRaised,
+  },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: MIN_TOUCH_SIZE,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+    color: colors.textPrimary,
+    fontSize: TEXT_STYLES.body.fontSize,
+  },
+}));

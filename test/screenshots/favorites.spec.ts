@@ -1,0 +1,72 @@
+import { captureScreenshot, expect, openApp, test } from '../browser/fixture';
+import { dragWithoutRelease } from '../browser/gestures';
+import { buildFavorite } from '../build-favorite';
+
+const FAVORITES = [
+  buildFavorite('Tower', { isWidgetFavorite: true }),
+  buildFavorite('Friday class warm-up', { notation: '534', settings: { objectType: 'club' } }),
+  buildFavorite('97531', { notation: '97531', settings: { objectType: 'ring' } }),
+  buildFavorite('Shower', { notation: '51' }),
+];
+
+const MANY_FAVORITES = [
+  buildFavorite('The one Marguerite showed us in Budapest', {
+    notation: '55500441531'.repeat(4),
+    isWidgetFavorite: true,
+  }),
+  buildFavorite('Seven-ball tower', { notation: 'db97531' }),
+  buildFavorite('Box', { notation: '(4,2x)*' }),
+  buildFavorite('Five-ball splits', { notation: '[54][22]2' }),
+  buildFavorite('Snake', { notation: '50505' }),
+  buildFavorite('Half-box', { notation: '441' }),
+  ...FAVORITES.slice(1),
+];
+
+test('empty', async ({ page }) => {
+  await openApp(page, { path: '/favorites' });
+  await expect(page.getByText('No favourites yet')).toBeVisible();
+  await captureScreenshot(page, 'favorites-empty');
+});
+
+test('list and its sheets', { tag: ['@tablet'] }, async ({ page }) => {
+  await openApp(page, { path: '/favorites', storedRecords: { favorites: FAVORITES } });
+  await expect(page.getByText('4 of 5')).toBeVisible();
+  await captureScreenshot(page, 'favorites-list');
+
+  await dragWithoutRelease(page.getByRole('button', { name: /^Shower/ }), { deltaX: -130 });
+  await page.mouse.up();
+  await captureScreenshot(page, 'favorites-swipe');
+
+  await page.getByRole('button', { name: 'More actions for Friday' }).click();
+  await captureScreenshot(page, 'favorites-menu');
+  await page.getByRole('button', { name: 'Rename' }).click();
+  await captureScreenshot(page, 'favorites-rename');
+  await page
+    .getByRole('textbox', { name: 'Name' })
+    .fill('The warm-up for the Friday class, left hand first');
+  await captureScreenshot(page, 'favorites-rename-too-long');
+  await page.getByRole('button', { name: 'Cancel' }).click();
+
+  await page.getByRole('button', { name: 'More actions for Tower' }).click();
+  await page.getByRole('button', { name: 'Delete' }).click();
+  await captureScreenshot(page, 'favorites-delete');
+});
+
+test('long list and search', async ({ page }) => {
+  await openApp(page, { path: '/favorites', storedRecords: { favorites: MANY_FAVORITES } });
+  const searchField = page.getByRole('textbox', { name: 'Search favourites' });
+  await expect(searchField).toBeVisible();
+  await captureScreenshot(page, 'favorites-long');
+
+  await dragWithoutRelease(page.getByRole('button', { name: /^Box/ }), {
+    deltaY: -60,
+    holdMs: 700,
+  });
+  await captureScreenshot(page, 'favorites-drag');
+  await page.mouse.up();
+
+  await searchField.fill('box');
+  await captureScreenshot(page, 'favorites-search');
+  await searchField.fill('diabolo');
+  await captureScreenshot(page, 'favorites-search-empty');
+});
