@@ -1,0 +1,1 @@
+export { LinkIntakeScreen as default } from '@/features/link-intake/link-intake-screen';

@@ -1,0 +1,101 @@
+import { screen } from '@testing-library/react-native';
+
+import { createLinkIntakeHref } from '@/components/link-intake-href';
+import { encodePatternLink } from '@/domain/sharing';
+import { buildFavorite } from '@test/build-favorite';
+import { launchWithFavorites, listVisibleNames } from '@test/favorites-flows';
+import { pressControl, renderApp } from '@test/render-app';
+
+import { redirectSystemPath } from './redirect-system-path';
+
+const TOWER = buildFavorite('Tower', { settings: { objectType: 'club', bpm: 150 } });
+const TOWER_LINK = encodePatternLink(TOWER);
+
+test('shows the settings of a link on a cold start', async () => {
+  await renderApp({ initialUrl: TOWER_LINK });
+
+  expect(screen.getByText('3 clubs')).toBeOnTheScreen();
+  expect(screen.getByText('150 bpm')).toBeOnTheScreen();
+});
+
+test.each(['A&bpm=61 + 100% #1?', '%26 %2525 _0041 [a] (b)', '🤹🏽‍♀️ お手玉 شلال'])(
+  'keeps the name %j through the router',
+  async (name) => {
+    await renderApp({
+      initialUrl: encodePatternLink(buildFavorite(name, { notation: '(4,2x)*' })),
+    });
+
+    expect(screen.getByRole('heading', { name })).toBeOnTheScreen();
+  },
+);
+
+test('adds the pattern to the favorites', async () => {
+  const { relaunchApp } = await renderApp({ initialUrl: TOWER_LINK });
+
+  await pressControl('Add to Favourites');
+  await relaunchApp({ initialUrl: '/favorites' });
+
+  expect(listVisibleNames()).toEqual(['Tower']);
+});
+
+test('does not offer to add a pattern that is already saved', async () => {
+  await launchWithFavorites([TOWER], TOWER_LINK);
+
+  expect(screen.getByRole('button', { name: 'In your Favourites' })).toBeDisabled();
+});
+
+test('animates the pattern', async () => {
+  await renderApp({ initialUrl: TOWER_LINK });
+
+  await pressControl('Animate');
+
+  expect(screen.getByRole('img', { name: 'Juggler throwing 441' })).toBeOnTheScreen();
+});
+
+test('opens the unlock sheet to animate a pattern over the free limits', async () => {
+  await renderApp({ initialUrl: 'jugglingpatterns://pattern?v=1&notation=7' });
+
+  await pressControl('Animate');
+
+  expect(screen.getByRole('heading', { name: 'Unlock all features' })).toBeOnTheScreen();
+});
+
+test('closes to Patterns after a cold start', async () => {
+  const { getPathname } = await renderApp({ initialUrl: TOWER_LINK });
+
+  await pressControl('Close');
+
+  expect(getPathname()).toBe('/');
+});
+
+test.each([
+  ['damaged', 'v=1&notation=441&name=%E0%A4'],
+  ['out-of-range', 'v=1&notation=441&bpm=999'],
+  ['oversized', `v=1&notation=${'3'.repeat(20_000)}`],
+  ['unknown-version', 'v=2&notation=441'],
+])('rejects the %s link', async (_, query) => {
+  await renderApp({ initialUrl: `jugglingpatterns://pattern?${query}` });
+
+  expect(screen.getByText('This pattern could not be read')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Add to Favourites' })).toBeNull();
+});
+
+test('says which movements of a Juggling Lab link were left out', async () => {
+  const link = 'https://jugglinglab.org/anim?pattern=3;hands=(10)(32).';
+
+  await renderApp({ initialUrl: createLinkIntakeHref(link) });
+
+  expect(screen.getByText(/hand movements were left out/)).toBeOnTheScreen();
+});
+
+test('names the cause when it declines a Juggling Lab link', async () => {
+  await renderApp({ initialUrl: createLinkIntakeHref('https://jugglinglab.org/anim?5B') });
+
+  expect(screen.getByText(/bounce throws/)).toBeOnTheScreen();
+});
+
+test('leaves links to other screens to the router', () => {
+  const path = 'jugglingpatterns://workouts';
+
+  expect(redirectSystemPath({ path })).toBe(path);
+});
