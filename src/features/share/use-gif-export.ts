@@ -1,0 +1,83 @@
+import { router } from 'expo-router';
+import { useEffect, useRef, useState } from 'react';
+import { AppState } from 'react-native';
+
+import type { FavoriteDraft } from '@/domain/favorites';
+import { useServices } from '@/services/services-context';
+import type { SharedScene } from '@/state/share-request';
+import { createSnapshotFileName } from '@/state/snapshot-store';
+import { useStores } from '@/state/stores-context';
+
+export type GifExportState =
+  | { readonly status: 'idle' | 'failed' | 'too-long' }
+  | { readonly status: 'running'; readonly progress: number };
+
+interface GifExport {
+  state: GifExportState;
+  startExport(pattern: FavoriteDraft, scene: SharedScene): Promise<void>;
+  cancelExport(): void;
+}
+
+/** Runs one step per task, so that touches are handled in between. Rejects after an abort. */
+async function runSteps(
+  steps: Generator<number, Uint8Array | null>,
+  signal: AbortSignal,
+  onProgress: (progress: number) => void,
+): Promise<Uint8Array | null> {
+  for (;;) {
+    const step = signal.aborted ? steps.throw(new Error('GIF export aborted')) : steps.next();
+    if (step.done) return step.value;
+    onProgress(step.value);
+    await new Promise((resolve) => setTimeout(resolve, 0));
+  }
+}
+
+/** Exports a GIF while the share sheet is open, then shows it in Snapshot Preview. */
+export function useGifExport(): GifExport {
+  const { files } = useServices();
+  const { shareSheet, snapshots } = useStores();
+  const [state, setState] = useState<GifExportState>({ status: 'idle' });
+  const controllerRef = useRef<AbortController | null>(null);
+
+  useEffect(() => {
+    const unsubscribeFromSheet = shareSheet.subscribe(() => controllerRef.current?.abort());
+    // iOS forbids GL calls in the background, and Android destroys the context.
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'background') controllerRef.current?.abort();
+    });
+    return () => {
+      unsubscribeFromSheet();
+      subscription.remove();
+      controllerRef.current?.abort();
+    };
+  }, [shareSheet]);
+
+  async function openPreview(notation: string, bytes: Uint8Array): Promise<void> {
+    const fileUri = await files.writeTemporaryFile(createSnapshotFileName(notation, 'gif'), bytes);
+    snapshots.replaceSnapshot({ fileUri, format: 'gif' });
+    shareSheet.closeSheet();
+    router.navigate('/snapshot');
+  }
+
+  async function startExport(pattern: FavoriteDraft, scene: SharedScene): Promise<void> {
+    if (controllerRef.current) return;
+    controllerRef.current = new AbortController();
+    const { signal } = controllerRef.current;
+    setState({ status: 'running', progress: 0 });
+    try {
+      // Loaded on demand, which keeps the encoder off the launch path.
+      const { renderGif } = await import('./render-gif');
+      const bytes = await runSteps(renderGif(pattern, scene), signal, (progress) =>
+        setState({ status: 'running', progress }),
+      );
+      if (bytes) await openPreview(pattern.notation, bytes);
+      else setState({ status: 'too-long' });
+    } catch {
+      setState({ status: signal.aborted ? 'idle' : 'failed' });
+    } finally {
+      controllerRef.current = null;
+    }
+  }
+
+  return { state, startExport, cancelExport: () => controllerRef.current?.abort() };
+}
