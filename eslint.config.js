@@ -42,7 +42,7 @@ const entryZones = [
 
 const testZone = { target: 'src', from: 'test', message: 'Source does not import test code.' };
 const sharedZones = [...layerZones, ...featureZones, ...entryZones];
-const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**'];
+const TEST_FILES = ['**/*.{test,spec}.{ts,tsx}', 'test/**'];
 
 module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'ios', 'android', 'test-results', '**/expo-env.d.ts']),

@@ -47,7 +47,7 @@ export function SwitchRow({
     >
       {leading}
       <View style={styles.labels}>
-        <Text>{label}</Text>
+        <Text variant={leading ? 'bodyStrong' : 'body'}>{label}</Text>
         {description ? (
           <Text variant="caption" color="textSecondary">
             {description}
