@@ -15,6 +15,7 @@ interface ListRowProps extends Pick<
 > {
   title: string;
   titleVariant?: TextVariant;
+  maxTitleLineCount?: number;
   subtitle?: string;
   leading?: ReactNode;
   /** Passive content at the end of the row. A pressable row without `action` defaults to a chevron. */
@@ -26,6 +27,7 @@ interface ListRowProps extends Pick<
 export function ListRow({
   title,
   titleVariant = 'bodyStrong',
+  maxTitleLineCount = 2,
   subtitle,
   leading,
   trailing,
@@ -38,7 +40,7 @@ export function ListRow({
     <>
       {leading}
       <View style={styles.labels}>
-        <Text variant={titleVariant} numberOfLines={2}>
+        <Text variant={titleVariant} numberOfLines={maxTitleLineCount}>
           {title}
         </Text>
         {subtitle ? (
