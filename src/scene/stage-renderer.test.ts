@@ -32,10 +32,14 @@ function countFrameCalls(notation, overrides) {
   return { callCount: gl.callCount, drawCallCount: gl.drawCallCount };
 }
 
+function readExpoGlSource(fileName) {
+  const packageDirectory = path.dirname(require.resolve('expo-gl/package.json'));
+  return readFileSync(path.join(packageDirectory, 'common', fileName), 'utf8');
+}
+
 function listExpoGlMethods() {
-  const directory = path.join(path.dirname(require.resolve('expo-gl/package.json')), 'common');
   return ['EXWebGLMethods.cpp', 'EXWebGLMethodsDraw.cpp', 'EXWebGLMethodsTextures.cpp']
-    .map((fileName) => readFileSync(path.join(directory, fileName), 'utf8'))
+    .map(readExpoGlSource)
     .flatMap((source) => [...source.matchAll(/^(?:SIMPLE_)?NATIVE_METHOD\(\s*(\w+)/gm)])
     .map(([, name]) => name);
 }
@@ -49,6 +53,19 @@ describe('GL usage', () => {
     );
 
     expect(missingMethods).toEqual([]);
+  });
+
+  test('every constant that the renderer reads is defined in the native source of expo-gl', () => {
+    const definitions = readExpoGlSource('EXWebGLConstants.def');
+    const { gl, renderer } = createRenderer();
+    showPattern(renderer, '3', ALL_LAYERS);
+    renderer.readFramePixels(0, IMAGE_SIZE);
+
+    const missingConstants = Object.getOwnPropertyNames(gl).filter(
+      (name) => /^[A-Z]/.test(name) && !definitions.includes(`\nGL_CONSTANT(${name})`),
+    );
+
+    expect(missingConstants).toEqual([]);
   });
 
   test('a 3-ball frame with every layer makes at most 150 GL calls', () => {

@@ -2,13 +2,7 @@ import type { Simulation } from '@/domain/simulation';
 
 import type { Appearance } from './appearance';
 import { CameraControls } from './camera/camera-controls';
-import {
-  computeInsetFractions,
-  NO_INSETS,
-  type CameraView,
-  type Insets,
-  type Size,
-} from './camera/shot';
+import { fitShot, NO_INSETS, type CameraView, type Insets, type Size } from './camera/shot';
 import { computeEasingRatio } from './easing';
 import { FrameReader } from './frame-reader';
 import { Stage } from './stage';
@@ -42,7 +36,7 @@ export interface StageRenderer {
 export function createStageRenderer(gl: GlContext, viewSize: Size): StageRenderer {
   const renderer = createWebGlRenderer(gl);
   const stage = new Stage();
-  const controls = new CameraControls();
+  const controls = new CameraControls(viewSize);
   const frameReader = new FrameReader();
   let simulation: Simulation | null = null;
   let appearance: Appearance | null = null;
@@ -56,7 +50,7 @@ export function createStageRenderer(gl: GlContext, viewSize: Size): StageRendere
     setAppearance(nextAppearance) {
       appearance = nextAppearance;
     },
-    setInsets: (insets) => controls.setInsetFractions(computeInsetFractions(insets, viewSize)),
+    setInsets: (insets) => controls.setInsets(insets),
     setCameraView: (view) => controls.setView(view),
     orbitBy: (deltaXPoints, deltaYPoints) => controls.orbitBy(deltaXPoints, deltaYPoints),
     zoomBy: (scaleChange) => controls.zoomBy(scaleChange),
@@ -76,9 +70,9 @@ export function createStageRenderer(gl: GlContext, viewSize: Size): StageRendere
       if (!simulation || !appearance) {
         throw new Error('readFramePixels requires setSimulation and setAppearance first');
       }
-      const shot = { ...controls.targetShot, ...computeInsetFractions(insets, size) };
+
       stage.easeLighting(appearance.lighting, 1);
-      stage.frameShot(shot, size, appearance);
+      stage.frameShot(fitShot(controls.targetShot, size, insets), size, appearance);
       stage.showBeat(simulation, appearance, beat);
       return frameReader.readPixels(renderer, stage, size);
     },

@@ -3,8 +3,10 @@ import { simulatePattern } from '@test/scene-fixtures';
 import { CameraControls } from './camera-controls';
 import { StageCamera } from './stage-camera';
 
+const VIEW_SIZE = { width: 390, height: 844 };
+
 test('a drag turns the shot without easing', () => {
-  const controls = new CameraControls();
+  const controls = new CameraControls(VIEW_SIZE);
 
   controls.orbitBy(-100, 0);
 
@@ -12,12 +14,12 @@ test('a drag turns the shot without easing', () => {
 });
 
 test.each(['1', '3', 'f1'])('no drag takes the camera below the floor for %s', (notation) => {
-  const controls = new CameraControls();
+  const controls = new CameraControls(VIEW_SIZE);
   const camera = new StageCamera();
   controls.setBounds(simulatePattern(notation).bounds);
 
   controls.orbitBy(0, -10_000);
-  camera.frameShot(controls.targetShot, { width: 390, height: 844 });
+  camera.frameShot(controls.targetShot, VIEW_SIZE);
 
   expect(camera.position.y).toBeGreaterThan(0);
 });
@@ -26,7 +28,7 @@ test.each([
   [0, 0.55],
   [1000, 5],
 ])('a pinch by %d stops at a zoom of %d', (scaleChange, expectedZoom) => {
-  const controls = new CameraControls();
+  const controls = new CameraControls(VIEW_SIZE);
 
   controls.zoomBy(scaleChange);
 
@@ -34,7 +36,7 @@ test.each([
 });
 
 test('a pinch whose scale change is NaN leaves the zoom unchanged', () => {
-  const controls = new CameraControls();
+  const controls = new CameraControls(VIEW_SIZE);
 
   controls.zoomBy(NaN);
 
@@ -42,18 +44,18 @@ test('a pinch whose scale change is NaN leaves the zoom unchanged', () => {
 });
 
 test('choosing a view resets the orbit and the zoom', () => {
-  const controls = new CameraControls();
+  const controls = new CameraControls(VIEW_SIZE);
   controls.orbitBy(50, 50);
   controls.zoomBy(2);
 
   controls.setView('front');
   controls.easeShot(1);
 
-  expect(controls.shot).toEqual(new CameraControls().shot);
+  expect(controls.shot).toEqual(new CameraControls(VIEW_SIZE).shot);
 });
 
 test('after several full turns a new view is at most half a turn away', () => {
-  const controls = new CameraControls();
+  const controls = new CameraControls(VIEW_SIZE);
   controls.orbitBy(3000, 0);
 
   controls.setView('side');

@@ -3,9 +3,17 @@ import { MathUtils } from 'three';
 import type { Simulation } from '@/domain/simulation';
 
 import { easeValue } from '../easing';
+import {
+  chooseCropHeight,
+  createShot,
+  fitShot,
+  SHOT_KEYS,
+  VIEW_ORBITS,
+  type CameraView,
+  type Insets,
+  type Size,
+} from './shot';
 import { FULL_TURN } from '../geometry/shape';
-
-import { createShot, SHOT_KEYS, VIEW_ORBITS, type CameraView, type Insets } from './shot';
 
 const ORBIT_RADIANS_PER_POINT = 0.008;
 
@@ -17,13 +25,12 @@ const ORBIT_LIMITS = {
   firstPerson: { maxTurn: 0.45, minElevation: 0.45, maxElevation: 0.95 },
 };
 
-/** A pattern higher than `fullFigureFrom` metres shows the floor; a lower one starts at the thighs. */
-const CROP = { fullFigureFrom: 2.7, floor: -0.14, thighs: 0.72 };
-
 /** Holds the shot that the user asked for, and eases `shot` towards it. */
 export class CameraControls {
   readonly shot = createShot();
   readonly targetShot = createShot();
+
+  constructor(private readonly viewSize: Size) {}
 
   setBounds({ min, max }: Simulation['bounds']): void {
     Object.assign(this.targetShot, {
@@ -33,12 +40,12 @@ export class CameraControls {
       maxY: max.y,
       minZ: min.z,
       maxZ: max.z,
-      cropHeight: max.y > CROP.fullFigureFrom ? CROP.floor : CROP.thighs,
     });
+    this.targetShot.cropHeight = chooseCropHeight(this.targetShot, this.viewSize);
   }
 
-  setInsetFractions(insetFractions: Insets): void {
-    Object.assign(this.targetShot, insetFractions);
+  setInsets(insets: Insets): void {
+    Object.assign(this.targetShot, fitShot(this.targetShot, this.viewSize, insets));
   }
 
   setView(view: CameraView): void {

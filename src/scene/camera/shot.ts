@@ -44,10 +44,14 @@ export const VIEW_ORBITS: Record<
   Pick<Shot, 'azimuth' | 'elevation' | 'firstPersonRatio'>
 > = {
   front: { azimuth: 0, elevation: 0.04, firstPersonRatio: 0 },
-  'three-quarter': { azimuth: 0.72, elevation: 0.06, firstPersonRatio: 0 },
+  'three-quarter': { azimuth: 0.98, elevation: 0.06, firstPersonRatio: 0 },
   side: { azimuth: Math.PI / 2, elevation: 0.04, firstPersonRatio: 0 },
   juggler: { azimuth: Math.PI, elevation: 0.75, firstPersonRatio: 1 },
 };
+
+const CROP_HEIGHTS = { floor: -0.14, thighs: 0.72, hips: 0.9 };
+const COMPACT_HEIGHT_POINTS = 340;
+const HIGH_PATTERN_METERS = 2.7;
 
 export const NO_INSETS: Insets = { top: 0, right: 0, bottom: 0, left: 0 };
 
@@ -61,11 +65,20 @@ export function createShot(): Shot {
   return { ...VIEW_ORBITS.front, ...bounds, ...NO_INSETS, zoom: 1, cropHeight: 0 };
 }
 
-export function computeInsetFractions(insets: Insets, { width, height }: Size): Insets {
-  return {
-    top: insets.top / height,
-    right: insets.right / width,
-    bottom: insets.bottom / height,
-    left: insets.left / width,
+/** Only a high pattern in a tall free area has room for the whole figure. */
+export function chooseCropHeight({ maxY, top, bottom }: Shot, viewSize: Size): number {
+  if (viewSize.height * (1 - top - bottom) < COMPACT_HEIGHT_POINTS) return CROP_HEIGHTS.hips;
+  return maxY > HIGH_PATTERN_METERS ? CROP_HEIGHTS.floor : CROP_HEIGHTS.thighs;
+}
+
+/** Returns `shot` for another free area. `viewSize` and `insets` are in points. */
+export function fitShot(shot: Shot, viewSize: Size, insets: Insets): Shot {
+  const insetShot = {
+    ...shot,
+    top: insets.top / viewSize.height,
+    right: insets.right / viewSize.width,
+    bottom: insets.bottom / viewSize.height,
+    left: insets.left / viewSize.width,
   };
+  return { ...insetShot, cropHeight: chooseCropHeight(insetShot, viewSize) };
 }

@@ -3,11 +3,10 @@ import { Box2, Vector2, Vector3 } from 'three';
 import { BALL, computePose } from '@/domain/simulation';
 import { listBeats, simulatePattern } from '@test/scene-fixtures';
 
-import { computeObjectScale } from '../layers/uniforms';
-
 import { CameraControls } from './camera-controls';
-import { computeInsetFractions, NO_INSETS } from './shot';
+import { NO_INSETS } from './shot';
 import { StageCamera } from './stage-camera';
+import { computeObjectScale } from '../layers/uniforms';
 
 const LAYOUTS = {
   portrait: { width: 390, height: 844, ...NO_INSETS, top: 110, bottom: 260 },
@@ -16,10 +15,10 @@ const LAYOUTS = {
 };
 
 function framePattern(simulation, view, layout = LAYOUTS.portrait) {
-  const controls = new CameraControls();
+  const controls = new CameraControls(layout);
   controls.setBounds(simulation.bounds);
   controls.setView(view);
-  controls.setInsetFractions(computeInsetFractions(layout, layout));
+  controls.setInsets(layout);
   const camera = new StageCamera();
   camera.frameShot(controls.targetShot, layout);
 
@@ -80,10 +79,15 @@ test('the highest throw reaches the top tenth of the free area', () => {
 });
 
 test.each([
-  ['3', false],
-  ['9', true],
-])('for %s, whether the feet are in the free area is %s', (notation, expectedVisibility) => {
-  const { freeArea, projectToPoints } = framePattern(simulatePattern(notation), 'front');
+  ['shows the feet of a high pattern', '9', 'portrait', true],
+  ['crops the feet of a low pattern', '3', 'portrait', false],
+  ['crops the feet of a high pattern above a sheet', '9', 'sheet', false],
+])('the camera %s', (_, notation, layoutName, expectedVisibility) => {
+  const { freeArea, projectToPoints } = framePattern(
+    simulatePattern(notation),
+    'front',
+    LAYOUTS[layoutName],
+  );
 
   expect(freeArea.containsPoint(projectToPoints(new Vector3()))).toBe(expectedVisibility);
 });

@@ -1,8 +1,7 @@
 import { Box2, Camera, MathUtils, Vector2, Vector3 } from 'three';
 
-import { FIGURE_EXTENT } from '../model/proportions';
-
 import type { Shot, Size } from './shot';
+import { FIGURE_EXTENT } from '../model/proportions';
 
 /** The distance from the subject is `base + perMeter * subjectHeight`, in metres. */
 const AUDIENCE_DISTANCE = { base: 2.4, perMeter: 1.3 };

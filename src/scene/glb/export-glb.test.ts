@@ -5,11 +5,10 @@ import { GLTFLoader } from 'three/examples/jsm/loaders/GLTFLoader.js';
 import { BODY, CLUB, computePose, listOrbitColors, OBJECT_TYPES } from '@/domain/simulation';
 import { listBeats, simulatePattern } from '@test/scene-fixtures';
 
-import { HAND } from '../model/proportions';
-import { GRIPS } from '../rig/grips';
-
 import { exportGlb, findGlbLoop } from './export-glb';
 import { GLB_CLIP_NAME } from './gltf-document';
+import { HAND } from '../model/proportions';
+import { GRIPS } from '../rig/grips';
 
 const TOLERANCE_METERS = 0.01;
 

@@ -2,13 +2,12 @@ import { createSimulation, findClosedLoop } from '@/domain/simulation';
 import type { ClosedLoop, ObjectType, PatternSettings } from '@/domain/simulation';
 import type { Siteswap } from '@/domain/siteswap';
 
+import { serializeGlb, type ExportedNode } from './gltf-document';
+import { recordChannels } from './record-channels';
 import { getFigureModel, NODE_NAMES } from '../model/figure';
 import { MATERIALS } from '../model/materials';
 import { createObjectModel } from '../model/objects';
 import { createSkeleton } from '../rig/skeleton';
-
-import { serializeGlb, type ExportedNode } from './gltf-document';
-import { recordChannels } from './record-channels';
 
 interface GlbOptions {
   /** The playback rate, written into the keyframe times. */
@@ -20,12 +19,12 @@ interface GlbOptions {
 /** An AR player can drop a frame when it restarts a clip, so a short loop is repeated. */
 const MIN_CLIP_BEAT_COUNT = 12;
 
-/** When the colors take longer to return to their positions, objects are colored by orbit. */
+/** When the colours take longer to return to their positions, objects are coloured by orbit. */
 const MAX_COLOR_CYCLE_BEAT_COUNT = 96;
 
 const TIME_SLICE_MS = 8;
 
-/** Returns the length of the clip that `exportGlb` writes, and the colors of its objects. */
+/** Returns the length of the clip that `exportGlb` writes, and the colours of its objects. */
 export function findGlbLoop(siteswap: Siteswap, settings: PatternSettings): ClosedLoop {
   const { beatCount, colors } = findClosedLoop(siteswap, settings, MAX_COLOR_CYCLE_BEAT_COUNT);
   return { colors, beatCount: beatCount * Math.ceil(MIN_CLIP_BEAT_COUNT / beatCount) };

@@ -1,10 +1,9 @@
 import { Color, MathUtils } from 'three';
 
-import type { SurfaceMaterial } from '../model/materials';
-import type { Primitive } from '../model/primitive';
-
 import { GlbWriter } from './glb-writer';
 import type { Keyframe } from './keyframes';
+import type { SurfaceMaterial } from '../model/materials';
+import type { Primitive } from '../model/primitive';
 
 /** The name of the only animation in an exported file. */
 export const GLB_CLIP_NAME = 'juggle';

@@ -1,12 +1,11 @@
 import { computePose, createPose } from '@/domain/simulation';
 import type { Pose, Quaternion, Simulation, Vector3 } from '@/domain/simulation';
 
+import type { Channel } from './gltf-document';
+import { recordKeyframes, type Signal } from './keyframes';
 import { NODE_NAMES } from '../model/figure';
 import { createFigureRig } from '../rig/figure-rig';
 import type { Skeleton } from '../rig/skeleton';
-
-import type { Channel } from './gltf-document';
-import { recordKeyframes, type Signal } from './keyframes';
 
 type ChannelSignal = Signal & Omit<Channel, 'keyframes'>;
 

@@ -1,12 +1,11 @@
 import { BackSide } from 'three';
 
-import { getFigureModel } from '../model/figure';
-
 import { createLayer, createQuadGeometry, type Layer } from './layer';
 import { LIGHTING_SHADER } from './lighting-shader';
 import { MATERIAL_UNIFORMS, MERGED_INPUTS, mergePrimitives } from './merge-primitives';
 import { THEATER_SHADER } from './theater-shader';
 import type { StageUniforms } from './uniforms';
+import { getFigureModel } from '../model/figure';
 
 /** Fills the view, so every pixel is opaque although the context has an alpha channel. */
 export function createBackdropLayer(uniforms: StageUniforms): Layer {

@@ -1,10 +1,9 @@
-import { getFigureModel, NODE_NAMES } from '../model/figure';
-
 import { createLayer, type Layer } from './layer';
 import { LIGHTING_SHADER } from './lighting-shader';
 import { MATERIAL_UNIFORMS, MERGED_INPUTS, mergePrimitives } from './merge-primitives';
 import { OCCLUSION_SHADER } from './occlusion-shader';
 import type { StageUniforms } from './uniforms';
+import { getFigureModel, NODE_NAMES } from '../model/figure';
 
 const vertexShader = /* glsl */ `
   ${MERGED_INPUTS}
@@ -24,7 +23,7 @@ const vertexShader = /* glsl */ `
       vec3 offset = objectPositions[index] - worldPosition;
       float incidence = smoothstep(-0.3, 1.0, dot(worldNormal, normalize(offset)));
       vec3 color = mix(objectColors[index].rgb, vec3(1.0), 0.08) * objectColors[index].a;
-      light += color * incidence * 0.1 / (0.035 + dot(offset, offset));
+      light += color * incidence * 0.075 / (0.035 + dot(offset, offset));
     }
     return light;
   }
@@ -73,7 +72,7 @@ const fragmentShader = /* glsl */ `
   void main() {
     vec3 toEye = normalize(eyePosition - worldPosition);
     vec3 color = shadeSurface(albedo, finish, normalize(worldNormal), toEye, visibility);
-    color = encodeColor(color + (albedo + 0.03) * objectLight);
+    color = encodeColor(color + (albedo + 0.015) * objectLight);
     outputColor = vec4(mix(UNLIT_COLOR, color, exposure) + computeDither(), 1.0);
   }
 `;

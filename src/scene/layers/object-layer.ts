@@ -2,12 +2,11 @@ import { InstancedBufferGeometry } from 'three';
 
 import type { ObjectType } from '@/domain/simulation';
 
-import { createObjectModel } from '../model/objects';
-
 import { createLayer, replaceGeometry, type Layer } from './layer';
 import { LIGHTING_SHADER } from './lighting-shader';
 import { MATERIAL_UNIFORMS, MERGED_INPUTS, mergePrimitives } from './merge-primitives';
 import type { StageUniforms } from './uniforms';
+import { createObjectModel } from '../model/objects';
 
 const vertexShader = /* glsl */ `
   ${MERGED_INPUTS}
@@ -35,6 +34,8 @@ const vertexShader = /* glsl */ `
 
 const fragmentShader = /* glsl */ `
   ${LIGHTING_SHADER}
+  // Cancels the warmth of the key light, so that objects match their colours in the interface.
+  const vec3 WHITE_BALANCE = vec3(0.88, 0.98, 1.0);
   const vec3 DIMMED_COLOR = vec3(0.05, 0.045, 0.1);
   in vec3 worldPosition;
   in vec3 worldNormal;
@@ -47,9 +48,9 @@ const fragmentShader = /* glsl */ `
     vec3 toEye = normalize(eyePosition - worldPosition);
     float facing = square(max(dot(normal, toEye), 0.0));
     float transmission = max(albedo.r, max(albedo.g, albedo.b));
-    vec3 glow = objectColor.rgb * (0.85 + 1.1 * facing) + 0.42 * square(facing);
-    vec3 color = shadeSurface(albedo, finish, normal, toEye, vec2(1.0, 1.1));
-    color += mix(0.05 * albedo, transmission * glow, glowRatio);
+    vec3 glow = objectColor.rgb * (0.7 + 0.7 * facing) + 0.3 * square(facing);
+    vec3 color = WHITE_BALANCE * shadeSurface(albedo, finish, normal, toEye, vec2(0.9, 1.0));
+    color += mix((0.02 + 0.15 * facing) * albedo, transmission * glow, glowRatio);
     color = mix(DIMMED_COLOR * (0.5 + facing) + 0.08 * min(color, 1.0), color, objectColor.a);
     outputColor = vec4(encodeColor(color), 1.0);
   }

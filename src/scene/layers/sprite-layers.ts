@@ -37,7 +37,7 @@ export function createFloorSpotLayer(uniforms: StageUniforms): Layer {
         float nearness = 1.0 / (1.0 + 0.5 * square(center.y));
         float radius = mix(0.06 + 0.04 * center.y, 0.5 + 0.12 * center.y, glowRatio);
         vec4 shadow = vec4(0.0, 0.0, 0.0, 0.55);
-        vec4 pool = vec4(0.42 * color.a * encodeColor(color.rgb), 0.0);
+        vec4 pool = vec4(0.5 * color.a * color.rgb, 0.0);
         corner = position.xy;
         tint = nearness * mix(shadow, pool, glowRatio);
         concentration = 3.0 * glowRatio;
@@ -63,8 +63,9 @@ export function createHaloLayer(uniforms: StageUniforms): Layer {
         vec4 color = objectColors[gl_InstanceID];
         vec4 center = viewProjection * vec4(objectPositions[gl_InstanceID], 1.0);
         corner = position.xy;
-        tint = vec4(0.8 * glowRatio * color.a * encodeColor(color.rgb), 0.0);
-        concentration = 26.0;
+        // Unencoded colour is more saturated, so the sum with the object does not turn white.
+        tint = glowRatio * color.a * vec4(0.95 * color.rgb, 0.25);
+        concentration = 20.0;
         vec2 offset = 2.0 * RADIUS * objectScale * pointsPerMeter * corner / viewSize;
         gl_Position = vec4(center.xy / center.w + offset, 0.0, 1.0);
       }

@@ -3,11 +3,10 @@ import { DataTexture, LinearFilter, RedFormat, Uniform } from 'three';
 import { BALL, RING, type ObjectType, type Pose } from '@/domain/simulation';
 import { NOTATION_LIMITS } from '@/domain/siteswap';
 
-import { createDistanceField, drawGlyph } from '../text/distance-field';
-import { createGlyph, DIGIT_HEIGHT, PEN_RADIUS } from '../text/glyphs';
-
 import { createLayer, createQuadGeometry, OVERLAY_BLENDING, type Layer } from './layer';
 import type { StageUniforms } from './uniforms';
+import { createDistanceField, drawGlyph } from '../text/distance-field';
+import { createGlyph, DIGIT_HEIGHT, PEN_RADIUS } from '../text/glyphs';
 
 /** The index of a digit is its throw value. */
 const ATLAS_CHARACTERS = '0123456789abcdefx';

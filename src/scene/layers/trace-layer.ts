@@ -65,8 +65,8 @@ const fragmentShader = /* glsl */ `
   void main() {
     float edgeRatio = min(abs(across.x) / (across.y + 1.0), 1.0);
     float alpha = tint.a * (1.0 - smoothstep(mix(0.35, 0.0, glowRatio), 1.0, edgeRatio));
-    vec3 color = tint.rgb + 0.35 * glowRatio * tint.a * square(1.0 - edgeRatio);
-    outputColor = vec4(color * alpha, alpha * (1.0 - 0.6 * glowRatio));
+    vec3 color = tint.rgb + 0.22 * glowRatio * tint.a * square(1.0 - edgeRatio);
+    outputColor = vec4(color * alpha, alpha * (1.0 - 0.25 * glowRatio));
   }
 `;
 

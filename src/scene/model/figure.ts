@@ -1,5 +1,3 @@
-import { mirrorShape } from '../geometry/shape';
-
 import {
   createFingerParts,
   createFingertipParts,
@@ -13,6 +11,7 @@ import { createFootParts, createShinParts, createThighParts } from './legs';
 import { transformParts, type Part } from './part';
 import { createPrimitives, type Primitive } from './primitive';
 import { createTorsoParts } from './torso';
+import { mirrorShape } from '../geometry/shape';
 
 /** Parents precede their children, and the figure shader relies on the arms being last. */
 export const NODE_NAMES = [

@@ -1,9 +1,8 @@
+import { MATERIALS } from './materials';
+import { createPart, type Part } from './part';
 import { createEllipsoid, createTube } from '../geometry/primitives';
 import { createLoft, createProfile } from '../geometry/profile';
 import { deformShape, placeShape, type Shape } from '../geometry/shape';
-
-import { MATERIALS } from './materials';
-import { createPart, type Part } from './part';
 
 const CROWN_RADIUS = 0.112;
 const COLUMN_COUNT = 36;

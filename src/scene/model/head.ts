@@ -1,5 +1,10 @@
 import { MathUtils, type Vector3Tuple } from 'three';
 
+import { createFaceParts, createIrisParts } from './face';
+import { createHatParts } from './hat';
+import { MATERIALS } from './materials';
+import { createPart, createSymmetricPart, transformParts, type Part } from './part';
+import { HEAD_CENTER } from './proportions';
 import { createEllipsoid, createTube } from '../geometry/primitives';
 import {
   computeSectionPoint,
@@ -10,12 +15,6 @@ import {
   sampleRows,
 } from '../geometry/profile';
 import { createRing, FULL_TURN, placeShape, type Shape } from '../geometry/shape';
-
-import { createFaceParts, createIrisParts } from './face';
-import { createHatParts } from './hat';
-import { MATERIALS } from './materials';
-import { createPart, createSymmetricPart, transformParts, type Part } from './part';
-import { HEAD_CENTER } from './proportions';
 
 // Coordinates in this file are relative to the centre of the skull.
 

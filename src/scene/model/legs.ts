@@ -1,10 +1,9 @@
-import { createTube } from '../geometry/primitives';
-import { createLoft, createProfile } from '../geometry/profile';
-import { deformShape, placeShape, type Shape } from '../geometry/shape';
-
 import { MATERIALS } from './materials';
 import { createSymmetricPart, transformParts, type Part } from './part';
 import { JOINT_HEIGHTS } from './proportions';
+import { createTube } from '../geometry/primitives';
+import { createLoft, createProfile } from '../geometry/profile';
+import { deformShape, placeShape, type Shape } from '../geometry/shape';
 
 // Heights in this file are above the floor. The feet stay planted, so both legs bend together and
 // each node holds a pair: the two thighs merge into the seat of the trousers without a hip joint.

@@ -26,10 +26,10 @@ export const MATERIALS = {
   satin: defineMaterial('#451A38', 0.3),
   wool: defineMaterial('#34365E', 0.06),
   felt: defineMaterial('#33325A', 0.22),
-  gold: defineMaterial('#C99A45', 0.55),
+  gold: defineMaterial('#B98F4C', 0.55),
   leather: defineMaterial('#7A4429', 0.75),
   rubber: defineMaterial('#2A2536', 0.2),
   /** Replaced by the colour of each object. */
-  objectShell: defineMaterial('#FFFFFF', 0.7, 0.7),
+  objectShell: defineMaterial('#FFFFFF', 0.85, 0.7),
   objectTrim: defineMaterial('#ECE8F2', 0.5, 0.4),
 };

@@ -1,12 +1,11 @@
 import { BALL, CLUB, RING, type ObjectType } from '@/domain/simulation';
 
-import { createEllipsoid } from '../geometry/primitives';
-import { createLoft, createProfile, sampleRows, type Profile } from '../geometry/profile';
-import { placeShape, type Shape } from '../geometry/shape';
-
 import { MATERIALS } from './materials';
 import { createPart, transformParts, type Part } from './part';
 import { createPrimitives, type Primitive } from './primitive';
+import { createEllipsoid } from '../geometry/primitives';
+import { createLoft, createProfile, sampleRows, type Profile } from '../geometry/profile';
+import { placeShape, type Shape } from '../geometry/shape';
 
 const CLUB_COLUMN_COUNT = 20;
 const RING_HALF_THICKNESS = 0.005;

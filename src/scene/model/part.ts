@@ -1,6 +1,5 @@
-import { mirrorShape, type Shape } from '../geometry/shape';
-
 import type { SurfaceMaterial } from './materials';
+import { mirrorShape, type Shape } from '../geometry/shape';
 
 /** The shapes of one rigid node that share a material. */
 export interface Part {

@@ -1,7 +1,6 @@
-import { triangulateShapes, type TriangleMesh } from '../geometry/triangulate';
-
 import type { SurfaceMaterial } from './materials';
 import type { Part } from './part';
+import { triangulateShapes, type TriangleMesh } from '../geometry/triangulate';
 
 /** The triangles of one rigid node that share a material. */
 export interface Primitive extends TriangleMesh {

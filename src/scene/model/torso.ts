@@ -1,3 +1,7 @@
+import { MATERIALS } from './materials';
+import { createPart, createSymmetricPart, transformParts, type Part } from './part';
+import { JOINT_HEIGHTS } from './proportions';
+import { createWaistcoatParts, TORSO_PROFILE } from './waistcoat';
 import { createEllipsoid, createTube } from '../geometry/primitives';
 import {
   computeSectionPoint,
@@ -6,11 +10,6 @@ import {
   projectOntoProfile,
 } from '../geometry/profile';
 import { createRing, deformShape, listRatios, placeShape, type Shape } from '../geometry/shape';
-
-import { MATERIALS } from './materials';
-import { createPart, createSymmetricPart, transformParts, type Part } from './part';
-import { JOINT_HEIGHTS } from './proportions';
-import { createWaistcoatParts, TORSO_PROFILE } from './waistcoat';
 
 // Heights in this file are above the floor.
 

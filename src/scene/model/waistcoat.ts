@@ -1,5 +1,7 @@
 import { MathUtils, type Vector3 } from 'three';
 
+import { MATERIALS } from './materials';
+import { createPart, createSymmetricPart, transformParts, type Part } from './part';
 import { createEllipsoid, createTube } from '../geometry/primitives';
 import {
   computeSectionPoint,
@@ -9,9 +11,6 @@ import {
   sampleRows,
 } from '../geometry/profile';
 import { createRing, FULL_TURN, listRatios, type Shape } from '../geometry/shape';
-
-import { MATERIALS } from './materials';
-import { createPart, createSymmetricPart, transformParts, type Part } from './part';
 
 // Heights in this file are above the floor.
 

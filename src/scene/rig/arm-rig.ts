@@ -3,12 +3,11 @@ import { MathUtils, Vector3 } from 'three';
 import { BODY, SIDE_SIGNS, type HandPose } from '@/domain/simulation';
 import type { Hand } from '@/domain/siteswap';
 
-import { JOINT_HEIGHTS } from '../model/proportions';
-
 import type { Grip } from './grips';
 import { HandRig } from './hand-rig';
 import type { RigNode, Skeleton } from './skeleton';
 import { TwoBoneChain } from './two-bone-chain';
+import { JOINT_HEIGHTS } from '../model/proportions';
 
 /** Vectors are for the left arm, in the space of the torso. */
 interface ArmPosture {

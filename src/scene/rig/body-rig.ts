@@ -2,10 +2,9 @@ import { Euler, Vector3 } from 'three';
 
 import { BODY, type Pose } from '@/domain/simulation';
 
-import { JOINT_HEIGHTS, SHIN_LENGTH, THIGH_LENGTH } from '../model/proportions';
-
 import type { Skeleton } from './skeleton';
 import { TwoBoneChain } from './two-bone-chain';
+import { JOINT_HEIGHTS, SHIN_LENGTH, THIGH_LENGTH } from '../model/proportions';
 
 const KNEE_POLE = new Vector3(0, 0, 1);
 const NEUTRAL_HAND_HEIGHT = 1.05;

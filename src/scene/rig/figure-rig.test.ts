@@ -4,15 +4,14 @@ import { TRICKS } from '@/domain/library';
 import { BODY, computePose, OBJECT_TYPES } from '@/domain/simulation';
 import { listBeats, simulatePattern } from '@test/scene-fixtures';
 
+import { createFigureRig } from './figure-rig';
+import { GRIPS } from './grips';
+import { updateWorldMatrix } from './skeleton';
 import { sampleRows } from '../geometry/profile';
 import { listRatios } from '../geometry/shape';
 import { NODE_NAMES } from '../model/figure';
 import { HAND, HEAD_CENTER, JOINT_HEIGHTS, THIGH_LENGTH } from '../model/proportions';
 import { TORSO_PROFILE } from '../model/waistcoat';
-
-import { createFigureRig } from './figure-rig';
-import { GRIPS } from './grips';
-import { updateWorldMatrix } from './skeleton';
 
 const WRIST_RADIUS = 0.025;
 const SAMPLES_PER_BEAT = 24;

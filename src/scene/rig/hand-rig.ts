@@ -3,10 +3,9 @@ import { Euler, MathUtils, Matrix4, Vector3 } from 'three';
 import { SIDE_SIGNS, type HandPose } from '@/domain/simulation';
 import type { Hand } from '@/domain/siteswap';
 
-import { HAND } from '../model/proportions';
-
 import { OPEN_HAND, type Grip } from './grips';
 import type { RigNode, Skeleton } from './skeleton';
+import { HAND } from '../model/proportions';
 
 const HINGE_AXIS = new Vector3(1, 0, 0);
 
