@@ -61,9 +61,9 @@ test('a burst of changes causes one update per widget', async () => {
   expect(services.widgets.updateCount).toBe(2);
 });
 
-test('a change that no widget shows causes no update', async () => {
+test('a return to the app on the same day causes no update', async () => {
   services.widgets.updateCount = 0;
-  stores.favorites.updateSettings('Box', { ...buildFavorite('Box').settings, bpm: 90 });
+  refreshStores(stores);
   await waitForUpdate();
 
   expect(services.widgets.updateCount).toBe(0);

@@ -1,10 +1,12 @@
+import { startOfDay } from 'date-fns/startOfDay';
+import { shallow } from 'zustand/vanilla/shallow';
+
 import {
   createTimeline,
   WIDGET_NAMES,
   type WidgetName,
   type WidgetOptions,
 } from '@/domain/widgets';
-import { formatLocalDate } from '@/domain/workout';
 import type { Clock } from '@/services/clock';
 import type { WidgetService } from '@/services/widgets';
 import { WIDGET_OPTIONS_FORMAT } from '@/storage/widget-options-format';
@@ -20,7 +22,7 @@ const DEBOUNCE_MS = 250;
 /** The widget options, and the updates that keep the system's widgets in step with the app. */
 export interface WidgetStore extends PersistedStore<WidgetOptions> {
   setOptions(changes: Partial<WidgetOptions>): void;
-  /** Schedules an update of each widget whose content has changed or whose last update failed. */
+  /** Schedules an update of each widget whose data or day has changed or whose last update failed. */
   refreshWidgets(): void;
   /** Refreshes the widgets after every change to favorites, workouts or options. */
   startUpdates(): () => void;
@@ -40,7 +42,7 @@ export function createWidgetStore({
   services,
 }: Dependencies): WidgetStore {
   const options = persistence.openStore(WIDGET_OPTIONS_FORMAT);
-  const sentContentKeys = new Map<WidgetName, string>();
+  const sentInputsByName = new Map<WidgetName, readonly unknown[]>();
   let timeoutId: ReturnType<typeof setTimeout> | undefined;
 
   function updateWidget(name: WidgetName): void {
@@ -50,12 +52,13 @@ export function createWidgetStore({
       workouts: workouts.getState().workouts,
       options: options.getState().value,
     };
-    const timeline = createTimeline(name, source, now);
-    const [currentEntry, ...futureEntries] = timeline;
-    const contentKey = JSON.stringify([formatLocalDate(now), currentEntry.card, futureEntries]);
-    if (sentContentKeys.get(name) === contentKey) return;
-    sentContentKeys.set(name, contentKey);
-    services.widgets.updateWidget(name, timeline).catch(() => sentContentKeys.delete(name));
+    const records = name === 'TodaysFavorite' ? source.favorites : source.workouts;
+    const inputs = [records, source.options, startOfDay(now).getTime()];
+    if (shallow(sentInputsByName.get(name), inputs)) return;
+    sentInputsByName.set(name, inputs);
+    services.widgets
+      .updateWidget(name, createTimeline(name, source, now))
+      .catch(() => sentInputsByName.delete(name));
   }
 
   function refreshWidgets(): void {

@@ -1,6 +1,6 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
-import type { Favorite } from '@/domain/favorites';
+import { describeObjects, type Favorite } from '@/domain/favorites';
 import { getCustomName } from '@/domain/sharing';
 import { requireSiteswap } from '@/domain/siteswap';
 
@@ -10,8 +10,13 @@ import { drawPatternPicture } from './pattern-picture';
 
 type FavoriteContent = Omit<WidgetCard, 'heading' | 'unit' | 'accentColor'>;
 
+const contentCache = new WeakMap<Favorite, FavoriteContent>();
+
 /** Returns the marked favorite or, with none marked, the next one on each local calendar day. */
-function selectTodaysFavorite(favorites: readonly Favorite[], date: Date): Favorite | undefined {
+export function selectTodaysFavorite(
+  favorites: readonly Favorite[],
+  date: Date,
+): Favorite | undefined {
   const dayNumber = Math.abs(differenceInCalendarDays(date, new Date(1970, 0, 1)));
   const markedFavorite = favorites.find((favorite) => favorite.isWidgetFavorite);
   return markedFavorite ?? favorites[dayNumber % favorites.length];
@@ -30,9 +35,7 @@ function createEmptyContent(): FavoriteContent {
 
 function createFavoriteContent(favorite: Favorite): FavoriteContent {
   const { id, name, notation, settings } = favorite;
-  const siteswap = requireSiteswap(notation);
-  const { objectCount } = siteswap;
-  const objects = `${objectCount} ${settings.objectType}${objectCount === 1 ? '' : 's'}`;
+  const objects = describeObjects(favorite);
   const tempo = `${settings.bpm} bpm`;
   const isNamed = getCustomName(favorite) !== null;
   return {
@@ -40,9 +43,16 @@ function createFavoriteContent(favorite: Favorite): FavoriteContent {
     caption: isNamed ? name : objects,
     detail: isNamed ? `${objects} · ${tempo}` : tempo,
     summary: isNamed ? `${name} · ${notation}` : `${notation} · ${objects}`,
-    picture: drawPatternPicture(siteswap, settings),
+    picture: drawPatternPicture(requireSiteswap(notation), settings),
     url: `jugglingpatterns://open-favorite?id=${encodeURIComponent(id)}`,
   };
+}
+
+/** Drawing a week of favorites takes longer than a frame, and an edit changes only one. */
+function getFavoriteContent(favorite: Favorite): FavoriteContent {
+  const content = contentCache.get(favorite) ?? createFavoriteContent(favorite);
+  contentCache.set(favorite, content);
+  return content;
 }
 
 export function createFavoriteCard({ favorites, options }: WidgetSource, date: Date): WidgetCard {
@@ -51,6 +61,6 @@ export function createFavoriteCard({ favorites, options }: WidgetSource, date: D
     heading: 'Today’s Favourite',
     unit: '',
     accentColor: WIDGET_ACCENT_COLORS[options.accent],
-    ...(favorite ? createFavoriteContent(favorite) : createEmptyContent()),
+    ...(favorite ? getFavoriteContent(favorite) : createEmptyContent()),
   };
 }

@@ -1,8 +1,11 @@
 import { addDays } from 'date-fns/addDays';
 import { startOfDay } from 'date-fns/startOfDay';
+import { subWeeks } from 'date-fns/subWeeks';
+
+import { formatLocalDate } from '@/domain/workout';
 
 import type { WidgetCard, WidgetSource } from './card';
-import { createFavoriteCard } from './favorite-card';
+import { createFavoriteCard, selectTodaysFavorite } from './favorite-card';
 import { createWorkoutsCard } from './workouts-card';
 
 /** The names under which `plugins/with-widgets.ts` declares the widgets. */
@@ -25,12 +28,27 @@ export function createWidgetCard(name: WidgetName, source: WidgetSource, date: D
     : createWorkoutsCard(source, date);
 }
 
-/** Returns an entry for `now` and one for each coming local midnight at which the card changes. */
+/** Omits each date on which the favorite is the same as on the previous one. */
+function createFavoriteTimeline(source: WidgetSource, dates: readonly Date[]): TimelineEntry[] {
+  const favorites = dates.map((date) => selectTodaysFavorite(source.favorites, date));
+  return dates
+    .filter((_, index) => index === 0 || favorites[index] !== favorites[index - 1])
+    .map((date) => ({ date, card: createFavoriteCard(source, date) }));
+}
+
+/** Scans the whole history once, instead of once for each bar of each entry. */
+function createWorkoutsTimeline(source: WidgetSource, dates: readonly Date[]): TimelineEntry[] {
+  const weekStartDate = formatLocalDate(subWeeks(dates[0], 1));
+  const workouts = source.workouts.filter(({ localDate }) => localDate >= weekStartDate);
+  return dates.map((date) => ({ date, card: createWorkoutsCard({ ...source, workouts }, date) }));
+}
+
+/** Returns the cards for `now` and the coming local midnights. */
 export function createTimeline(name: WidgetName, source: WidgetSource, now: Date): TimelineEntry[] {
-  const entries = Array.from({ length: MIDNIGHT_COUNT + 1 }, (_, dayOffset) => {
-    const date = dayOffset === 0 ? now : startOfDay(addDays(now, dayOffset));
-    return { date, card: createWidgetCard(name, source, date) };
-  });
-  const cardTexts = entries.map(({ card }) => JSON.stringify(card));
-  return entries.filter((_, index) => cardTexts[index] !== cardTexts[index - 1]);
+  const midnights = Array.from({ length: MIDNIGHT_COUNT }, (_, index) =>
+    startOfDay(addDays(now, index + 1)),
+  );
+  return name === 'TodaysFavorite'
+    ? createFavoriteTimeline(source, [now, ...midnights])
+    : createWorkoutsTimeline(source, [now, ...midnights]);
 }
