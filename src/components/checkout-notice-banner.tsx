@@ -19,7 +19,7 @@ const NOTICE_CONTENT: Record<CheckoutNotice, ComponentProps<typeof Banner>> = {
     icon: CircleAlert,
     tone: 'error',
     title: 'That did not go through',
-    message: 'Please try again. You can only ever pay for Pro once.',
+    message: 'Try again. You will not be charged twice.',
   },
   network: {
     icon: WifiOff,

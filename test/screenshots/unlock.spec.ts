@@ -47,6 +47,7 @@ test('unlock sheet with an unresponsive store', async ({ page }) => {
   await captureScreenshot(page, 'unlock-loading');
   await setStoreConditions(page, { connection: 'online' });
   await page.getByRole('button', { name: 'Close sheet' }).click({ position: { x: 9, y: 9 } });
+  await expect(page.getByText('Getting the price')).toBeHidden();
   await page.getByRole('button', { name: 'Unlock all features' }).click();
   await expect(page.getByRole('button', { name: 'Unlock for £4.99' })).toBeVisible();
   await setStoreConditions(page, { connection: 'unresponsive' });

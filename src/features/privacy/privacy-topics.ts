@@ -15,15 +15,19 @@ interface PrivacyTopic {
 const ARCORE_DISCLOSURE =
   'AR runs on Google Play Services for AR. That service, which belongs to Google, sends identifiers and diagnostics to Google under the Google Privacy Policy.';
 
+/** Widget props are in the app group's `UserDefaults`, which cannot be excluded from a backup. */
+const ICLOUD_DISCLOSURE = 'Your own iCloud backup can include the little that the widgets show.';
+
 export function listPrivacyTopics(healthStoreName: string): PrivacyTopic[] {
   const isAndroid = Platform.OS === 'android';
   return [
     {
       icon: Smartphone,
-      title: 'On this device',
+      title: 'What you save',
       paragraphs: [
-        'Favourites, workouts, recent patterns and settings are stored here and nowhere else. Deleting the app deletes them.',
+        'Favourites, workouts, recent patterns and settings are stored on this device. Deleting the app deletes them.',
         'They are left out of cloud backups, so export a backup in Settings before you change phones.',
+        ...(isAndroid ? [] : [ICLOUD_DISCLOSURE]),
       ],
     },
     {

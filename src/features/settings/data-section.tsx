@@ -4,13 +4,15 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
+import { BackupSection } from '@/components/backup/backup-section';
 import type { HealthStatus } from '@/services/health';
 import { useServices } from '@/services/services-context';
 import { useStores } from '@/state/stores-context';
 import { Card, Divider } from '@/ui/card';
 import { IconTile } from '@/ui/icon-tile';
 import { ListRow } from '@/ui/list-row';
-import { SectionHeader } from '@/ui/section-header';
+
+import { SettingsSection } from './settings-section';
 
 const HEALTH_STATUS_TEXT: Record<HealthStatus, string> = {
   granted: 'Connected. Workouts are added.',
@@ -25,8 +27,7 @@ export function DataSection(): ReactNode {
   const status = useStore(health, (state) => state.status);
   const canManageHealth = status !== null && status !== 'unavailable';
   return (
-    <>
-      <SectionHeader title="Your data" />
+    <SettingsSection title="Your data">
       <Card isPadded={false}>
         <ListRow
           title={displayName}
@@ -42,6 +43,7 @@ export function DataSection(): ReactNode {
           onPress={() => router.navigate('/privacy')}
         />
       </Card>
-    </>
+      <BackupSection />
+    </SettingsSection>
   );
 }

@@ -7,15 +7,15 @@ import { ObjectTypeControl } from '@/components/object-type-control';
 import { useStores } from '@/state/stores-context';
 import { Card } from '@/ui/card';
 import { IconTile } from '@/ui/icon-tile';
-import { SectionHeader } from '@/ui/section-header';
 import { SwitchRow } from '@/ui/switch-row';
+
+import { SettingsSection } from './settings-section';
 
 export function DefaultsSection(): ReactNode {
   const { preferences } = useStores();
   const defaults = useStore(preferences, (state) => state.value);
   return (
-    <>
-      <SectionHeader title="New patterns start with" />
+    <SettingsSection title="New patterns start with">
       <Card>
         <ObjectTypeControl
           value={defaults.objectType}
@@ -36,6 +36,6 @@ export function DefaultsSection(): ReactNode {
           onChange={(hapticOn) => preferences.setPreferences({ hapticOn })}
         />
       </Card>
-    </>
+    </SettingsSection>
   );
 }

@@ -7,8 +7,7 @@ import { SPACING } from '@/theme/metrics';
 import { computeValueFontSize, WIDGET_STYLE } from '@/theme/widget-style';
 import { Text } from '@/ui/text';
 
-/** The side of a small widget on a mid-sized iPhone, in points. */
-const PREVIEW_SIZE = 158;
+const MAX_SIZE = 200;
 const SINGLE_LINE = { numberOfLines: 1, allowFontScaling: false };
 
 /** A picture of a small home-screen widget. */
@@ -66,9 +65,9 @@ export function WidgetPreview({ card }: { card: WidgetCard }): ReactNode {
 
 const styles = StyleSheet.create({
   widget: {
-    flexShrink: 1,
-    width: PREVIEW_SIZE,
-    height: PREVIEW_SIZE,
+    flex: 1,
+    aspectRatio: 1,
+    maxWidth: MAX_SIZE,
     borderRadius: WIDGET_STYLE.cornerRadius,
     overflow: 'hidden',
   },

@@ -30,5 +30,5 @@ export function WidgetPreviews(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', justifyContent: 'center', gap: SPACING.md },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md },
 });

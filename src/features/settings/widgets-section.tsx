@@ -11,10 +11,10 @@ import { Card, Divider } from '@/ui/card';
 import { ColorSwatch } from '@/ui/color-swatch';
 import { IconTile } from '@/ui/icon-tile';
 import { ListRow } from '@/ui/list-row';
-import { SectionHeader } from '@/ui/section-header';
 import { SegmentedControl } from '@/ui/segmented-control';
 import { Text } from '@/ui/text';
 
+import { SettingsSection } from './settings-section';
 import { WidgetPreviews } from './widget-previews';
 
 const METRIC_OPTIONS = [
@@ -38,8 +38,7 @@ export function WidgetsSection(): ReactNode {
     (state) => state.value.find((favorite) => favorite.isWidgetFavorite)?.name,
   );
   return (
-    <>
-      <SectionHeader title="Widgets" />
+    <SettingsSection title="Widgets">
       <WidgetPreviews />
       <Card isPadded={false}>
         <ListRow
@@ -73,7 +72,7 @@ export function WidgetsSection(): ReactNode {
         To add a widget, touch and hold your {Platform.OS === 'ios' ? 'home or lock' : 'home'}{' '}
         screen, then look for Juggling Patterns.
       </Text>
-    </>
+    </SettingsSection>
   );
 }
 

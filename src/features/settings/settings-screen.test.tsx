@@ -1,0 +1,116 @@
+import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+
+import { buildFavorite } from '@test/build-favorite';
+import { createFakeServices } from '@test/fakes/services';
+import { advanceTime, pressControl, renderApp } from '@test/render-app';
+import { seedFavorites } from '@test/seed-favorites';
+
+let services;
+
+function openSettings() {
+  return renderApp({ services, initialUrl: '/settings' });
+}
+
+beforeEach(() => {
+  services = createFakeServices();
+});
+
+test('a purchase replaces the offer with a confirmation', async () => {
+  await openSettings();
+
+  await pressControl('Unlock all features');
+  await pressControl('Unlock for £4.99');
+
+  expect(screen.getByRole('heading', { name: 'Pro is unlocked' })).toBeOnTheScreen();
+});
+
+test.each([
+  ['online', /No purchase found/],
+  ['offline', /The store cannot be reached/],
+])('an unsuccessful restore is explained while %s', async (connection, expectedText) => {
+  services.purchase.connection = connection;
+  await openSettings();
+
+  await pressControl('Restore purchases');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(expectedText);
+});
+
+test.each([
+  ['radio', 'Clubs'],
+  ['switch', 'Sound'],
+  ['switch', 'Haptics'],
+  ['radio', 'Teal'],
+])('the %s %s stays checked after a relaunch', async (role, name) => {
+  const { relaunchApp } = await openSettings();
+
+  await pressControl(name, role);
+  await relaunchApp();
+
+  expect(screen.getByRole(role, { name })).toBeChecked();
+});
+
+test('the widget preview follows the chosen total', async () => {
+  await openSettings();
+
+  await pressControl('Workout count', 'radio');
+
+  expect(screen.getByLabelText('Today’s Workouts widget, Juggling: 0 workouts')).toBeOnTheScreen();
+});
+
+describe('the widget favorite', () => {
+  async function chooseOption(name) {
+    const favorites = [buildFavorite('Tower', { isWidgetFavorite: true }), buildFavorite('Box')];
+    await seedFavorites(services, favorites);
+    await openSettings();
+    await pressControl('Favourite to show, Tower');
+    await pressControl(name, 'radio');
+    await advanceTime(250);
+    return new Set(services.widgets.timelines.TodaysFavorite.map(({ card }) => card.caption));
+  }
+
+  test('can be another favorite', async () => {
+    expect(await chooseOption('Box')).toEqual(new Set(['Box']));
+  });
+
+  test('can rotate daily', async () => {
+    expect(await chooseOption('A different one each day')).toEqual(new Set(['Tower', 'Box']));
+  });
+});
+
+describe('the health row', () => {
+  test('requests permission and shows the result', async () => {
+    await openSettings();
+
+    await pressControl(/Not connected/);
+
+    expect(screen.getByText('Connected. Workouts are added.')).toBeOnTheScreen();
+  });
+
+  test('shows a refusal', async () => {
+    services.health.status = 'denied';
+    await openSettings();
+
+    expect(screen.getByRole('button', { name: /Access is off/ })).toBeOnTheScreen();
+  });
+
+  test('is plain text on a device without a health store', async () => {
+    services.health.status = 'unavailable';
+    await openSettings();
+
+    expect(screen.getByText('Not available on this device')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /Not available/ })).toBeNull();
+  });
+});
+
+test("the privacy page discloses Google's AR service on Android only", async () => {
+  await openSettings();
+
+  await pressControl(/Privacy/);
+
+  expect(screen.getByText(/It collects nothing about you/)).toBeOnTheScreen();
+  expect(screen.queryAllByText(/diagnostics to Google/)).toHaveLength(
+    Platform.OS === 'android' ? 1 : 0,
+  );
+});

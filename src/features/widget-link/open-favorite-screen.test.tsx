@@ -1,0 +1,68 @@
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import { buildFavorite } from '@test/build-favorite';
+import { createFakeServices } from '@test/fakes/services';
+import { advanceTime, pressControl, renderApp } from '@test/render-app';
+import { seedFavorites } from '@test/seed-favorites';
+
+const FAVORITES = [
+  buildFavorite('Box', { notation: '(4,2x)*' }),
+  buildFavorite('Tower', { isWidgetFavorite: true }),
+];
+
+/** Launches the app from the link that an earlier run gave to the widget. */
+async function launchFromWidget(widgetName, favorites = FAVORITES) {
+  const services = createFakeServices();
+  await seedFavorites(services, favorites);
+  const { relaunchApp } = await renderApp({ services, initialUrl: '/settings' });
+  await advanceTime(250);
+  const { url } = services.widgets.timelines[widgetName][0].card;
+  const app = await relaunchApp({ initialUrl: url.replace('jugglingpatterns:/', '') });
+  await advanceTime();
+  return app;
+}
+
+async function followLink(href) {
+  act(() => router.navigate(href));
+  await advanceTime();
+}
+
+test('the favorite widget opens that favorite in Animation', async () => {
+  const { getPathname } = await launchFromWidget('TodaysFavorite');
+
+  expect(getPathname()).toBe('/animation');
+  expect(screen.getByText('Tower')).toBeOnTheScreen();
+});
+
+test('Back from that Animation leads to Favourites', async () => {
+  const { getPathname } = await launchFromWidget('TodaysFavorite');
+
+  await pressControl('Back');
+
+  expect(getPathname()).toBe('/favorites');
+});
+
+test('a link replaces the pattern that is already playing', async () => {
+  const { getPathname } = await launchFromWidget('TodaysFavorite');
+
+  await followLink('/open-favorite?id=Box');
+
+  expect(getPathname()).toBe('/animation');
+  expect(screen.getByText('Box')).toBeOnTheScreen();
+});
+
+test('a link to a deleted favorite says so', async () => {
+  await renderApp({ initialUrl: '/open-favorite?id=deleted' });
+
+  expect(screen.getByText('That favourite is no longer saved')).toBeOnTheScreen();
+});
+
+test.each([
+  ['TodaysFavorite', '/favorites'],
+  ['TodaysWorkouts', '/workouts'],
+])('the empty %s widget opens %s', async (widgetName, expectedPathname) => {
+  const { getPathname } = await launchFromWidget(widgetName, []);
+
+  expect(getPathname()).toBe(expectedPathname);
+});
