@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
-import type { Simulation } from '@/domain/simulation';
+import { computeModulo, type Simulation } from '@/domain/simulation';
 import type { Siteswap } from '@/domain/siteswap';
 import { MIN_TOUCH_SIZE, SPACING } from '@/theme/metrics';
 import { Icon } from '@/ui/icon';
@@ -11,7 +11,7 @@ import { SegmentedControl } from '@/ui/segmented-control';
 import { Text } from '@/ui/text';
 import { Touchable } from '@/ui/touchable';
 
-import { TILE_BEAT_COUNT, wrapBeat } from './ladder-layout';
+import { TILE_BEAT_COUNT } from './ladder-layout';
 import { LiveLadder } from './live-ladder';
 import { PanelLayout } from './panel-layout';
 import { PatternDetails } from './pattern-details';
@@ -33,6 +33,8 @@ interface DiagramPanelProps {
   /** One color per object, as the scene draws them. */
   colors: readonly string[];
   beat: SharedValue<number>;
+  /** Called when a drag on the ladder starts to move `beat`. It must stop the clock. */
+  onScrubStart: () => void;
   /** Plays another pattern. Resolves `false` when a free limit refuses it. */
   onChangePattern: (notation: string) => Promise<boolean>;
 }
@@ -43,6 +45,7 @@ export function DiagramPanel({
   simulation,
   colors,
   beat,
+  onScrubStart,
   onChangePattern,
 }: DiagramPanelProps): ReactNode {
   const [view, setView] = useState<DiagramView>('ladder');
@@ -51,7 +54,7 @@ export function DiagramPanel({
 
   /** A short pattern is edited from its first throw, and a long one from where it is playing. */
   function openEditor(): void {
-    setEditorTileIndex(Math.floor(wrapBeat(beat.get(), siteswap.period) / TILE_BEAT_COUNT));
+    setEditorTileIndex(Math.floor(computeModulo(beat.get(), siteswap.period) / TILE_BEAT_COUNT));
   }
 
   if (editorTileIndex !== null) {
@@ -78,7 +81,13 @@ export function DiagramPanel({
     >
       {view === 'ladder' && (
         <>
-          <LiveLadder simulation={simulation} colors={colors} beat={beat} />
+          <LiveLadder
+            simulation={simulation}
+            colors={colors}
+            beat={beat}
+            onScrubStart={onScrubStart}
+            onTap={openEditor}
+          />
           <Touchable label="Swap throws" onPress={openEditor} style={styles.swapButton}>
             <Icon icon={Shuffle} color="accentText" size={20} />
             <Text variant="micro" color="accentText" maxFontSizeMultiplier={1.3}>

@@ -1,4 +1,10 @@
-import { listThrows, type Simulation, type ThrowEvent } from '@/domain/simulation';
+import {
+  computeModulo,
+  getOppositeHand,
+  listThrows,
+  type Simulation,
+  type ThrowEvent,
+} from '@/domain/simulation';
 import {
   formatThrow,
   getSlotIndex,
@@ -16,7 +22,6 @@ export const RAIL_Y: Readonly<Record<Hand, number>> = { right: 22, left: LADDER_
 export const TILE_BEAT_COUNT = 8;
 
 const MIN_TOKEN_WIDTHS = { async: 38, sync: 64 };
-const OTHER_HANDS = { left: 'right', right: 'left' } as const;
 /** How far the control point of a throw to the same hand lies from its rail. */
 const ARC_DEPTH_PER_BEAT = 13;
 const MAX_ARC_DEPTH = 84;
@@ -87,11 +92,6 @@ export function computeTileLayout(
   return { nodes, edges };
 }
 
-/** Returns `beat` modulo `period`, in `[0, period)` for a negative beat too. */
-export function wrapBeat(beat: number, period: number): number {
-  return beat - Math.floor(beat / period) * period;
-}
-
 function listBeatNodes(
   simulation: Simulation,
   beat: number,
@@ -99,12 +99,12 @@ function listBeatNodes(
   nodePitch: number,
 ): LadderNode[] {
   const { siteswap, settings } = simulation;
-  const scheduleBeat = wrapBeat(beat, siteswap.schedule.length);
-  const periodStartBeat = beat - wrapBeat(beat, siteswap.period);
+  const scheduleBeat = computeModulo(beat, siteswap.schedule.length);
+  const periodStartBeat = beat - computeModulo(beat, siteswap.period);
   const unmatchedEvents = listThrows(simulation, beat, beat + 1);
 
   return (['right', 'left'] as const).flatMap((hand) => {
-    const scheduleHand = settings.startHand === 'right' ? hand : OTHER_HANDS[hand];
+    const scheduleHand = settings.startHand === 'right' ? hand : getOppositeHand(hand);
     const slot = siteswap.schedule[scheduleBeat][scheduleHand];
     if (!slot) return [];
     const slotIndex = periodStartBeat + getSlotIndex(siteswap, scheduleBeat, scheduleHand);

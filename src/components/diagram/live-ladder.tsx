@@ -1,5 +1,6 @@
 import { type ReactNode, useMemo, useState } from 'react';
 import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   type SharedValue,
   useAnimatedReaction,
@@ -15,6 +16,7 @@ import { EdgeFade } from './edge-fade';
 import { LadderFrame } from './ladder-frame';
 import { computeLadderScale, type LadderScale, NODE_SIZE, TILE_BEAT_COUNT } from './ladder-layout';
 import { LadderTile } from './ladder-tile';
+import { useScrubGesture } from '../player/use-scrub-gesture';
 
 const PLAYHEAD_WIDTH = 2;
 
@@ -22,46 +24,59 @@ interface LiveLadderProps {
   simulation: Simulation;
   colors: readonly string[];
   beat: SharedValue<number>;
+  onScrubStart: () => void;
+  onTap: () => void;
 }
 
 /** Scrolls past a fixed playhead on the UI thread. React renders only when a tile has passed. */
-export function LiveLadder({ simulation, colors, beat }: LiveLadderProps): ReactNode {
+export function LiveLadder({
+  simulation,
+  colors,
+  beat,
+  onScrubStart,
+  onTap,
+}: LiveLadderProps): ReactNode {
   const styles = useStyles();
   const { siteswap } = simulation;
   const scale = useMemo(() => computeLadderScale(siteswap, NODE_SIZE), [siteswap]);
   const [width, setWidth] = useState(0);
   const currentTileIndex = useCurrentTileIndex(beat);
+  const scrubGesture = useScrubGesture(beat, scale.beatWidth, onScrubStart);
+  const tapGesture = Gesture.Tap().runOnJS(true).onStart(onTap);
 
-  // One more tile than is visible, so that the next is drawn before it scrolls in.
-  const sideTileCount = Math.ceil(width / 2 / (TILE_BEAT_COUNT * scale.beatWidth));
+  // Half a tile beyond each edge, so that a tile is drawn before it scrolls in from either side.
+  const sideTileCount = Math.ceil(width / 2 / (TILE_BEAT_COUNT * scale.beatWidth) + 0.5);
   const tileIndices = Array.from(
-    { length: 2 * sideTileCount + 2 },
+    { length: 2 * sideTileCount + 1 },
     (_, offset) => currentTileIndex - sideTileCount + offset,
   );
 
   return (
     <LadderFrame>
-      <View
-        accessible
-        role="img"
-        aria-label={`Ladder diagram of ${siteswap.tokens.join(' ')}`}
-        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-        style={styles.viewport}
-      >
-        <View style={styles.playhead} />
-        {tileIndices.map((tileIndex) => (
-          <MovingTile key={tileIndex} tileIndex={tileIndex} scale={scale} beat={beat}>
-            <LadderTile
-              simulation={simulation}
-              colors={colors}
-              scale={scale}
-              tileIndex={tileIndex}
-            />
-          </MovingTile>
-        ))}
-        <EdgeFade side="left" />
-        <EdgeFade side="right" />
-      </View>
+      <GestureDetector gesture={Gesture.Race(scrubGesture, tapGesture)}>
+        <View
+          accessible
+          collapsable={false}
+          role="img"
+          aria-label={`Ladder diagram of ${siteswap.tokens.join(' ')}`}
+          onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+          style={styles.viewport}
+        >
+          <View style={styles.playhead} />
+          {tileIndices.map((tileIndex) => (
+            <MovingTile key={tileIndex} tileIndex={tileIndex} scale={scale} beat={beat}>
+              <LadderTile
+                simulation={simulation}
+                colors={colors}
+                scale={scale}
+                tileIndex={tileIndex}
+              />
+            </MovingTile>
+          ))}
+          <EdgeFade side="left" />
+          <EdgeFade side="right" />
+        </View>
+      </GestureDetector>
     </LadderFrame>
   );
 }

@@ -12,7 +12,8 @@ import { PatternThumbnail } from '../pattern-thumbnail';
 
 const THUMBNAIL_SIZE = 44;
 const MIN_STEP_WIDTH = 90;
-const MAX_STEP_WIDTH = 180;
+/** Leaves part of the next step in view, which shows that the row scrolls. */
+const MAX_LABEL_WIDTH = 108;
 /** The largest text that fits the fixed height of the panel. */
 const MAX_FONT_SCALE = 1.25;
 
@@ -91,5 +92,5 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surfaceRaised,
   },
   playingStep: { borderColor: colors.accentText, backgroundColor: colors.accentSurface },
-  labels: { maxWidth: MAX_STEP_WIDTH },
+  labels: { maxWidth: MAX_LABEL_WIDTH },
 }));

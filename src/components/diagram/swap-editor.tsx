@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { type ReactNode, useMemo, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
@@ -8,6 +9,7 @@ import { MIN_TOUCH_SIZE, SPACING } from '@/theme/metrics';
 import { Button } from '@/ui/button';
 import { IconButton } from '@/ui/icon-button';
 import { Text } from '@/ui/text';
+import { useBackHandler } from '@/ui/use-back-handler';
 
 import { EdgeFade } from './edge-fade';
 import { LadderFrame } from './ladder-frame';
@@ -41,6 +43,7 @@ export function SwapEditor({
   const { siteswap } = simulation;
   const scale = useMemo(() => computeLadderScale(siteswap, MIN_TOUCH_SIZE), [siteswap]);
   const [selectedNode, setSelectedNode] = useState<LadderNode | null>(null);
+  useBackHandler(useIsFocused(), onClose);
   // A throw at the end of the period can swap with any that is made before it lands.
   const tileCount = Math.max(
     Math.ceil((siteswap.period + siteswap.maxThrow) / TILE_BEAT_COUNT),

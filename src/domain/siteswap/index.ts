@@ -8,7 +8,7 @@ export { parseSiteswap, requireSiteswap } from './parse';
 export { formatOrbit, listPracticeSteps } from './practice';
 export { findCanonicalRotation, removeRepetitions } from './rotation';
 export { createThrow, getSlotIndex, getSlotOffset, getSlotsPerToken, isVanilla } from './slots';
-export { isPrime, visitsGroundState } from './states';
+export { isPrime } from './states';
 export { suggestSiteswaps } from './suggestions/suggest';
 export { canSwapLandings, swapLandings } from './swap';
 export { findTransition } from './transition';

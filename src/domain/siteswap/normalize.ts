@@ -5,6 +5,9 @@ const INVISIBLE_CHARACTERS =
   /[\u00ad\u061c\u180e\u200b-\u200f\u202a-\u202e\u2060-\u206f\ufeff\ufff9-\ufffb]/g;
 const SEPARATORS = /[\s\u0085\u2010-\u2015\u2212-]/g;
 
+/** The usual characters of the notation, which skip the costly conversion. */
+const NORMALIZED_CHARACTERS = '0123456789[](,)x*abcdef ';
+
 export interface NormalizedText {
   /** NFKC and lower case, with `×` as `x`, each separator as a space, and nothing invisible. */
   readonly text: string;
@@ -15,12 +18,10 @@ export interface NormalizedText {
 export function normalizeText(typedText: string): NormalizedText {
   let text = '';
   const sourceRanges: TextRange[] = [];
-  const replacements = new Map<string, string>();
+
   let start = 0;
   for (const character of typedText) {
-    const replacement = replacements.get(character) ?? normalizeCharacter(character);
-    replacements.set(character, replacement);
-    text += replacement;
+    text += NORMALIZED_CHARACTERS.includes(character) ? character : normalizeCharacter(character);
     const range = { start, end: start + character.length };
     while (sourceRanges.length < text.length) sourceRanges.push(range);
     start = range.end;

@@ -52,7 +52,7 @@ export function EntryForm({ editor, entry }: EntryFormProps): ReactNode {
         onSubmit={submitEntry}
       />
       <EntryStatus entry={entry} />
-      {entry.kind === 'invalid' && (
+      {'suggestions' in entry && (
         <SuggestionChips notations={entry.suggestions} onSelect={editor.setText} />
       )}
       {entry.kind === 'link' ? (

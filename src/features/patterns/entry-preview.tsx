@@ -21,8 +21,9 @@ const CASCADE_ENTRY: PatternEntry = {
   siteswap: requireSiteswap('3'),
   trick: null,
   matchingTricks: [],
+  suggestions: [],
 };
-const SCRIM_OPACITY = 0.6;
+const SCRIM_OPACITY = 0.7;
 
 interface EntryPreviewProps {
   entry: Entry;
@@ -40,17 +41,19 @@ export const EntryPreview = memo(function EntryPreview({
   if (currentPattern && currentPattern !== lastPattern) setLastPattern(currentPattern);
 
   const { siteswap, trick } = currentPattern ?? lastPattern;
+  // Traces show the shape of a typed pattern at this size, also in a still.
+  const traceOn = siteswap !== CASCADE_ENTRY.siteswap;
   const isLocked = findExceededLimit(siteswap, useIsPro()) !== null;
   const isDimmed = currentPattern === null;
   const settings = useMemo(() => {
     const initialSettings = createInitialSettings(siteswap, preferences);
-    // Traces show the shape of the pattern at this size, also in a still.
+
     return {
       ...initialSettings,
       handStyle: trick?.handStyle ?? initialSettings.handStyle,
-      traceOn: true,
+      traceOn,
     };
-  }, [siteswap, trick, preferences]);
+  }, [siteswap, trick, preferences, traceOn]);
   const scrimStyle = useAnimatedStyle(() => ({
     opacity: withTiming(isDimmed ? SCRIM_OPACITY : 0),
   }));
@@ -85,7 +88,7 @@ const styles = StyleSheet.create({
   scrim: {
     position: 'absolute',
     inset: 0,
-    backgroundColor: STAGE_COLORS.scrim,
+    backgroundColor: STAGE_COLORS.edge,
     pointerEvents: 'none',
   },
 });

@@ -15,6 +15,8 @@ export interface PatternEntry {
   readonly trick: Trick | null;
   /** Notation such as `ca` can be the start of a name too. */
   readonly matchingTricks: readonly Trick[];
+  /** The other reading of ambiguous notation such as `11 1`. */
+  readonly suggestions: readonly string[];
 }
 
 export interface InvalidEntry {
@@ -30,10 +32,14 @@ export function interpretText(text: string): Entry {
   if (containsPatternLink(text)) return { kind: 'link' };
   const result = parseSiteswap(text);
   const matchingTricks = resemblesName(text) ? searchTricks(text) : [];
-  if (result.ok) return { kind: 'pattern', siteswap: result.siteswap, trick: null, matchingTricks };
+  if (result.ok) {
+    const suggestions = suggestSiteswaps(text);
+    return { kind: 'pattern', siteswap: result.siteswap, trick: null, matchingTricks, suggestions };
+  }
   if (matchingTricks.length > 0) {
     const [trick] = matchingTricks;
-    return { kind: 'pattern', siteswap: requireSiteswap(trick.notation), trick, matchingTricks };
+    const siteswap = requireSiteswap(trick.notation);
+    return { kind: 'pattern', siteswap, trick, matchingTricks, suggestions: [] };
   }
   if (result.error.code === 'empty') return { kind: 'empty' };
   return { kind: 'invalid', error: result.error, suggestions: suggestSiteswaps(text) };

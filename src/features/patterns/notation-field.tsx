@@ -23,6 +23,7 @@ const MAX_NOTATION_LENGTH = 48;
 /** The field grows with its text up to this length. Longer text scrolls, and so is not marked. */
 const MAX_EXPANDED_LENGTH = 280;
 const SCROLLING_LINE_COUNT = 5;
+const MARK_ALPHA_HEX = '47';
 
 interface NotationFieldProps {
   editor: NotationEditor;
@@ -144,7 +145,11 @@ const useStyles = createThemedStyles((colors) => ({
   content: { flex: 1, justifyContent: 'center' },
   text: { paddingHorizontal: 0, paddingVertical: SPACING.md },
   copy: { color: 'transparent' },
-  mark: { backgroundColor: `${colors.favorite}66` },
+  mark: {
+    backgroundColor: `${colors.error}${MARK_ALPHA_HEX}`,
+    textDecorationLine: 'underline',
+    textDecorationColor: colors.error,
+  },
   placeholder: { position: 'absolute', left: 2, right: SPACING.sm },
   input: {
     position: 'absolute',

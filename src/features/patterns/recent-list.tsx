@@ -15,12 +15,12 @@ import { useServices } from '@/services/services-context';
 import { getRecentKey } from '@/state/recents-store';
 import { useStores } from '@/state/stores-context';
 import { CardSegment } from '@/ui/card';
-import { EmptyState } from '@/ui/empty-state';
+import { ListRow } from '@/ui/list-row';
 
 import { formatViewedTime } from './format-viewed-time';
 import { RecentRow } from './recent-row';
 
-const ILLUSTRATION_SIZE = 88;
+const THUMBNAIL_SIZE = 48;
 const TIME_REFRESH_INTERVAL_MS = 60_000;
 
 export function RecentList(): ReactNode {
@@ -30,10 +30,10 @@ export function RecentList(): ReactNode {
   if (recents.length === 0) {
     return (
       <>
-        <EmptyState
-          illustration={<PatternThumbnail notation="3" size={ILLUSTRATION_SIZE} />}
+        <ListRow
+          leading={<PatternThumbnail notation="531" size={THUMBNAIL_SIZE} />}
           title="Nothing here yet"
-          message="Enter a siteswap such as 3 or 531"
+          subtitle="Enter a siteswap such as 3 or 531"
         />
         <LearningLinks />
       </>

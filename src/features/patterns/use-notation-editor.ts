@@ -1,5 +1,5 @@
 import { type Ref, useEffect, useRef, useState } from 'react';
-import { Keyboard, type TextInput, type TextInputProps } from 'react-native';
+import { Keyboard, Platform, type TextInput, type TextInputProps } from 'react-native';
 
 import type { TextRange } from '@/domain/siteswap';
 
@@ -31,7 +31,8 @@ export function useNotationEditor(): NotationEditor {
   const [isFocused, setIsFocused] = useState(false);
 
   useEffect(() => {
-    // Android's back button hides the keyboard and leaves the input focused.
+    if (Platform.OS !== 'android') return undefined;
+    // The back button hides the keyboard and leaves the input focused.
     const subscription = Keyboard.addListener('keyboardDidHide', () => inputRef.current?.blur());
     return () => subscription.remove();
   }, []);

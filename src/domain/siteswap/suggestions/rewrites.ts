@@ -28,11 +28,12 @@ export function listSyntaxRepairs(text: string, error: SiteswapError): string[] 
     return lacksPairs ? rewriteAsPairs(text) : [];
   }
   if (error.code !== 'syntax') return [];
+  const isSquareBracket = '[]'.includes(text[error.ranges[0].start].normalize('NFKC'));
   switch (error.cause) {
     case 'unclosed-bracket':
-      return [`${text})`, `${text}]`, `${text})*`];
+      return isSquareBracket ? [`${text}]`] : [`${text})`, `${text})*`];
     case 'unopened-bracket':
-      return [`(${text}`, `[${text}`];
+      return isSquareBracket ? [`[${text}`] : [`(${text}`];
     case 'malformed-multiplex':
       return [text.replace(/\[[^[\]]*\]/g, (multiplex) => multiplex.replace(/,/g, ''))];
     case 'malformed-pair':

@@ -8,6 +8,8 @@ import { generateReorderings } from './reorderings';
 import { listSyntaxRepairs, rewriteAsNumbers } from './rewrites';
 
 const MAX_SUGGESTION_COUNT = 3;
+/** Longer notations are hard to tell apart and slow to check, so only the likeliest is offered. */
+const MAX_COMPARABLE_LENGTH = 24;
 
 /**
  * Returns up to three valid notations that `text` may have meant, the likeliest first. Valid text
@@ -20,8 +22,10 @@ export function suggestSiteswaps(text: string): string[] {
     if (testedCandidates.has(candidate)) continue;
     testedCandidates.add(candidate);
     const result = parseSiteswap(candidate);
-    if (result.ok) suggestions.add(result.siteswap.notation);
-    if (suggestions.size === MAX_SUGGESTION_COUNT) break;
+    if (!result.ok) continue;
+    const { notation } = result.siteswap;
+    suggestions.add(notation);
+    if (suggestions.size === MAX_SUGGESTION_COUNT || notation.length > MAX_COMPARABLE_LENGTH) break;
   }
   return Array.from(suggestions);
 }
