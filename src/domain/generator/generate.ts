@@ -1,9 +1,9 @@
-import { formatValue } from '@/domain/siteswap';
-
 import { createGroundMultiplexGraph, listGroundStates } from './ground-multiplex-graph';
 import { createMultiplexGraph } from './multiplex-graph';
 import { type SearchBatch, searchPaths } from './path-search';
 import { type GeneratorQuery, listAllowedThrows, listPeriods } from './query';
+import { filterByRequiredThrows, pruneByRequiredThrows } from './required-throws';
+import type { SearchGraph, SearchNode } from './search-graph';
 import { buildSingleThrowGraph } from './single-throw-graph';
 import { listSlotActions, type SlotAction } from './slot-actions';
 
@@ -16,6 +16,7 @@ const WORK_GROWTH_PER_BEAT = 5;
  */
 export function* generateSiteswaps(query: GeneratorQuery): Generator<string | null, void> {
   for (const { notations } of generateBatches(query)) {
+    // On Hermes, `yield*` would slow the whole search by a tenth.
     for (let index = 0; index < notations.length; index++) yield notations[index];
     yield null;
   }
@@ -31,36 +32,33 @@ export function* generateBatches(query: GeneratorQuery): Generator<SearchBatch, 
   const totalWork = periods.reduce((sum, period) => sum + WORK_GROWTH_PER_BEAT ** period, 0);
   let completedWork = 0;
   for (const period of periods) {
-    const searches = createSearches(query, actions, period);
-    const searchWork = WORK_GROWTH_PER_BEAT ** period / searches.length;
-    for (const search of searches) {
+    const graphs = createGraphs(query, actions, period);
+    const graphWork = WORK_GROWTH_PER_BEAT ** period / graphs.length;
+    for (const graph of graphs) {
       // Building a graph is a batch of its own.
       yield { notations: [], progress: completedWork / totalWork };
-      for (const { notations, progress } of search) {
+      for (const { notations, progress } of searchPaths(query, graph)) {
         yield {
-          notations: query.requiredThrows.reduce(filterByThrow, notations),
-          progress: (completedWork + progress * searchWork) / totalWork,
+          notations: filterByRequiredThrows(query, notations),
+          progress: (completedWork + progress * graphWork) / totalWork,
         };
       }
-      completedWork += searchWork;
+      completedWork += graphWork;
     }
   }
 }
 
-function createSearches(
+function createGraphs(
   query: GeneratorQuery,
   actions: readonly SlotAction[],
   period: number,
-): Iterable<SearchBatch>[] {
-  if (query.maxMultiplexSize === 1)
-    return [searchPaths(query, buildSingleThrowGraph(query, actions, period))];
-  if (!query.groundOnly) return [searchPaths(query, createMultiplexGraph(query, actions, period))];
-  return listGroundStates(query).map((startState) =>
-    searchPaths(query, createGroundMultiplexGraph(query, actions, period, startState)),
-  );
-}
-
-function filterByThrow(notations: readonly string[], value: number): readonly string[] {
-  const symbol = formatValue(value);
-  return notations.filter((notation) => notation.includes(symbol));
+): SearchGraph<SearchNode>[] {
+  if (query.maxMultiplexSize === 1) return [buildSingleThrowGraph(query, actions, period)];
+  const graphs: SearchGraph<SearchNode>[] = query.groundOnly
+    ? listGroundStates(query).map((state) =>
+        createGroundMultiplexGraph(query, actions, period, state),
+      )
+    : [createMultiplexGraph(query, actions, period)];
+  if (query.requiredThrows.length === 0) return graphs;
+  return graphs.map((graph) => pruneByRequiredThrows(query, graph));
 }

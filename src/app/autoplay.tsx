@@ -1,0 +1,1 @@
+export { AutoplayScreen as default } from '@/features/autoplay/autoplay-screen';

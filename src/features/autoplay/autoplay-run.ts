@@ -1,0 +1,165 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { BeatClock } from '@/components/player/use-beat-clock';
+import { ANTICIPATION_BEATS, appendPattern, type Simulation } from '@/domain/simulation';
+import { findTransition, type Siteswap } from '@/domain/siteswap';
+import type { ReadonlyStore } from '@/state/readonly-store';
+import type { AutoplayOptions } from '@/storage/generator-formats';
+
+import type { Playlist, PlaylistEntry } from './playlist';
+
+export const FADE_DURATION_MS = 260;
+const MAX_HISTORY_LENGTH = 100;
+/** A transition is planned during the last beat in which the hands can still adapt to it. */
+const PLANNING_BEATS = ANTICIPATION_BEATS + 1;
+
+/** The throws that lead to `nextEntry`, once they are part of the simulation. */
+export interface Transition {
+  readonly throwValues: readonly number[];
+  readonly startBeat: number;
+  readonly endBeat: number;
+}
+
+export interface AutoplayState {
+  /** The last entry is playing. */
+  readonly history: readonly PlaylistEntry[];
+  readonly nextEntry: PlaylistEntry | null;
+  /** True until `nextEntry` is found or known not to exist. */
+  readonly isSearching: boolean;
+  /** `null` until the first result is found. */
+  readonly simulation: Simulation | null;
+  /** The beat of the playing pattern's first throw. */
+  readonly startBeat: number;
+  readonly transition: Transition | null;
+  readonly isFadingOut: boolean;
+}
+
+type RunClock = Pick<BeatClock, 'seek' | 'subscribe'>;
+
+export interface AutoplayRun extends ReadonlyStore<AutoplayState> {
+  /** Returns a function that stops searching and cancels a fade. */
+  startRun(): () => void;
+  /** Changes patterns as `clock` advances. Returns a function that disconnects it. */
+  connectClock(clock: RunClock): () => void;
+  playNext(): void;
+  playPrevious(): void;
+}
+
+interface AutoplayInput {
+  playlist: Playlist;
+  options: ReadonlyStore<{ value: AutoplayOptions }>;
+  /** True when all results are vanilla, so that throws can join them. Others change in a fade. */
+  isContinuous: boolean;
+  simulatePattern(siteswap: Siteswap): Simulation;
+}
+
+const INITIAL_STATE: AutoplayState = {
+  history: [],
+  nextEntry: null,
+  isSearching: true,
+  simulation: null,
+  startBeat: 0,
+  transition: null,
+  isFadingOut: false,
+};
+
+export function createAutoplayRun({
+  playlist,
+  options,
+  isContinuous,
+  simulatePattern,
+}: AutoplayInput): AutoplayRun {
+  const store = createStore(() => INITIAL_STATE);
+  let connectedClock: RunClock | undefined;
+  let latestRequest: Promise<PlaylistEntry | null> | undefined;
+  let fadeTimeoutId: ReturnType<typeof setTimeout> | undefined;
+
+  async function requestNextEntry(): Promise<void> {
+    const { history } = store.getState();
+    store.setState({ nextEntry: null, isSearching: true });
+    const request = playlist.findNextEntry(history, options.getState().value.isShuffled);
+    latestRequest = request;
+    const nextEntry = await request;
+    if (request !== latestRequest) return;
+    if (history.length === 0 && nextEntry) cutToEntry([nextEntry]);
+    else store.setState({ nextEntry, isSearching: false });
+  }
+
+  function setHistory(history: readonly PlaylistEntry[], startBeat: number): void {
+    store.setState({ history: history.slice(-MAX_HISTORY_LENGTH), startBeat, transition: null });
+    void requestNextEntry();
+  }
+
+  /** Starts the last entry of `history` from beat 0, after the scene has faded out. */
+  function cutToEntry(history: readonly PlaylistEntry[]): void {
+    function replaceSimulation(): void {
+      connectedClock?.seek(0);
+      const { siteswap } = history[history.length - 1];
+      store.setState({ simulation: simulatePattern(siteswap), isFadingOut: false });
+    }
+    setHistory(history, 0);
+    if (store.getState().simulation === null) return replaceSimulation();
+    store.setState({ isFadingOut: true });
+    clearTimeout(fadeTimeoutId);
+    fadeTimeoutId = setTimeout(replaceSimulation, FADE_DURATION_MS);
+  }
+
+  function playNext(): void {
+    const { history, nextEntry } = store.getState();
+    if (nextEntry) cutToEntry([...history, nextEntry]);
+  }
+
+  function playPrevious(): void {
+    const { history } = store.getState();
+    if (history.length > 1) cutToEntry(history.slice(0, -1));
+  }
+
+  function handleBeat(beat: number): void {
+    const { history, nextEntry, simulation, startBeat, transition, isFadingOut } = store.getState();
+    if (!simulation || !nextEntry || isFadingOut) return;
+    if (transition) {
+      if (beat >= transition.endBeat) setHistory([...history, nextEntry], transition.endBeat);
+      return;
+    }
+    const endBeat = startBeat + options.getState().value.cycleCount * simulation.siteswap.period;
+    if (isContinuous && beat > endBeat - PLANNING_BEATS) {
+      store.setState(planTransition(simulation, nextEntry.siteswap, beat));
+    } else if (beat >= endBeat) {
+      playNext();
+    }
+  }
+
+  function startRun(): () => void {
+    const unsubscribe = options.subscribe(({ value }, previous) => {
+      const hasOrderChanged = value.isShuffled !== previous.value.isShuffled;
+      if (hasOrderChanged && !store.getState().transition) void requestNextEntry();
+    });
+    void requestNextEntry();
+    return () => {
+      unsubscribe();
+      playlist.cancelSearch();
+      clearTimeout(fadeTimeoutId);
+    };
+  }
+
+  function connectClock(clock: RunClock): () => void {
+    connectedClock = clock;
+    return clock.subscribe(handleBeat);
+  }
+
+  return { ...store, startRun, connectClock, playNext, playPrevious };
+}
+
+function planTransition(
+  currentSimulation: Simulation,
+  siteswap: Siteswap,
+  beat: number,
+): Pick<AutoplayState, 'simulation' | 'transition'> {
+  const { simulation, transitionBeat, startBeat } = appendPattern(
+    currentSimulation,
+    siteswap,
+    beat,
+  );
+  const throwValues = findTransition(currentSimulation.siteswap, siteswap);
+  return { simulation, transition: { throwValues, startBeat: transitionBeat, endBeat: startBeat } };
+}

@@ -1,0 +1,30 @@
+import { screen } from '@testing-library/react-native';
+
+import { listResultRows } from '@test/generator-flows';
+import { pressControl, renderApp } from '@test/render-app';
+
+async function pressRepeatedly(name, pressCount) {
+  for (let index = 0; index < pressCount; index++) await pressControl(name);
+}
+
+test('acceptance 5: generating with 6 objects in the free tier opens the unlock sheet and runs no search', async () => {
+  await renderApp({ initialUrl: '/generator' });
+  await pressRepeatedly('Increase objects', 3);
+
+  await pressControl('Generate');
+  expect(screen.getByRole('heading', { name: 'Unlock all features' })).toBeOnTheScreen();
+
+  await pressControl('Close sheet');
+  expect(screen.getByText('Tap Generate to see what fits.')).toBeOnTheScreen();
+  expect(listResultRows()).toEqual([]);
+});
+
+test('acceptance 6: 3 objects, throws up to 5 and periods 1 to 3 list each pattern in one rotation', async () => {
+  await renderApp({ initialUrl: '/generator' });
+  await pressRepeatedly('Decrease highest throw', 2);
+  await pressRepeatedly('Decrease longest period', 2);
+
+  await pressControl('Generate');
+
+  expect(listResultRows()).toEqual(['3', '42', '51', '423', '441', '450', '522', '531']);
+});

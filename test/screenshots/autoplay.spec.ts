@@ -1,0 +1,32 @@
+import { captureScreenshot, expect, test } from '../browser/fixture';
+import { openWithQuery } from '../browser/generator';
+
+test('vanilla results', { tag: ['@tablet', '@landscape'] }, async ({ page }) => {
+  await openWithQuery(
+    page,
+    '/autoplay',
+    { maxThrow: 5, periodMin: 2 },
+    { cycleCount: 4, traceOn: true },
+  );
+  await page.getByRole('button', { name: 'Pause' }).click();
+  await captureScreenshot(page, 'autoplay-playing');
+
+  await page.getByRole('button', { name: 'Play' }).click();
+  await expect(page.getByText('Next, via 4')).toBeVisible({ timeout: 60_000 });
+  await page.getByRole('button', { name: 'Pause' }).click({ force: true });
+  await captureScreenshot(page, 'autoplay-announcement');
+
+  await page.getByRole('button', { name: 'Maximise' }).click();
+  await captureScreenshot(page, 'autoplay-full-screen');
+});
+
+test('shuffled synchronous results', async ({ page }) => {
+  await openWithQuery(
+    page,
+    '/autoplay',
+    { objectCount: 4, rhythm: 'sync', periodMin: 6, periodMax: 6 },
+    { isShuffled: true },
+  );
+  await page.getByRole('button', { name: 'Pause' }).click();
+  await captureScreenshot(page, 'autoplay-shuffled');
+});

@@ -1,0 +1,64 @@
+import { captureScreenshot, expect, test } from '../browser/fixture';
+import { openWithQuery } from '../browser/generator';
+
+test('query and results', { tag: ['@tablet'] }, async ({ page }) => {
+  await openWithQuery(page, '/generator', { periodMin: 3, excludeZeroTwo: true });
+  await expect(page.getByText('19 patterns')).toBeAttached();
+  await captureScreenshot(page, 'generator-idle');
+
+  await page.getByRole('button', { name: 'Generate' }).click();
+  await captureScreenshot(page, 'generator-results');
+  await page.getByRole('button', { name: 'Save 441 to Favourites' }).click();
+  await captureScreenshot(page, 'generator-saved');
+
+  await page.mouse.wheel(0, 5000);
+  await expect(page.getByText('75111')).toBeVisible();
+  await page.mouse.wheel(0, 5000);
+  await expect(page.getByText('Saved to Favourites')).toBeHidden({ timeout: 15_000 });
+  await captureScreenshot(page, 'generator-end');
+});
+
+test('more options', async ({ page }) => {
+  await openWithQuery(page, '/generator', {
+    objectCount: 5,
+    maxThrow: 9,
+    periodMin: 8,
+    periodMax: 8,
+  });
+  await page.getByRole('button', { name: 'More options' }).click();
+  await captureScreenshot(page, 'generator-options');
+
+  await page.getByRole('radio', { name: 'Synchronous' }).click();
+  await page.getByRole('radio', { name: 'Up to 3' }).click();
+  await page.getByRole('checkbox', { name: 'Must include 6' }).click();
+  await page.getByRole('checkbox', { name: 'Leave out 0' }).click();
+  await captureScreenshot(page, 'generator-options-chosen');
+
+  await page.getByRole('button', { name: 'Done' }).click();
+  await page.getByRole('button', { name: 'Generate' }).click();
+  await captureScreenshot(page, 'generator-long-results');
+});
+
+test('no results', async ({ page }) => {
+  await openWithQuery(page, '/generator', { objectCount: 5, maxThrow: 4 });
+  await page.getByRole('button', { name: 'Generate' }).click();
+  await captureScreenshot(page, 'generator-empty');
+});
+
+test('free limit and a long search', async ({ page }) => {
+  await openWithQuery(page, '/generator', {
+    objectCount: 9,
+    maxThrow: 15,
+    periodMin: 8,
+    periodMax: 8,
+    maxMultiplexSize: 3,
+    requiredThrows: [0, 1, 3, 4, 5, 6, 7, 8, 9, 10],
+  });
+  await page.getByText('Still counting').scrollIntoViewIfNeeded();
+  await captureScreenshot(page, 'generator-locked');
+
+  await page.getByRole('button', { name: 'Generate' }).click();
+  await page.getByRole('button', { name: /^Unlock for/ }).click();
+  await expect(page.getByText('Searching…')).toBeVisible();
+  await captureScreenshot(page, 'generator-searching');
+});
