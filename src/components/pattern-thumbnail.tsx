@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Defs, Path, RadialGradient, Rect, Stop } from 'react-native-svg';
 
-import { requireSiteswap } from '@/domain/siteswap';
 import { createThumbnail } from '@/domain/simulation';
 import type { Arc, ObjectType, PatternSettings, Point, ThumbnailObject } from '@/domain/simulation';
+import { requireSiteswap } from '@/domain/siteswap';
 import { STAGE_COLORS } from '@/theme/colors';
 
-/** Android's SVG renderer loses precision in a unit view box, so coordinates are scaled up. */
+/** Large enough for path data in whole numbers, which keeps it short. */
 const VIEW_BOX_SIZE = 1000;
 const CORNER_RADIUS = 240;
 const PATH_COLOR = '#8B82D6';
@@ -65,7 +65,7 @@ export const PatternThumbnail = memo(function PatternThumbnail({
     <View aria-hidden style={{ width: size, height: size, pointerEvents: 'none' }}>
       <Svg width={size} height={size} viewBox={`0 0 ${VIEW_BOX_SIZE} ${VIEW_BOX_SIZE}`}>
         <Defs>
-          <RadialGradient id={gradientId} r="70%">
+          <RadialGradient id={gradientId} r="100%">
             <Stop offset={0} stopColor={STAGE_COLORS.center} />
             <Stop offset={1} stopColor={STAGE_COLORS.edge} />
           </RadialGradient>

@@ -50,6 +50,6 @@ export function computeBounds(clips: readonly Clip[], handling: ObjectHandling):
 }
 
 /** Returns the beats from the release to the highest point of `flight`. */
-export function computeApexTime({ velocity, gravity, airtimeBeats }: Flight): number {
+function computeApexTime({ velocity, gravity, airtimeBeats }: Flight): number {
   return Math.min(Math.max(velocity.y / gravity, 0), airtimeBeats);
 }

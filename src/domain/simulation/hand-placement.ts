@@ -103,10 +103,11 @@ function applyLaneOffset(
   { scheduled, source, hasMirrorThrow }: LinkedThrow,
 ): void {
   if (style.spreadsByValue) placement.z += scheduled.depthLane * handling.depthLaneSpacing;
-  if (hasMirrorThrow && computeModulo(source.stepIndex, 2) === 1) {
-    placement.y += handling.mirrorThrowOffset;
-    placement.z += handling.mirrorThrowOffset;
-  }
+  if (!hasMirrorThrow) return;
+  const { up, forward } = handling.mirrorThrowOffset;
+  const isUpperLane = computeModulo(source.stepIndex, 2) === 1;
+  placement.y += isUpperLane ? up / 2 : -up / 2;
+  if (isUpperLane) placement.z += forward;
 }
 
 function clampToReach(placement: Placement, hand: Hand): Placement {

@@ -4,13 +4,15 @@ export type { ClosedLoop } from './closed-loop';
 export { computePose, createPose } from './compute-pose';
 export { BALL, BODY, CLUB, RING, SIDE_SIGNS } from './dimensions';
 export { getHandStyle, listHandStyles } from './hand-styles/catalog';
+export { computeModulo } from './math';
 export { listObjectOrbits, listOrbitColors } from './object-orbits';
 export type { HandPose, ObjectPose, Pose, Quaternion, Vector3 } from './pose';
-export { computeObjectPosition, sampleObjectPath } from './sampling';
-export { appendPattern } from './sequence';
+export { sampleObjectPath } from './sampling';
+export { ANTICIPATION_BEATS, appendPattern } from './sequence';
 export {
   createDefaultSettings,
   fitSettings,
+  getDefaultBpm,
   OBJECT_PALETTE,
   OBJECT_TYPES,
   PatternSettingsSchema,
@@ -21,7 +23,8 @@ export { createSimulation } from './simulation';
 export type { Simulation } from './simulation';
 export { getTokenIndex, listThrows } from './throw-events';
 export type { ThrowEvent } from './throw-events';
+export { getOppositeHand } from './throw-schedule';
 export { createThumbnail } from './thumbnail';
-export type { Thumbnail, ThumbnailObject } from './thumbnail';
+export type { ThumbnailObject } from './thumbnail';
 export { computeArcPoint } from './thumbnail-arcs';
 export type { Arc, Point } from './thumbnail-arcs';

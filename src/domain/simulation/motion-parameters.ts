@@ -11,8 +11,8 @@ const PEAK_METERS_PER_VALUE = 0.35;
 const PEAK_VALUE_OFFSET = 1.4;
 /** Patterns with only 1s and 2s use the gravity of the three-object cascade. */
 const MIN_REFERENCE_VALUE = 3;
-/** Compresses `heightFactor` for styles whose hands follow a flight and must stay within reach. */
-const CARRY_HEIGHT_EXPONENT = 0.25;
+/** Compresses `heightFactor` for styles whose hands work near the peak and must stay within reach. */
+const FIXED_PEAK_EXPONENT = 0.25;
 
 /** Everything that turns throws into motion. Constant through a sequence of patterns. */
 export interface MotionParameters {
@@ -34,7 +34,7 @@ export function createMotionParameters(
   const style = getHandStyle(settings.handStyle);
   const handling = OBJECT_HANDLING[settings.objectType];
   const referenceValue = Math.max(maxThrow, MIN_REFERENCE_VALUE);
-  const styleHeightScale = style.peakHeight ? heightFactor ** CARRY_HEIGHT_EXPONENT : 1;
+  const styleHeightScale = style.peakHeight ? heightFactor ** FIXED_PEAK_EXPONENT : 1;
   const peakMeters = style.peakHeight
     ? style.peakHeight * METERS_PER_CENTIMETER * styleHeightScale
     : PEAK_METERS_PER_VALUE *

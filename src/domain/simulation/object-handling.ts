@@ -31,8 +31,8 @@ export interface ObjectHandling {
   /** Hand speed over object speed at a release. The wrist supplies the rest. */
   readonly releaseSpeedRatio: number;
   readonly spins: boolean;
-  /** The gap in y and in z between two mirror-image throws. */
-  readonly mirrorThrowOffset: number;
+  /** The gap between two mirror-image throws. */
+  readonly mirrorThrowOffset: { readonly up: number; readonly forward: number };
   /** 0 for an object that is too deep for lanes to separate. */
   readonly depthLaneSpacing: number;
   readonly stances: Readonly<Record<'catch' | 'carry' | 'release', Stance>>;
@@ -46,7 +46,7 @@ function createClusterOffset(outward: number, up: number, forward: number): Grip
 
 /** Spreads clubs or rings to alternate sides of the first one. */
 function createFanOffsets(spacing: number, pitchDegrees: number, yawDegrees: number): GripOffset[] {
-  return [0, 1, -1, 2, -2].map((fanIndex) => ({
+  return [0, -1, 1, -2, 2].map((fanIndex) => ({
     outward: fanIndex * spacing,
     up: 0,
     forward: 0,
@@ -67,7 +67,7 @@ export const OBJECT_HANDLING: Readonly<Record<ObjectType, ObjectHandling>> = {
     heightScale: 1,
     releaseSpeedRatio: 1,
     spins: false,
-    mirrorThrowOffset: 0.075,
+    mirrorThrowOffset: { up: 0.075, forward: 0.075 },
     depthLaneSpacing: 2 * BALL.radius,
     stances: {
       catch: createStance(0, 0, 8),
@@ -89,7 +89,7 @@ export const OBJECT_HANDLING: Readonly<Record<ObjectType, ObjectHandling>> = {
     heightScale: 1.1,
     releaseSpeedRatio: 0.65,
     spins: true,
-    mirrorThrowOffset: 0.12,
+    mirrorThrowOffset: { up: 0.22, forward: 0 },
     depthLaneSpacing: 0,
     stances: {
       catch: createStance(0.04, 0.12, 55),
@@ -105,7 +105,7 @@ export const OBJECT_HANDLING: Readonly<Record<ObjectType, ObjectHandling>> = {
     heightScale: 1.15,
     releaseSpeedRatio: 0.75,
     spins: true,
-    mirrorThrowOffset: 0.12,
+    mirrorThrowOffset: { up: 0.32, forward: 0.1 },
     depthLaneSpacing: 0,
     stances: {
       catch: createStance(0.16, 0.06, 65),

@@ -9,7 +9,6 @@ import { applyGrip } from './object-handling';
 import type { ObjectHandling } from './object-handling';
 import { createPlacement } from './placement';
 import type { Placement } from './placement';
-import type { Vector3 } from './pose';
 import { getBeatOffset, getThrowMotion } from './section';
 import type { Simulation } from './simulation';
 import { findActiveItem } from './throw-schedule';
@@ -42,28 +41,6 @@ export function sampleThrowMotion(
   sampleHandCurve(findHandCurve(clip, landingHand, clipBeat), clipBeat, target);
   applyGrip(target, handling, SIDE_SIGNS[landingHand], motion.scheduled.landingGripIndex);
   return false;
-}
-
-/** Writes the position of one object at `beat` to `target`. */
-export function computeObjectPosition(
-  simulation: Simulation,
-  objectIndex: number,
-  beat: number,
-  target: Vector3,
-): void {
-  const section = findActiveItem(simulation.sections, beat);
-  const beatOffset = getBeatOffset(section, beat);
-  const motion = getThrowMotion(section, objectIndex, beat, beatOffset);
-  sampleThrowMotion(
-    section.clip,
-    simulation.parameters.handling,
-    motion,
-    beat - beatOffset,
-    scratchPlacement,
-  );
-  target.x = scratchPlacement.x;
-  target.y = scratchPlacement.y;
-  target.z = scratchPlacement.z;
 }
 
 /**

@@ -10,23 +10,25 @@ export interface ScheduledThrow extends Throw {
   readonly landingGripIndex: number;
   /** Distance of the flight in front of the usual plane, in lanes; may be fractional. */
   readonly depthLane: number;
+  /** True for the straight throws of a box, which have no other object to avoid. */
+  readonly isColumn: boolean;
 }
 
 /** Returns `siteswap.slots` in grip order, with grip indices that keep each object in its orbit. */
 export function listScheduledSlots(siteswap: Siteswap): ScheduledThrow[][] {
   const slots = siteswap.slots.map((): ScheduledThrow[] => []);
   const depthLanes = assignDepthLanes(siteswap);
+  const hasColumns = isBox(siteswap);
   for (const { positions } of listOrbits(siteswap)) {
     positions.forEach((position, index) => {
-      const { value, isCrossing, isHold } = siteswap.slots[position.slotIndex][position.throwIndex];
+      const writtenThrow = siteswap.slots[position.slotIndex][position.throwIndex];
       const gripIndex = getGripIndex(siteswap, position);
       slots[position.slotIndex][gripIndex] = {
-        value,
-        isCrossing,
-        isHold,
+        ...writtenThrow,
         gripIndex,
         landingGripIndex: getGripIndex(siteswap, positions[(index + 1) % positions.length]),
-        depthLane: depthLanes.get(value) ?? 0,
+        depthLane: depthLanes.get(rankThrow(writtenThrow)) ?? 0,
+        isColumn: hasColumns && isHighThrow(writtenThrow),
       };
     });
   }
@@ -35,7 +37,13 @@ export function listScheduledSlots(siteswap: Siteswap): ScheduledThrow[][] {
 
 /** `value` is a vanilla throw of 1 or more. */
 export function createTransitionThrow(value: number): ScheduledThrow {
-  return { ...createThrow('async', 0, value), gripIndex: 0, landingGripIndex: 0, depthLane: 0 };
+  return {
+    ...createThrow('async', 0, value),
+    gripIndex: 0,
+    landingGripIndex: 0,
+    depthLane: 0,
+    isColumn: false,
+  };
 }
 
 /** Orders a hand's objects as `listOrbits` pairs arrivals with throws: holds, then low to high. */
@@ -49,13 +57,28 @@ export function getGripIndex(
     .length;
 }
 
-/** Maps each value above 2 to a lane. A third of the spread is toward the body, where room is short. */
+/**
+ * Maps the rank of each throw above 2 to a lane, with lower throws nearer. Only a third of the
+ * spread is toward the body, where there is less room.
+ */
 function assignDepthLanes({ slots }: Siteswap): Map<number, number> {
-  const values = [...new Set(slots.flat().map(({ value }) => value))]
-    .filter((value) => value > 2)
-    .sort((first, second) => first - second);
-  const spread = Math.min(values.length, MAX_DEPTH_LANE_COUNT) - 1;
-  return new Map(
-    values.map((value, index) => [value, (index % MAX_DEPTH_LANE_COUNT) - spread / 3]),
-  );
+  const highThrows = slots.flat().filter(isHighThrow);
+  const ranks = [...new Set(highThrows.map(rankThrow))].sort((first, second) => first - second);
+  const spread = Math.min(ranks.length, MAX_DEPTH_LANE_COUNT) - 1;
+  return new Map(ranks.map((rank, index) => [rank, (index % MAX_DEPTH_LANE_COUNT) - spread / 3]));
+}
+
+function isHighThrow({ value }: Throw): boolean {
+  return value > 2;
+}
+
+/** True when each hand throws at most one object to itself and all other throws are passes. */
+function isBox({ schedule }: Siteswap): boolean {
+  return (['left', 'right'] as const).every((hand) => {
+    const highThrows = schedule.flatMap((beat) => beat[hand] ?? []).filter(isHighThrow);
+    return (
+      highThrows.length <= 1 &&
+      highThrows.every(({ isCrossing, value }) => !isCrossing && value === schedule.length)
+    );
+  });
 }

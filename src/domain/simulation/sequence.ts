@@ -17,7 +17,7 @@ import {
 } from './throw-schedule';
 
 /** The hands start to prepare a throw less than this many beats before its release. */
-const ANTICIPATION_BEATS = 3;
+export const ANTICIPATION_BEATS = 3;
 /** After this many beats of a pattern, no flight or hand curve depends on earlier throws. */
 const SETTLING_BEATS = MAX_THROW_VALUE + CURVE_MARGIN_BEATS;
 /** Motion is kept for the longest trace. */

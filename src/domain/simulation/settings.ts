@@ -60,7 +60,7 @@ export function getPaletteColor(index: number): string {
   return OBJECT_PALETTE[index % OBJECT_PALETTE.length];
 }
 
-function getDefaultBpm(maxThrow: number): number {
+export function getDefaultBpm(maxThrow: number): number {
   if (maxThrow <= 3) return 180;
   return maxThrow === 4 ? 210 : 240;
 }

@@ -30,9 +30,9 @@ export function selectReleasePoint(style: HandStyle, leadThrow: LinkedThrow): St
 }
 
 function selectStep(style: HandStyle, action: HandAction, { scheduled }: LinkedThrow): StyleStep {
-  return style.sameHandStep && !scheduled.isCrossing
-    ? style.sameHandStep
-    : getStyleStep(style, action);
+  if (style.columnStep && scheduled.isColumn) return style.columnStep;
+  if (style.sameHandStep && !scheduled.isCrossing) return style.sameHandStep;
+  return getStyleStep(style, action);
 }
 
 function isReturnOfPass({ scheduled, source }: LinkedThrow): boolean {

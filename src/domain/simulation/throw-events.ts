@@ -13,7 +13,7 @@ export interface ThrowEvent extends Throw {
   readonly landingBeat: number;
   readonly landingHand: Hand;
   /** As `getTokenIndex`. */
-  readonly tokenIndex: number | null;
+  readonly tokenIndex: number;
 }
 
 /** Returns the throws and holds in `[startBeat, endBeat)`, in order of beat. */
@@ -47,7 +47,7 @@ export function listThrows(
   return events;
 }
 
-/** Returns the index into `tokens` of the pattern playing at `beat`, or `null` in a transition. */
-export function getTokenIndex({ schedule }: Simulation, beat: number): number | null {
+/** Returns the index into the playing pattern's `tokens` or, in a transition, into its throws. */
+export function getTokenIndex({ schedule }: Simulation, beat: number): number {
   return getSegmentBeat(schedule, Math.floor(beat)).tokenIndex;
 }

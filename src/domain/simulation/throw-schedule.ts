@@ -15,8 +15,7 @@ interface ScheduledAction {
 
 interface SegmentBeat {
   readonly actions: readonly ScheduledAction[];
-  /** `null` for a transition throw. */
-  readonly tokenIndex: number | null;
+  readonly tokenIndex: number;
 }
 
 interface ScheduleSegment {
@@ -79,7 +78,7 @@ export function createTransitionSegment(
   const beats = values.map((value, beat) => {
     const hand = beat % 2 === 0 ? startHand : getOppositeHand(startHand);
     const throws = value === 0 ? [] : [createTransitionThrow(value)];
-    return { tokenIndex: null, actions: [{ hand, stepOffset: 0, throws }] };
+    return { tokenIndex: beat, actions: [{ hand, stepOffset: 0, throws }] };
   });
   return { startBeat, maxThrow: Math.max(0, ...values), beats };
 }

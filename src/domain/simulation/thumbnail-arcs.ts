@@ -1,10 +1,11 @@
+import type { Clip } from './clip';
 import { SIDE_SIGNS } from './dimensions';
 import { sampleFlight } from './flight';
 import { sampleHandCurve } from './hand-path';
 import { applyGrip } from './object-handling';
+import type { ObjectHandling } from './object-handling';
 import { createPlacement } from './placement';
 import type { Placement } from './placement';
-import type { Simulation } from './simulation';
 
 export interface Point {
   readonly x: number;
@@ -30,7 +31,7 @@ export function computeArcPoint({ start, control, end }: Arc, progress: number):
 }
 
 /** Returns the objects' paths from the front, in metres: one arc per flight and two per carry. */
-export function listArcs({ sections: [{ clip }], parameters }: Simulation): Arc[] {
+export function listArcs(clip: Clip, handling: ObjectHandling): Arc[] {
   const arcs = clip.flights.map((flight) =>
     fitArc(0, flight.airtimeBeats, (beat, target) => sampleFlight(flight, beat, target)),
   );
@@ -40,7 +41,7 @@ export function listArcs({ sections: [{ clip }], parameters }: Simulation): Arc[
       const middleBeat = (curve.startBeat + curve.endBeat) / 2;
       const sampleCarry = (beat: number, target: Placement): void => {
         sampleHandCurve(curve, beat, target);
-        applyGrip(target, parameters.handling, SIDE_SIGNS[hand], 0);
+        applyGrip(target, handling, SIDE_SIGNS[hand], 0);
       };
       arcs.push(
         fitArc(curve.startBeat, middleBeat, sampleCarry),

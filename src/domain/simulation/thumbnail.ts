@@ -1,23 +1,32 @@
 import type { Siteswap } from '@/domain/siteswap';
 
-import { createDefaultSettings } from './settings';
-import type { ObjectType, PatternSettings } from './settings';
+import { createClip } from './clip';
+import type { Clip } from './clip';
+import { createMotionParameters } from './motion-parameters';
+import { OBJECT_HANDLING } from './object-handling';
 import { createPlacement } from './placement';
 import { sampleThrowMotion } from './sampling';
-import { createSimulation } from './simulation';
-import type { Simulation } from './simulation';
+import { createDefaultSettings, fitSettings } from './settings';
+import type { ObjectType, PatternSettings } from './settings';
+import { countMotionBeats } from './simulation';
+import { createPatternSegment } from './throw-schedule';
 import { computeArcPoint, listArcs } from './thumbnail-arcs';
 import type { Arc, Point } from './thumbnail-arcs';
 
-/** Share of the square that the paths may fill. */
-const CONTENT_WIDTH = 0.68;
-const CONTENT_HEIGHT = 0.7;
+/** Share of the square's side that the paths may fill. The rest is for the objects' own size. */
+const CONTENT_SIZES: Readonly<Record<ObjectType, number>> = { ball: 0.68, club: 0.58, ring: 0.62 };
 /** Smaller patterns are not enlarged further, in metres. */
 const MIN_EXTENT_METERS = 0.66;
 /** High patterns are widened by up to this factor, so that their paths stay distinct. */
 const MAX_HORIZONTAL_STRETCH = 3;
 /** The still shows the one of these beats at which the objects are farthest apart. */
 const CANDIDATE_BEATS = [0.3, 0.6, 0.9, 1.3, 1.6, 1.9];
+/** A level club points at the viewer, so clubs are drawn side-on and tilted by this angle. */
+const CLUB_TILT = Math.PI / 3;
+/** The radius for up to three objects. */
+const MAX_OBJECT_RADIUS = 0.068;
+/** A longer pattern is drawn from its opening beats, which bounds the cost of a list row. */
+const MAX_BEAT_COUNT = 32;
 const EXTENT_SAMPLE_RATIOS = [0, 0.5];
 
 export interface ThumbnailObject extends Point {
@@ -27,7 +36,7 @@ export interface ThumbnailObject extends Point {
 }
 
 /** A front view in the unit square, with y down. */
-export interface Thumbnail {
+interface Thumbnail {
   readonly objectType: ObjectType;
   /** The paths of the objects, in flight and in the hands. */
   readonly arcs: readonly Arc[];
@@ -40,12 +49,13 @@ type Projection = (point: Point) => Point;
 
 export function createThumbnail(
   siteswap: Siteswap,
-  settings: PatternSettings = createDefaultSettings(siteswap),
+  requestedSettings: PatternSettings = createDefaultSettings(siteswap),
 ): Thumbnail {
-  const simulation = createSimulation(siteswap, settings);
-  const arcs = listArcs(simulation);
-  const projectPoint = createProjection(arcs);
-  const candidates = CANDIDATE_BEATS.map((beat) => listObjects(simulation, beat, projectPoint));
+  const settings = fitSettings(requestedSettings, siteswap);
+  const clip = createOpeningClip(siteswap, settings);
+  const arcs = listArcs(clip, OBJECT_HANDLING[settings.objectType]);
+  const projectPoint = createProjection(arcs, CONTENT_SIZES[settings.objectType]);
+  const candidates = CANDIDATE_BEATS.map((beat) => listObjects(clip, settings, beat, projectPoint));
   const spacings = candidates.map(computeMinSpacing);
   return {
     objectType: settings.objectType,
@@ -55,18 +65,25 @@ export function createThumbnail(
       end: projectPoint(end),
     })),
     objects: candidates[spacings.indexOf(Math.max(...spacings))],
-    objectRadius: 0.1 / Math.max(siteswap.objectCount, 3) ** 0.35,
+    objectRadius: MAX_OBJECT_RADIUS * Math.cbrt(Math.min(3 / siteswap.objectCount, 1)),
   };
 }
 
-function createProjection(arcs: readonly Arc[]): Projection {
+function createOpeningClip(siteswap: Siteswap, settings: PatternSettings): Clip {
+  const parameters = createMotionParameters(settings, siteswap.maxThrow);
+  const schedule = [createPatternSegment(siteswap, 0, settings.startHand)];
+  const beatCount = Math.min(countMotionBeats(siteswap, parameters), MAX_BEAT_COUNT);
+  return createClip(parameters, schedule, 0, beatCount);
+}
+
+function createProjection(arcs: readonly Arc[], contentSize: number): Projection {
   const points = arcs.flatMap((arc) =>
     EXTENT_SAMPLE_RATIOS.map((ratio) => computeArcPoint(arc, ratio)),
   );
   const horizontal = computeRange(points.map(({ x }) => x));
   const vertical = computeRange(points.map(({ y }) => y));
-  const widthScale = CONTENT_WIDTH / horizontal.extent;
-  const yScale = Math.min(CONTENT_HEIGHT / vertical.extent, widthScale);
+  const widthScale = contentSize / horizontal.extent;
+  const yScale = Math.min(contentSize / vertical.extent, widthScale);
   const xScale = Math.min(widthScale, yScale * MAX_HORIZONTAL_STRETCH);
   return ({ x, y }) => ({
     x: 0.5 + (x - horizontal.center) * xScale,
@@ -81,16 +98,17 @@ function computeRange(values: readonly number[]): { center: number; extent: numb
 }
 
 function listObjects(
-  { sections: [{ clip }], parameters, settings }: Simulation,
+  clip: Clip,
+  settings: PatternSettings,
   beat: number,
   projectPoint: Projection,
 ): ThumbnailObject[] {
+  const handling = OBJECT_HANDLING[settings.objectType];
   const placement = createPlacement();
   return clip.tracks.map((track, objectIndex) => {
-    sampleThrowMotion(clip, parameters.handling, track[Math.floor(beat)], beat, placement);
+    sampleThrowMotion(clip, handling, track[Math.floor(beat)], beat, placement);
     const { x, y } = projectPoint(placement);
-    const angle = placement.x < 0 ? Math.PI - placement.pitch : placement.pitch;
-    return { x, y, angle, color: settings.colors[objectIndex] };
+    return { x, y, angle: placement.pitch + CLUB_TILT, color: settings.colors[objectIndex] };
   });
 }
 

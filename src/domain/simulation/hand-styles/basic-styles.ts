@@ -1,4 +1,4 @@
-import { createNotationFilter, hasOnlyThrees, isShowerLike } from './pattern-filters';
+import { createNotationFilter, isThreeObjectCascade, isShowerLike } from './pattern-filters';
 import type { HandStyle, StyleStep } from './types';
 
 const INSIDE_THROW: StyleStep = { catch: [32, 3], release: [11, 0, 0, 12] };
@@ -6,7 +6,7 @@ const FOUNTAIN_THROW: StyleStep = { catch: [39, 3], release: [20, 0, 0, 5] };
 
 /** Shared by the styles that adapt to any throw value. */
 const ADAPTIVE_OPTIONS = {
-  pass: { release: [18, 0, 0, 55], catch: [18, 0, 0, 45] },
+  pass: { release: [19, -6, 0, 55], catch: [19, -6, 0, 45] },
   rest: [25, -3],
   spreadsByValue: true,
 } as const satisfies Partial<HandStyle>;
@@ -17,8 +17,9 @@ export const NORMAL_STYLE: HandStyle = {
   fits: () => true,
   steps: [INSIDE_THROW],
   sameHandStep: FOUNTAIN_THROW,
+  columnStep: { catch: [32, 3], release: [30] },
   ...ADAPTIVE_OPTIONS,
-  pass: { ...ADAPTIVE_OPTIONS.pass, returnRelease: [27, 2, 0, 15] },
+  pass: { ...ADAPTIVE_OPTIONS.pass, returnRelease: [29, 3, 0, 15] },
 };
 
 /** Styles that move the cascade or fountain without crossing the arms. */
@@ -37,15 +38,15 @@ export const BASIC_STYLES: readonly HandStyle[] = [
     label: 'Half shower',
     fits: isShowerLike,
     steps: [
-      { catch: [16, -4], release: [34, 12, 0, 25] },
-      { catch: [34, 12], release: [14, -4, 0, 12] },
+      { catch: [18, -5], release: [35, 15, 0, 25] },
+      { catch: [35, 15], release: [16, -5, 0, 12] },
     ],
     ...ADAPTIVE_OPTIONS,
   },
   {
     id: 'tennis',
     label: 'Tennis',
-    fits: hasOnlyThrees,
+    fits: isThreeObjectCascade,
     steps: [
       { catch: [38, 18], release: [42, 20, 0, 25] },
       { catch: [25, -2], release: [8, -4, 0, 12] },
@@ -84,17 +85,18 @@ export const BASIC_STYLES: readonly HandStyle[] = [
   {
     id: 'claws',
     label: 'Claws',
-    fits: hasOnlyThrees,
-    steps: [{ catch: [29, 22, 3, 175], release: [10, 16, 3, 155] }],
+    fits: isThreeObjectCascade,
+    steps: [{ catch: [29, 20, 5, 175], release: [10, 16, 5, 130], recovery: [[24, 42, -4, 150]] }],
   },
   {
     id: 'statue-of-liberty',
     label: 'Statue of Liberty',
-    fits: hasOnlyThrees,
+    fits: isThreeObjectCascade,
     steps: [
-      { catch: [30, 78, -6], release: [12, 76, -4, 25] },
-      { catch: [14, 0, 4], release: [32, 2, -2, 15] },
+      { catch: [12, 76, -5], release: [24, 72, 8, 40] },
+      { catch: [6, 0, 8], release: [30, 2, -3, 15] },
     ],
+    peakHeight: 42,
     scoopScale: 0.7,
   },
 ];

@@ -4,6 +4,9 @@ import type { HandStyle, StylePoint, StyleStep } from './types';
 
 /** Low enough for a hand to follow the throw, in centimetres. */
 const FOLLOWED_PEAK_HEIGHT = 48;
+const FOLLOWED_SCOOP_DEPTH = 8;
+/** The share of its peak that a 4 has reached at each keyframe of the carrying hand. */
+const RISE_RATIOS = [0.35, 0.62, 0.82, 0.95, 1];
 
 /**
  * Returns the steps of `(4,2)`: the left hand throws in two columns, and the right hand rises from
@@ -15,19 +18,18 @@ function createFollowingSteps(
   base: Required<StylePoint>,
 ): StyleStep[] {
   const [outward, up, forward, palmDegrees] = base;
-  // The share of its peak that a parabola has reached at each keyframe of the carrying hand.
-  const [middle, high, peak] = [0.62, 0.95, 1].map((ratio): StylePoint => [
+  const scoop: StylePoint = [outward, up - FOLLOWED_SCOOP_DEPTH, forward, palmDegrees];
+  const [low, middle, high, nearPeak, peak] = RISE_RATIOS.map((ratio): StylePoint => [
     outward,
     up + ratio * FOLLOWED_PEAK_HEIGHT,
     forward,
     palmDegrees,
   ]);
-  const scoop: StylePoint = [outward, up - 7, forward, palmDegrees];
   return [
     followedColumn,
-    { catch: base, carry: [scoop], release: base, recovery: [middle] },
+    { catch: base, carry: [scoop], release: base, recovery: [low, middle, high] },
     otherColumn,
-    { catch: high, carry: [peak], release: high, recovery: [middle] },
+    { catch: nearPeak, carry: [peak], release: nearPeak, recovery: [high, middle, low] },
   ];
 }
 
@@ -121,12 +123,12 @@ export const CARRY_STYLES: readonly HandStyle[] = [
     label: 'Chops',
     fits: createNotationFilter('(4x,2)*'),
     steps: createMirroredSteps([
-      { catch: [6, -4, 4, 30], release: [-18, -4, 6], recovery: [[16, -4]] },
+      { catch: [-6, -3, 4, 40], release: [-20, -4, 6], recovery: [[16, -4]] },
       {
         catch: [34, 32],
         carry: [[32, 48, 0, 70]],
-        release: [2, 22, -3, 120],
-        recovery: [[-4, 12, -3, 90]],
+        release: [8, 26, -3, 120],
+        recovery: [[-2, 12, -3, 100]],
       },
     ]),
     peakHeight: 64,

@@ -8,7 +8,7 @@ import type { HandStyle } from './types';
 
 export const DEFAULT_HAND_STYLE_ID = NORMAL_STYLE.id;
 
-export const HAND_STYLES: readonly HandStyle[] = [
+const HAND_STYLES: readonly HandStyle[] = [
   ...BASIC_STYLES,
   ...COLUMN_STYLES,
   ...CROSSED_STYLES,

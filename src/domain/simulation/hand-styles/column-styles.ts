@@ -13,7 +13,7 @@ const CENTER_COLUMN = createColumnStep(0);
 const NARROW_COLUMN = createColumnStep(20);
 
 const FIGURE_EIGHT_THROW: StyleStep = { catch: [44, 4], release: [4, 0, 0, 15] };
-const SLAM: StyleStep = { catch: [12, -2], carry: [[36, 16, 0, 30]], release: [14, 42, 0, 140] };
+const SLAM: StyleStep = { catch: [14, -6], carry: [[38, 16, 0, 30]], release: [14, 44, 0, 140] };
 const HIGH_PASS: StyleStep = {
   catch: [30, 52, 0, 90],
   release: [28, 54, 0, 90],
@@ -54,7 +54,7 @@ export const COLUMN_STYLES: readonly HandStyle[] = [
     label: 'Box',
     fits: isBoxLike,
     steps: [SIDE_COLUMN],
-    pass: { release: [22, -2, 0, 50], catch: [24, -2, 0, 40] },
+    pass: { release: [22, -7, 0, 50], catch: [24, -7, 0, 40] },
   },
   {
     id: 'inverted-box',
@@ -68,14 +68,16 @@ export const COLUMN_STYLES: readonly HandStyle[] = [
     label: 'Shuffle',
     fits: createNotationFilter('(4x,2x)'),
     steps: [
-      { catch: [26, -2], release: [10, 0, 0, 12] },
-      { catch: [36, 34, 0, 20], release: [24, 46, 0, 140] },
+      { catch: [14, -4], release: [32, 0, 0, 15] },
+      { catch: [34, 38, 0, 20], release: [20, 46, 0, 140] },
     ],
+    peakHeight: 58,
   },
   {
     id: 'lukes-shuffle',
     label: 'Luke’s shuffle',
     fits: createNotationFilter('(4,2x)*'),
     steps: [SIDE_COLUMN, SLAM, SLAM, SIDE_COLUMN],
+    peakHeight: 64,
   },
 ];

@@ -1,15 +1,24 @@
-import { hasOnlyThrees, isThrownVanilla } from './pattern-filters';
-import type { HandStyle } from './types';
+import { isThreeObjectCascade, isThrownVanilla } from './pattern-filters';
+import type { HandStyle, StyleStep } from './types';
 
 /** A shallow scoop keeps the upper arm clear of the lower. */
 const CROSSED_SCOOP_SCALE = 0.6;
+
+/** The three throws of Mills Mess, which all leave from one side of the body. */
+const UPPER_ARM_THROW: StyleStep = { catch: [0, 19, -5], release: [-20, 23, -2] };
+const OPEN_THROW: StyleStep = { catch: [10, -3, 13], release: [30, 6, 5, 20] };
+const LOWER_ARM_THROW: StyleStep = { catch: [3, 0, 10], release: [-22, -3] };
+
+function reverseStep(step: StyleStep): StyleStep {
+  return { catch: step.release, release: step.catch };
+}
 
 /** Styles in which one arm passes over the other. */
 export const CROSSED_STYLES: readonly HandStyle[] = [
   {
     id: 'crossed-arms',
     label: 'Crossed arms',
-    fits: hasOnlyThrees,
+    fits: isThreeObjectCascade,
     steps: [
       { catch: [-25, 23, -1], release: [-9, 26, -4] },
       { catch: [-24, 2, 9], release: [-9, 0, 10] },
@@ -19,7 +28,7 @@ export const CROSSED_STYLES: readonly HandStyle[] = [
   {
     id: 'under-arm',
     label: 'Under the arm',
-    fits: hasOnlyThrees,
+    fits: isThreeObjectCascade,
     steps: [
       { catch: [32], release: [-19, -3, 7], recovery: [[4, -6]] },
       { catch: [0, 18, 3], release: [10, 14, 8] },
@@ -30,7 +39,7 @@ export const CROSSED_STYLES: readonly HandStyle[] = [
   {
     id: 'over-arm',
     label: 'Over the arm',
-    fits: hasOnlyThrees,
+    fits: isThreeObjectCascade,
     steps: [
       { catch: [34, 12], release: [-22, 18, -2] },
       { catch: [0, -4, 9], release: [10, -4, 7] },
@@ -52,18 +61,20 @@ export const CROSSED_STYLES: readonly HandStyle[] = [
     id: 'mills-mess',
     label: 'Mills Mess',
     fits: isThrownVanilla,
-    // Three throws from one side: from the upper arm, with open arms, and from the lower arm.
-    steps: [
-      { catch: [0, 19, -5], release: [-20, 23, -2] },
-      { catch: [10, -3, 13], release: [30, 6, 5, 20] },
-      { catch: [3, 0, 10], release: [-22, -3] },
-    ],
+    steps: [UPPER_ARM_THROW, OPEN_THROW, LOWER_ARM_THROW],
+    scoopScale: CROSSED_SCOOP_SCALE,
+  },
+  {
+    id: 'reverse-mills-mess',
+    label: 'Reverse Mills Mess',
+    fits: isThreeObjectCascade,
+    steps: [UPPER_ARM_THROW, LOWER_ARM_THROW, OPEN_THROW].map(reverseStep),
     scoopScale: CROSSED_SCOOP_SCALE,
   },
   {
     id: 'boston-mess',
     label: 'Boston Mess',
-    fits: hasOnlyThrees,
+    fits: isThreeObjectCascade,
     // Each object keeps its lane, and the hands take the three lanes in turn.
     steps: [
       { catch: [20, 2, 3], release: [20, 0, 3] },

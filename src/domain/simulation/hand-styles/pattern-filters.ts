@@ -19,8 +19,7 @@ export function isThrownVanilla(siteswap: Siteswap): boolean {
   return isVanilla(siteswap) && siteswap.maxThrow > 2;
 }
 
-/** True for the three-object cascade and its drills, such as `330`. */
-export function hasOnlyThrees({ slots, hasMultiplex }: Siteswap): boolean {
+export function isThreeObjectCascade({ slots, hasMultiplex }: Siteswap): boolean {
   return !hasMultiplex && slots.flat().every(({ value }) => value === 3);
 }
 

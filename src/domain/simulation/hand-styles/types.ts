@@ -39,6 +39,8 @@ export interface HandStyle {
   readonly steps: readonly StyleStep[];
   /** Replaces the catch and release of a throw that returns to the same hand. */
   readonly sameHandStep?: StyleStep;
+  /** Replaces `sameHandStep` for an object that has no other to avoid, as in the box. */
+  readonly columnStep?: StyleStep;
   readonly pass?: PassPoints;
   /** Replaces `catch` when nothing lands and `release` when nothing is thrown. */
   readonly rest?: StylePoint;
@@ -47,7 +49,7 @@ export interface HandStyle {
   /** Scales the scoop and the follow-through. Below 1 where the arms pass close together. */
   readonly scoopScale?: number;
   /**
-   * Peak of the highest throw in centimetres, for a style whose carries imitate a flight.
+   * Peak of the highest throw in centimetres, for a style whose hands work near the peak.
    * `heightFactor` then scales the peak and every `up` together, by less than usual.
    */
   readonly peakHeight?: number;
