@@ -133,6 +133,16 @@ export const THREE_BALL_CASCADES: readonly Trick[] = [
     tip: 'Point your elbows out, turn your palms to the ceiling and push each ball straight up.',
   },
   {
+    id: 'reverse-mills-mess',
+    name: 'Reverse Mills Mess',
+    aliases: [],
+    notation: '3',
+    objectCount: 3,
+    handStyle: 'reverse-mills-mess',
+    level: 'advanced',
+    tip: 'Throw from the middle and make all three catches on one side: under, open, over.',
+  },
+  {
     id: 'boston-mess',
     name: 'Boston Mess',
     aliases: [],
