@@ -1,9 +1,21 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, cleanup, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 
 import { ServicesContext } from '@/services/services-context';
 
 import { createFakeServices } from './fakes/services';
+
+let isAppMounted = false;
+
+/** `renderRouter` discards pending timers, and with them the job that stops Reanimated's frame loop. */
+async function unmountApp() {
+  if (!isAppMounted) return;
+  isAppMounted = false;
+  cleanup();
+  await jest.runOnlyPendingTimersAsync();
+}
+
+afterEach(unmountApp);
 
 /** Runs the fake timers, animation frames and promises of the next `durationMs`. */
 export function advanceTime(durationMs = 0) {
@@ -16,11 +28,12 @@ export async function renderApp({ services = createFakeServices(), initialUrl = 
     initialUrl,
     wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
   });
+  isAppMounted = true;
   await advanceTime();
 
   /** Launches again with nothing but what `services` retain, as after a killed process. */
-  function relaunchApp(options = {}) {
-    router.unmount();
+  async function relaunchApp(options = {}) {
+    await unmountApp();
     return renderApp({ services, initialUrl, ...options });
   }
 
