@@ -56,13 +56,14 @@ describe('GL usage', () => {
   });
 
   test('every constant that the renderer reads is defined in the native source of expo-gl', () => {
-    const definitions = readExpoGlSource('EXWebGLConstants.def');
+    const definitions = readExpoGlSource('EXWebGLConstants.def').split('\n');
     const { gl, renderer } = createRenderer();
     showPattern(renderer, '3', ALL_LAYERS);
     renderer.readFramePixels(0, IMAGE_SIZE);
 
     const missingConstants = Object.getOwnPropertyNames(gl).filter(
-      (name) => /^[A-Z]/.test(name) && !definitions.includes(`\nGL_CONSTANT(${name})`),
+      (name) =>
+        /^[A-Z]/.test(name) && !definitions.some((line) => line.startsWith(`GL_CONSTANT(${name})`)),
     );
 
     expect(missingConstants).toEqual([]);

@@ -10,7 +10,12 @@ import { createBackdropLayer, createReflectionLayer } from './layers/backdrop-la
 import { createFigureLayer } from './layers/figure-layer';
 import { disposeLayer } from './layers/layer';
 import { createObjectLayer, setObjectModel } from './layers/object-layer';
-import { createFloorSpotLayer, createHaloLayer } from './layers/sprite-layers';
+import {
+  countHaloInstances,
+  createFloorSpotLayer,
+  createHaloLayer,
+  setHaloShape,
+} from './layers/sprite-layers';
 import { ThrowNumberLayer } from './layers/throw-number-layer';
 import { TraceLayer } from './layers/trace-layer';
 import {
@@ -67,7 +72,7 @@ export class Stage {
     if (this.pose.objects.length !== objectCount) this.pose = createPose(objectCount);
     this.objects.geometry.instanceCount = objectCount;
     this.floorSpots.geometry.instanceCount = objectCount;
-    this.halos.geometry.instanceCount = objectCount;
+    this.halos.geometry.instanceCount = countHaloInstances(appearance.objectType, objectCount);
 
     const pose = computePose(simulation, beat, this.pose);
     this.rig.applyPose(pose, appearance.objectType);
@@ -90,6 +95,7 @@ export class Stage {
   private applyAppearance(appearance: Appearance): void {
     if (appearance.objectType !== this.appearance?.objectType) {
       setObjectModel(this.objects, appearance.objectType);
+      setHaloShape(this.halos, appearance.objectType);
     }
     writeColorUniforms(this.uniforms, appearance);
     this.throwNumbers.layer.visible = appearance.showsThrowNumbers;

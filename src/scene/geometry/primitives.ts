@@ -3,7 +3,7 @@ import { Vector3, type Vector3Tuple } from 'three';
 import { roundCorners } from './profile';
 import { createRing, listRatios, type Shape } from './shape';
 
-export type TubePoint = [x: number, y: number, z: number, radius: number];
+type TubePoint = [x: number, y: number, z: number, radius: number];
 
 export function createEllipsoid(
   [centerX, centerY, centerZ]: Vector3Tuple,

@@ -21,6 +21,10 @@ const SHADER_HEADER = /* glsl */ `
     return value * value;
   }
 
+  vec3 rotateVector(vec4 rotation, vec3 vector) {
+    return vector + 2.0 * cross(rotation.xyz, cross(rotation.xyz, vector) + rotation.w * vector);
+  }
+
   // Compresses highlights without shifting their hue, then applies the display gamma.
   vec3 encodeColor(vec3 color) {
     const float shoulder = 0.76;

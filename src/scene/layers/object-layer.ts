@@ -16,10 +16,6 @@ const vertexShader = /* glsl */ `
   out vec2 finish;
   out vec4 objectColor;
 
-  vec3 rotateVector(vec4 rotation, vec3 vector) {
-    return vector + 2.0 * cross(rotation.xyz, cross(rotation.xyz, vector) + rotation.w * vector);
-  }
-
   void main() {
     int material = int(materialIndex);
     vec4 rotation = objectRotations[gl_InstanceID];
@@ -48,7 +44,7 @@ const fragmentShader = /* glsl */ `
     vec3 toEye = normalize(eyePosition - worldPosition);
     float facing = square(max(dot(normal, toEye), 0.0));
     float transmission = max(albedo.r, max(albedo.g, albedo.b));
-    vec3 glow = objectColor.rgb * (0.7 + 0.7 * facing) + 0.3 * square(facing);
+    vec3 glow = objectColor.rgb * (0.7 + 0.7 * facing) + 0.4 * square(facing);
     vec3 color = WHITE_BALANCE * shadeSurface(albedo, finish, normal, toEye, vec2(0.9, 1.0));
     color += mix((0.02 + 0.15 * facing) * albedo, transmission * glow, glowRatio);
     color = mix(DIMMED_COLOR * (0.5 + facing) + 0.08 * min(color, 1.0), color, objectColor.a);

@@ -1,5 +1,29 @@
+import { Uniform } from 'three';
+
+import { RING, type ObjectType } from '@/domain/simulation';
+
 import { createLayer, createQuadGeometry, OVERLAY_BLENDING, type Layer } from './layer';
 import type { StageUniforms } from './uniforms';
+import { FULL_TURN } from '../geometry/shape';
+
+const MAX_EMITTER_COUNT = 14;
+const RING_RADIUS = (RING.innerRadius + RING.outerRadius) / 2;
+
+/** The discs that make up a halo: y and z in the space of the object, radius and strength. */
+const HALO_EMITTERS: Record<ObjectType, number[][]> = {
+  ball: [[0, 0, 0.26, 1]],
+  club: [
+    [0.17, 0, 0.2, 0.6],
+    [0.07, 0, 0.25, 0.8],
+    [-0.03, 0, 0.16, 0.45],
+    [-0.12, 0, 0.14, 0.35],
+    [-0.21, 0, 0.14, 0.35],
+  ],
+  ring: Array.from({ length: MAX_EMITTER_COUNT }, (_, index) => {
+    const angle = (FULL_TURN * index) / MAX_EMITTER_COUNT;
+    return [RING_RADIUS * Math.cos(angle), RING_RADIUS * Math.sin(angle), 0.18, 0.3];
+  }),
+};
 
 /** A soft disc of premultiplied `tint`. */
 const fragmentShader = /* glsl */ `
@@ -50,25 +74,37 @@ export function createFloorSpotLayer(uniforms: StageUniforms): Layer {
 
 /** The light that a glowing object scatters in the air. */
 export function createHaloLayer(uniforms: StageUniforms): Layer {
+  const emitters = new Uniform(new Float32Array(4 * MAX_EMITTER_COUNT));
   return createLayer(createQuadGeometry(), {
     ...OVERLAY_BLENDING,
-    uniforms,
+    uniforms: { ...uniforms, emitters },
     depthTest: false,
     fragmentShader,
     vertexShader: /* glsl */ `
       ${VERTEX_DECLARATIONS}
-      const float RADIUS = 0.26;
+      uniform vec4 emitters[${MAX_EMITTER_COUNT}];
 
       void main() {
-        vec4 color = objectColors[gl_InstanceID];
-        vec4 center = viewProjection * vec4(objectPositions[gl_InstanceID], 1.0);
+        int objectIndex = gl_InstanceID % objectCount;
+        vec4 emitter = emitters[gl_InstanceID / objectCount];
+        vec4 color = objectColors[objectIndex];
+        vec3 arm = objectScale * rotateVector(objectRotations[objectIndex], vec3(0.0, emitter.xy));
+        vec4 center = viewProjection * vec4(objectPositions[objectIndex] + arm, 1.0);
         corner = position.xy;
         // Unencoded colour is more saturated, so the sum with the object does not turn white.
-        tint = glowRatio * color.a * vec4(0.95 * color.rgb, 0.25);
+        tint = glowRatio * emitter.w * color.a * vec4(0.95 * color.rgb, 0.25);
         concentration = 20.0;
-        vec2 offset = 2.0 * RADIUS * objectScale * pointsPerMeter * corner / viewSize;
+        vec2 offset = 2.0 * emitter.z * objectScale * pointsPerMeter * corner / viewSize;
         gl_Position = vec4(center.xy / center.w + offset, 0.0, 1.0);
       }
     `,
   });
+}
+
+export function setHaloShape(layer: Layer, objectType: ObjectType): void {
+  layer.material.uniforms.emitters.value.set(HALO_EMITTERS[objectType].flat());
+}
+
+export function countHaloInstances(objectType: ObjectType, objectCount: number): number {
+  return objectCount * HALO_EMITTERS[objectType].length;
 }

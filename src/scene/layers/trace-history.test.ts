@@ -11,12 +11,12 @@ function playBeats(beats, history = new TraceHistory(3, TRACE_BEATS), source = s
   return history;
 }
 
-function readRows({ points, objectCount, rowLength }) {
-  return Array.from(points.subarray(0, 3 * objectCount * rowLength));
+function readRows({ points }) {
+  return Array.from(points);
 }
 
-function readPoint({ points, rowLength }, objectIndex, pointIndex) {
-  const offset = 3 * (objectIndex * rowLength + pointIndex);
+function readPoint({ points, objectCount }, objectIndex, row) {
+  const offset = 3 * (row * objectCount + objectIndex);
   return Array.from(points.subarray(offset, offset + 3));
 }
 
@@ -29,16 +29,14 @@ function matchObjectPosition(objectIndex, beat) {
   return matchApproximately([x, y, z]);
 }
 
-test('a row starts at its object, between two samples too', () => {
-  expect(readPoint(playBeats([3.007]), 1, 0)).toEqual(matchObjectPosition(1, 3.007));
+test('a trace ends at its object, between two samples too', () => {
+  const history = playBeats([3.007]);
+
+  expect(readPoint(history, 1, history.sampleCount)).toEqual(matchObjectPosition(1, 3.007));
 });
 
-test('a row ends where its object was traceBeats earlier', () => {
-  const history = playBeats([3]);
-
-  expect(readPoint(history, 2, history.rowLength - 1)).toEqual(
-    matchObjectPosition(2, 3 - TRACE_BEATS),
-  );
+test('a trace starts where its object was traceBeats earlier', () => {
+  expect(readPoint(playBeats([3]), 2, 1)).toEqual(matchObjectPosition(2, 3 - TRACE_BEATS));
 });
 
 test.each([

@@ -21,15 +21,16 @@ import type { StageUniforms } from './uniforms';
 
 const POINT_ATTRIBUTES = ['previousPoint', 'startPoint', 'endPoint', 'nextPoint'];
 
-// Each instance is one segment of a ribbon that faces the camera.
+// Each instance is one segment of a ribbon that faces the camera. Newer segments are drawn last.
 const vertexShader = /* glsl */ `
-  const float HALF_WIDTH = 0.017;
-  uniform int rowLength;
+  const float HALF_WIDTH = 0.015;
+  const float FEATHER_POINTS = 1.0;
+  uniform int segmentCount; // per object
   uniform float traceLength; // in samples
   uniform float newestSampleAge; // in samples, from 0 to 1
   in vec3 position;
   ${POINT_ATTRIBUTES.map((name) => `in vec3 ${name};`).join('\n')}
-  out vec2 across; // signed distance from the centre line and the half width, in points
+  out float across; // from -1 to 1
   out vec4 tint;
 
   vec2 projectToPoints(vec3 point) {
@@ -39,31 +40,29 @@ const vertexShader = /* glsl */ `
 
   void main() {
     bool isEnd = position.x > 0.0;
-    float pointIndex = float(gl_InstanceID % rowLength) + (isEnd ? 1.0 : 0.0);
-    float life = 1.0 - clamp((pointIndex - 1.0 + newestSampleAge) / traceLength, 0.0, 1.0);
-    vec4 color = objectColors[gl_InstanceID / rowLength];
+    int stepsFromHead = segmentCount - gl_InstanceID / objectCount - (isEnd ? 1 : 0);
+    float life = 1.0 - clamp((float(stepsFromHead - 1) + newestSampleAge) / traceLength, 0.0, 1.0);
+    vec4 color = objectColors[gl_InstanceID % objectCount];
 
     // The newest sample can coincide with the object, so the head looks one sample further.
-    bool looksAhead = isEnd || pointIndex == 0.0;
-    vec2 tangent = projectToPoints(looksAhead ? nextPoint : endPoint);
-    tangent -= projectToPoints(isEnd ? startPoint : previousPoint);
+    vec2 tangent = projectToPoints(isEnd ? nextPoint : endPoint);
+    tangent -= projectToPoints(isEnd && stepsFromHead > 0 ? startPoint : previousPoint);
     vec2 normal = vec2(-tangent.y, tangent.x) / max(length(tangent), 1e-4);
 
     float halfWidth = HALF_WIDTH * sqrt(objectScale) * pointsPerMeter * mix(0.1, 1.0, square(life));
-    float feather = 1.0;
-    across = vec2(life > 0.0 ? position.y * (halfWidth + feather) : 0.0, halfWidth);
+    across = position.y;
     tint = vec4(encodeColor(color.rgb), smoothstep(0.0, 0.75, life) * mix(0.1, 0.88, color.a));
     gl_Position = viewProjection * vec4(isEnd ? endPoint : startPoint, 1.0);
-    gl_Position.xy += 2.0 * across.x * normal / viewSize * gl_Position.w;
+    gl_Position.xy += 2.0 * across * (halfWidth + FEATHER_POINTS) * normal / viewSize * gl_Position.w;
   }
 `;
 
 const fragmentShader = /* glsl */ `
-  in vec2 across;
+  in float across;
   in vec4 tint;
 
   void main() {
-    float edgeRatio = min(abs(across.x) / (across.y + 1.0), 1.0);
+    float edgeRatio = min(abs(across), 1.0);
     float alpha = tint.a * (1.0 - smoothstep(mix(0.35, 0.0, glowRatio), 1.0, edgeRatio));
     vec3 color = tint.rgb + 0.22 * glowRatio * tint.a * square(1.0 - edgeRatio);
     outputColor = vec4(color * alpha, alpha * (1.0 - 0.25 * glowRatio));
@@ -74,7 +73,7 @@ const fragmentShader = /* glsl */ `
 export class TraceLayer {
   readonly layer: Layer;
   private readonly traceUniforms = {
-    rowLength: new Uniform(1),
+    segmentCount: new Uniform(1),
     traceLength: new Uniform(1),
     newestSampleAge: new Uniform(0),
   };
@@ -110,12 +109,14 @@ export class TraceLayer {
     this.buffer = new InstancedInterleavedBuffer(history.points, 3);
     this.buffer.setUsage(DynamicDrawUsage);
     const geometry = createQuadGeometry();
-    geometry.instanceCount = history.objectCount * history.rowLength;
+    const segmentCount = history.sampleCount - 1;
+    geometry.instanceCount = history.objectCount * segmentCount;
     POINT_ATTRIBUTES.forEach((name, index) => {
-      geometry.setAttribute(name, new InterleavedBufferAttribute(this.buffer, 3, 3 * index));
+      const offset = 3 * history.objectCount * index;
+      geometry.setAttribute(name, new InterleavedBufferAttribute(this.buffer, 3, offset));
     });
     replaceGeometry(this.layer, geometry);
-    this.traceUniforms.rowLength.value = history.rowLength;
+    this.traceUniforms.segmentCount.value = segmentCount;
     this.traceUniforms.traceLength.value = history.traceBeats * history.samplesPerBeat;
   }
 }

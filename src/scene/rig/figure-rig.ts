@@ -5,7 +5,7 @@ import { BodyRig } from './body-rig';
 import { GRIPS } from './grips';
 import { createSkeleton, type Skeleton } from './skeleton';
 
-export interface FigureRig {
+interface FigureRig {
   skeleton: Skeleton;
   /** Sets the local transform of every node from `pose` alone. Allocates nothing. */
   applyPose(pose: Pose, objectType: ObjectType): void;
