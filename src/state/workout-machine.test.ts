@@ -73,7 +73,7 @@ it('returns to the measured duration when a shortened workout resumes', () => {
 });
 
 it('saves the details and the shortened duration', async () => {
-  const update = { type: 'UPDATE', changes: { bestRunCatches: 86, notes: ' Windy ' } };
+  const update = { type: 'UPDATE', changes: { bestRunCatches: 86, notes: 'Windy' } };
   await waitUntilSettled(
     runSteps([7200, update, 'END', { type: 'SHORTEN', activeSeconds: 900 }, 'SAVE']),
   );

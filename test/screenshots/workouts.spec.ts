@@ -3,6 +3,7 @@ import { format, subDays } from 'date-fns';
 import { groupByMonth } from '@/domain/workout';
 
 import { captureScreenshot, openApp, test } from '../browser/fixture';
+import { buildFavorite } from '../build-favorite';
 import { buildWorkout } from '../workout-fixtures';
 
 /** Days ago, start time, active seconds and details. */
@@ -31,6 +32,15 @@ const HISTORY = [
   [6, '17:40', 480, { patternNotation: 'db97531db97531db97531db97531' }],
   [400, '17:40', 4510, { patternNotation: '3' }],
 ];
+
+const FAVORITES = [
+  buildFavorite('Tower'),
+  buildFavorite('Finale', { notation: '97531', settings: { objectType: 'ring' } }),
+];
+const RECENTS = ['5', '531'].map((notation) => ({
+  ...buildFavorite(notation, { notation }),
+  viewedAt: '2027-01-01T09:00:00.000Z',
+}));
 
 function buildHistoryRecords() {
   const workouts = HISTORY.map(([ageDays, time, activeSeconds, details]) =>
@@ -86,6 +96,7 @@ test('live workout', { tag: ['@tablet'] }, async ({ page }) => {
   await advanceClock(page, 760);
   await pressButton(page, /^Best run/);
   await page.getByLabel('Catches', { exact: true }).fill('104');
+  await page.getByRole('button', { name: 'Done' }).click({ trial: true });
   await captureScreenshot(page, 'workouts-best-run');
   await pressButton(page, 'Done');
   await captureScreenshot(page, 'workouts-live');
@@ -111,7 +122,7 @@ test('live workout', { tag: ['@tablet'] }, async ({ page }) => {
 test('saved workouts', async ({ page }) => {
   await openApp(page, {
     path: '/workouts',
-    storedRecords: buildHistoryRecords(),
+    storedRecords: { ...buildHistoryRecords(), favorites: FAVORITES, recents: RECENTS },
     configureServices: ({ health, purchase }) => {
       health.status = 'unavailable';
       purchase.ownershipStatus = 'owned';
@@ -135,4 +146,14 @@ test('saved workouts', async ({ page }) => {
   await page.getByRole('radio', { name: '423' }).click();
   await pressButton(page, 'Delete workout');
   await captureScreenshot(page, 'workouts-delete');
+});
+
+test('unreadable month', async ({ page }) => {
+  await openApp(page, {
+    path: '/workouts',
+    storedRecords: buildHistoryRecords(),
+    configureServices: ({ storage }) => storage.setItem('workouts/2020-01', 'not JSON'),
+  });
+  await page.getByText('Some workouts did not load').evaluate((title) => title.scrollIntoView());
+  await captureScreenshot(page, 'workouts-history-failed');
 });

@@ -1,11 +1,10 @@
+import { daysInWeek } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
 import { formatCount } from '@/domain/text';
 import type { ActiveWorkout, Workout, WorkoutPattern } from '@/domain/workout';
-
-const DAYS_PER_WEEK = 7;
 
 export const WORKOUT_STATE_LABELS: Record<ActiveWorkout['state'], string> = {
   running: 'Running',
@@ -40,7 +39,7 @@ function formatDay(day: Date, today: Date): string {
   const ageDays = differenceInCalendarDays(today, day);
   if (ageDays === 0) return 'Today';
   if (ageDays === 1) return 'Yesterday';
-  if (ageDays > 1 && ageDays < DAYS_PER_WEEK) return format(day, 'EEEE');
+  if (ageDays > 1 && ageDays < daysInWeek) return format(day, 'EEEE');
   return format(day, day.getFullYear() === today.getFullYear() ? 'd MMM' : 'd MMM yyyy');
 }
 

@@ -108,7 +108,7 @@ export function completeWorkout(workout: ActiveWorkout): Workout {
     patternNotation: workout.patternNotation,
     patternName: workout.patternName,
     bestRunCatches: workout.bestRunCatches,
-    notes: workout.notes.trim(),
+    notes: workout.notes,
     healthSampleId: null,
     isImported: false,
   };

@@ -2,7 +2,12 @@ import { formatISO } from 'date-fns/formatISO';
 import * as v from 'valibot';
 
 /** A calendar day without a time zone, as `YYYY-MM-DD`. */
-export const LocalDateSchema = v.pipe(v.string(), v.isoDate());
+export const LocalDateSchema = v.pipe(v.string(), v.isoDate(), v.check(isExistingDate));
+
+/** `isoDate` accepts day 31 of every month. */
+function isExistingDate(localDate: string): boolean {
+  return new Date(localDate).getUTCDate() === Number(localDate.slice(-2));
+}
 
 /** Returns the calendar day of `date` in the device's time zone, as `YYYY-MM-DD`. */
 export function formatLocalDate(date: Date): string {

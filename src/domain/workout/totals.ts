@@ -1,9 +1,8 @@
+import { daysInWeek, millisecondsInDay } from 'date-fns/constants';
 import { subDays } from 'date-fns/subDays';
 
 import { formatLocalDate } from './local-date';
 import type { Workout } from './workout';
-
-const DAYS_PER_WEEK = 7;
 
 export interface DayTotals {
   localDate: string;
@@ -29,18 +28,22 @@ export function computeDayTotals(workouts: readonly Workout[], date: Date): DayT
 
 /** Returns the totals of the seven days that end with `today`, oldest first. */
 export function computeWeekTotals(workouts: readonly Workout[], today: Date): DayTotals[] {
-  return Array.from({ length: DAYS_PER_WEEK }, (_, dayIndex) =>
-    computeDayTotals(workouts, subDays(today, DAYS_PER_WEEK - 1 - dayIndex)),
+  return Array.from({ length: daysInWeek }, (_, dayIndex) =>
+    computeDayTotals(workouts, subDays(today, daysInWeek - 1 - dayIndex)),
   );
+}
+
+/** Returns days since 1970. A date without a time parses as UTC, where all days are equally long. */
+function computeDayNumber(localDate: string): number {
+  return Date.parse(localDate) / millisecondsInDay;
 }
 
 /** Counts consecutive days with a workout. A streak that reached yesterday lasts through `today`. */
 export function computeStreakDays(workouts: readonly Workout[], today: Date): number {
-  const activeDates = new Set(workouts.map((workout) => workout.localDate));
-  const lastDay = activeDates.has(formatLocalDate(today)) ? today : subDays(today, 1);
+  const activeDays = new Set(workouts.map(({ localDate }) => computeDayNumber(localDate)));
+  const currentDay = computeDayNumber(formatLocalDate(today));
+  const lastDay = activeDays.has(currentDay) ? currentDay : currentDay - 1;
   let streakDays = 0;
-  while (activeDates.has(formatLocalDate(subDays(lastDay, streakDays)))) {
-    streakDays += 1;
-  }
+  while (activeDays.has(lastDay - streakDays)) streakDays += 1;
   return streakDays;
 }

@@ -62,7 +62,8 @@ export function DetailSheets({
           maxLength: MAX_NOTES_LENGTH,
           multiline: true,
         })}
-        onCommit={(text) => onChange({ notes: text.trim() })}
+        // An input method's uncommitted text can exceed `maxLength` on iOS.
+        onCommit={(text) => onChange({ notes: text.trim().slice(0, MAX_NOTES_LENGTH) })}
         onClose={onClose}
       />
     </>

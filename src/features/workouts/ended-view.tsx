@@ -109,6 +109,7 @@ function ShortenButton({ workout }: WorkoutProps): ReactNode {
 function EndedActions({ workout }: WorkoutProps): ReactNode {
   const { activeWorkout, toasts } = useStores();
   const resumeControl = usePauseControl(workout);
+  const canSave = canSaveWorkout(workout);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
   async function saveWorkout(): Promise<void> {
@@ -116,7 +117,7 @@ function EndedActions({ workout }: WorkoutProps): ReactNode {
       (await activeWorkout.saveWorkout())
         ? { message: 'Workout saved' }
         : {
-            message: 'The workout could not be saved. Free up some space and try again.',
+            message: 'The workout could not be saved. It is still here, so try again.',
             tone: 'error',
           },
     );
@@ -129,14 +130,9 @@ function EndedActions({ workout }: WorkoutProps): ReactNode {
 
   return (
     <ScreenFooter>
-      <Button
-        icon={Check}
-        label="Save"
-        isDisabled={!canSaveWorkout(workout)}
-        onPress={saveWorkout}
-      />
+      <Button icon={Check} label="Save" isDisabled={!canSave} onPress={saveWorkout} />
       <ButtonRow>
-        <Button {...resumeControl} variant="secondary" />
+        <Button {...resumeControl} variant={canSave ? 'secondary' : 'primary'} />
         <Button
           variant="secondary"
           icon={Trash}

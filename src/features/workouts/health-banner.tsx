@@ -36,7 +36,7 @@ export function HealthBanner(): ReactNode {
         <Banner
           icon={HeartPulse}
           title={displayName}
-          message="Count juggling towards your daily exercise goals."
+          message="Count juggling towards your goals."
           action={{ label: 'Connect', onPress: health.managePermission }}
         />
       );

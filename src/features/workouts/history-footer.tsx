@@ -60,8 +60,8 @@ export function HistoryFooter({ workoutCount, visibleCount }: HistoryFooterProps
         <Banner
           icon={CircleAlert}
           tone="error"
-          title="Some workouts did not load"
-          message="They are still on this device."
+          title="History is incomplete"
+          message="Some workouts did not load."
           action={{ label: 'Try again', onPress: workouts.loadAllMonths }}
           style={styles.item}
         />

@@ -100,6 +100,13 @@ function Timer({
 const useStyles = createThemedStyles((colors) => ({
   timer: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
   tiles: { flexDirection: 'row', gap: SPACING.sm },
-  tile: { flex: 1, padding: SPACING.lg, borderRadius: RADII.card, backgroundColor: colors.surface },
-  editIcon: { position: 'absolute', top: SPACING.lg, right: SPACING.lg },
+  tile: {
+    flex: 1,
+    paddingVertical: SPACING.md,
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.xs,
+    borderRadius: RADII.card,
+    backgroundColor: colors.surface,
+  },
+  editIcon: { position: 'absolute', top: SPACING.md, right: SPACING.md },
 }));

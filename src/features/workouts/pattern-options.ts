@@ -1,4 +1,5 @@
 import { type FavoriteDraft, getDraftName, searchFavorites } from '@/domain/favorites';
+import { createLibrarySettings, searchTricks } from '@/domain/library';
 import { parseSiteswap, type SiteswapError, suggestSiteswaps } from '@/domain/siteswap';
 import { NO_PATTERN, type WorkoutPattern } from '@/domain/workout';
 
@@ -7,6 +8,9 @@ import { isSamePattern, toWorkoutPattern } from './workout-pattern';
 /** The sheet is not virtualized; typing reaches the rest. */
 const MAX_RECENT_COUNT = 4;
 const MAX_FAVORITE_COUNT = 20;
+const MAX_TRICK_COUNT = 6;
+
+const BASIC_PATTERNS = [NO_PATTERN, ...['3', '4', '5'].map(createUnnamedPattern)];
 
 interface PatternGroup {
   title: string;
@@ -18,7 +22,7 @@ interface PatternOptions {
   groups: PatternGroup[];
   /** `text` as a siteswap, when it is a valid one. */
   typedPattern: WorkoutPattern | null;
-  /** Why `text` is no siteswap, when it matches no saved pattern either. */
+  /** Why `text` is no siteswap, when it matches no name either. */
   error: SiteswapError | null;
 }
 
@@ -33,6 +37,12 @@ function searchPatterns(
 ): WorkoutPattern[] {
   const namedPatterns = patterns.map((pattern) => ({ ...pattern, name: getDraftName(pattern) }));
   return searchFavorites(namedPatterns, text).slice(0, maxCount).map(toWorkoutPattern);
+}
+
+function searchLibrary(text: string): WorkoutPattern[] {
+  return searchTricks(text)
+    .slice(0, MAX_TRICK_COUNT)
+    .map((trick) => toWorkoutPattern({ ...trick, settings: createLibrarySettings(trick) }));
 }
 
 function removeDuplicates(groups: readonly PatternGroup[]): PatternGroup[] {
@@ -56,7 +66,9 @@ export function findPatternOptions(
     { title: 'Siteswap', patterns: typedPattern ? [typedPattern] : [] },
     { title: 'Recent', patterns: searchPatterns(recents, text, MAX_RECENT_COUNT) },
     { title: 'Favourites', patterns: searchPatterns(favorites, text, MAX_FAVORITE_COUNT) },
-    { title: 'No particular pattern', patterns: text.trim() === '' ? [NO_PATTERN] : [] },
+    text.trim() === ''
+      ? { title: 'Basics', patterns: BASIC_PATTERNS }
+      : { title: 'Library', patterns: searchLibrary(text) },
   ]);
   if (result.ok || groups.length > 0) return { groups, typedPattern, error: null };
 

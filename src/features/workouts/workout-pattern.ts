@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import type { FavoriteDraft } from '@/domain/favorites';
+import { TRICKS } from '@/domain/library';
 import { getCustomName } from '@/domain/sharing';
 import type { PatternSettings } from '@/domain/simulation';
 import { parseSiteswap, type Siteswap } from '@/domain/siteswap';
@@ -24,31 +25,37 @@ export function isSamePattern(first: WorkoutPattern, second: WorkoutPattern): bo
   );
 }
 
+function findSettings(
+  drafts: readonly FavoriteDraft[],
+  pattern: WorkoutPattern,
+): PatternSettings | undefined {
+  return drafts.find(
+    (draft) =>
+      draft.notation === pattern.patternNotation && getCustomName(draft) === pattern.patternName,
+  )?.settings;
+}
+
 /**
- * Returns the pattern with the settings of the matching favorite or recent, else with the user's
- * defaults. Returns `null` without a valid notation.
+ * Returns the pattern with the settings of the matching favorite, recent or library trick, else
+ * with the user's defaults. Returns `null` without a valid notation.
  */
 export function useDrawablePattern(pattern: WorkoutPattern): DrawablePattern | null {
   const { favorites, recents, preferences } = useStores();
-  const { patternNotation } = pattern;
-
-  function findSettings({
-    value,
-  }: {
-    value: readonly FavoriteDraft[];
-  }): PatternSettings | undefined {
-    return value.find((candidate) => isSamePattern(toWorkoutPattern(candidate), pattern))?.settings;
-  }
-  const favoriteSettings = useStore(favorites, findSettings);
-  const recentSettings = useStore(recents, findSettings);
-  const defaults = useStore(preferences, (state) => state.value);
+  const { patternNotation, patternName } = pattern;
+  const favoriteSettings = useStore(favorites, ({ value }) => findSettings(value, pattern));
+  const recentSettings = useStore(recents, ({ value }) => findSettings(value, pattern));
+  const savedSettings = favoriteSettings ?? recentSettings;
+  const defaults = useStore(preferences, ({ value }) => value);
 
   return useMemo(() => {
     const result = parseSiteswap(patternNotation ?? '');
     if (!result.ok) return null;
     const { siteswap } = result;
-    const settings =
-      favoriteSettings ?? recentSettings ?? createInitialSettings(siteswap, defaults);
-    return { siteswap, settings };
-  }, [patternNotation, favoriteSettings, recentSettings, defaults]);
+    if (savedSettings) return { siteswap, settings: savedSettings };
+    const settings = createInitialSettings(siteswap, defaults);
+    const trick = TRICKS.find(
+      ({ notation, name }) => notation === patternNotation && name === patternName,
+    );
+    return { siteswap, settings: trick ? { ...settings, handStyle: trick.handStyle } : settings };
+  }, [patternNotation, patternName, savedSettings, defaults]);
 }

@@ -47,13 +47,12 @@ export function WorkoutsScreen(): ReactNode {
             <SectionHeader variant="largeTitle" title="Workouts" />
             <TodayCard workouts={workouts} today={today} />
             <HealthBanner />
-            {workouts.length > 0 && <SectionHeader title="History" />}
+            <SectionHeader title="History" />
           </View>
         }
         ListFooterComponent={
           <HistoryFooter workoutCount={workouts.length} visibleCount={visibleWorkouts.length} />
         }
-        ListFooterComponentStyle={workouts.length === 0 && styles.emptyFooter}
         maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
         contentContainerStyle={styles.content}
       />
@@ -64,5 +63,4 @@ export function WorkoutsScreen(): ReactNode {
 const styles = StyleSheet.create({
   content: { ...CONTENT_COLUMN_STYLE, paddingBottom: SPACING.xl },
   header: { gap: SPACING.md, paddingTop: SPACING.md, paddingBottom: SPACING.xs },
-  emptyFooter: { paddingTop: SPACING.xl },
 });

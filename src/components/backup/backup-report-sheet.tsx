@@ -1,0 +1,44 @@
+import Check from 'lucide-react-native/icons/check';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '@/theme/metrics';
+import { Button } from '@/ui/button';
+import { Icon } from '@/ui/icon';
+import { Sheet } from '@/ui/sheet';
+import { Text } from '@/ui/text';
+
+import type { BackupReport } from './backup-text';
+
+interface BackupReportSheetProps {
+  report: BackupReport | null;
+  onClose: () => void;
+}
+
+export function BackupReportSheet({ report, onClose }: BackupReportSheetProps): ReactNode {
+  return (
+    <Sheet
+      isOpen={report !== null}
+      title={report?.title}
+      accessory={report?.isError && <Icon icon={CircleAlert} color="error" />}
+      onClose={onClose}
+    >
+      {report?.changes.map((change) => (
+        <View key={change} style={styles.change}>
+          <Icon icon={Check} color="success" size={20} />
+          <Text variant="bodyStrong" style={styles.changeText}>
+            {change}
+          </Text>
+        </View>
+      ))}
+      <Text color="textSecondary">{report?.message}</Text>
+      <Button variant={report?.isError ? 'secondary' : 'primary'} label="OK" onPress={onClose} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  change: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  changeText: { flex: 1 },
+});

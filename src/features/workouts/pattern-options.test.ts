@@ -1,0 +1,32 @@
+import { buildFavorite } from '@test/build-favorite';
+
+import { findPatternOptions } from './pattern-options';
+
+const TOWER = buildFavorite('Tower');
+
+function listOptions(text, favorites = [], recents = []) {
+  return findPatternOptions(text, favorites, recents).groups.flatMap(({ patterns }) => patterns);
+}
+
+it('offers a typed siteswap first, normalized', () => {
+  expect(listOptions('4 4 1', [TOWER])[0]).toEqual({ patternNotation: '441', patternName: null });
+});
+
+it('finds a favorite by name', () => {
+  expect(listOptions('tow', [TOWER])[0]).toEqual({ patternNotation: '441', patternName: 'Tower' });
+});
+
+it('finds a library trick by name', () => {
+  expect(listOptions('mills mess')[0]).toEqual({ patternNotation: '3', patternName: 'Mills Mess' });
+});
+
+it('lists a pattern that is both a favorite and a recent once', () => {
+  const options = listOptions('', [TOWER], [TOWER]);
+
+  expect(options.filter(({ patternName }) => patternName === 'Tower')).toHaveLength(1);
+});
+
+it('reports the notation error only when nothing matches', () => {
+  expect(findPatternOptions('tow', [TOWER], []).error).toBeNull();
+  expect(findPatternOptions('432', [TOWER], []).error).toMatchObject({ code: 'collision' });
+});

@@ -1,0 +1,35 @@
+import { expect, openApp, test } from '../browser/fixture';
+
+test('a workout survives a reload, is saved, and returns from a backup', async ({ page }) => {
+  await openApp(page, { path: '/workouts' });
+  await page.getByRole('button', { name: 'Start' }).click();
+  await page.evaluate(() => (globalThis.devServices.clock.offsetMs += 120_000));
+  await page.getByRole('button', { name: 'Pause', exact: true }).click();
+  await page.reload();
+  await page.getByRole('button', { name: 'End' }).click();
+  await page.getByRole('button', { name: /^Pattern,/ }).click();
+  await page.getByLabel('Siteswap or name').fill('5 3 1');
+  await page.keyboard.press('Enter');
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  const workoutRow = page.getByRole('button', { name: /^531, 2 minutes/ });
+  await expect(workoutRow).toBeVisible();
+
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  const download = page.waitForEvent('download');
+  await page.getByRole('button', { name: /^Export backup/ }).click();
+  const backupPath = await (await download).path();
+
+  await page.getByRole('tab', { name: 'Workouts' }).click();
+  await workoutRow.click();
+  await page.getByRole('button', { name: 'Delete workout' }).click();
+  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+  await expect(page.getByText('No workouts yet')).toBeVisible();
+
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  const fileChooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: /^Import backup/ }).click();
+  await (await fileChooser).setFiles(backupPath);
+  await page.getByRole('button', { name: 'OK' }).click();
+  await page.getByRole('tab', { name: 'Workouts' }).click();
+  await expect(workoutRow).toBeVisible();
+});
