@@ -11,6 +11,8 @@ let isAppMounted = false;
 async function unmountApp() {
   if (!isAppMounted) return;
   isAppMounted = false;
+  // A frame callback that has just mounted registers 1 ms later under fake timers.
+  await advanceTime(1);
   cleanup();
   await jest.runOnlyPendingTimersAsync();
 }
