@@ -137,9 +137,9 @@ describe('clearance', () => {
 });
 
 it('throws the 4s of the box straight up in the normal style', () => {
-  const positions = samplePoses(simulatePattern('(2x,4)*')).map(
+  const xCoordinates = samplePoses(simulatePattern('(2x,4)*')).map(
     ({ objects }) => objects[0].position.x,
   );
 
-  expect(Math.max(...positions) - Math.min(...positions)).toBeLessThan(0.03);
+  expect(Math.max(...xCoordinates) - Math.min(...xCoordinates)).toBeLessThan(0.03);
 });

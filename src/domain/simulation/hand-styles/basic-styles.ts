@@ -6,7 +6,7 @@ const FOUNTAIN_THROW: StyleStep = { catch: [39, 3], release: [20, 0, 0, 5] };
 
 /** Shared by the styles that adapt to any throw value. */
 const ADAPTIVE_OPTIONS = {
-  pass: { release: [19, -6, 0, 55], catch: [19, -6, 0, 45] },
+  pass: { release: [17, -7, 0, 55], catch: [16, -8, 0, 45] },
   rest: [25, -3],
   spreadsByValue: true,
 } as const satisfies Partial<HandStyle>;
@@ -17,9 +17,9 @@ export const NORMAL_STYLE: HandStyle = {
   fits: () => true,
   steps: [INSIDE_THROW],
   sameHandStep: FOUNTAIN_THROW,
-  columnStep: { catch: [32, 3], release: [30] },
+  columnStep: { catch: [30, 3], release: [30] },
   ...ADAPTIVE_OPTIONS,
-  pass: { ...ADAPTIVE_OPTIONS.pass, returnRelease: [29, 3, 0, 15] },
+  pass: { ...ADAPTIVE_OPTIONS.pass, returnRelease: [26, 6, 0, 15] },
 };
 
 /** Styles that move the cascade or fountain without crossing the arms. */
@@ -93,7 +93,7 @@ export const BASIC_STYLES: readonly HandStyle[] = [
     label: 'Statue of Liberty',
     fits: isThreeObjectCascade,
     steps: [
-      { catch: [12, 76, -5], release: [24, 72, 8, 40] },
+      { catch: [12, 72, -5], release: [24, 68, 8, 40] },
       { catch: [6, 0, 8], release: [30, 2, -3, 15] },
     ],
     peakHeight: 42,
