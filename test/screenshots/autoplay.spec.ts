@@ -30,3 +30,14 @@ test('shuffled synchronous results', async ({ page }) => {
   await page.getByRole('button', { name: 'Pause' }).click();
   await captureScreenshot(page, 'autoplay-shuffled');
 });
+
+test('searching', async ({ page }) => {
+  // With this clock, each time slice of the search ends before its first step.
+  await page.addInitScript(() => {
+    let timeMs = 0;
+    performance.now = () => (timeMs += 4);
+  });
+  await openWithQuery(page, '/autoplay', {});
+  await expect(page.getByText('Searching…')).toBeVisible();
+  await captureScreenshot(page, 'autoplay-searching');
+});

@@ -7,6 +7,7 @@ test('query and results', { tag: ['@tablet'] }, async ({ page }) => {
   await captureScreenshot(page, 'generator-idle');
 
   await page.getByRole('button', { name: 'Generate' }).click();
+  await expect(page.getByText('711', { exact: true })).toBeInViewport();
   await captureScreenshot(page, 'generator-results');
   await page.getByRole('button', { name: 'Save 441 to Favourites' }).click();
   await captureScreenshot(page, 'generator-saved');

@@ -3,7 +3,7 @@ import { buildSingleThrowGraph, type CountedNode } from './single-throw-graph';
 import { listSlotActions } from './slot-actions';
 
 /** True when every condition of `query` is expressed by its single-throw graphs. */
-export function isCountable(query: GeneratorQuery): boolean {
+function isCountable(query: GeneratorQuery): boolean {
   return query.maxMultiplexSize === 1 && !query.primeOnly && query.requiredThrows.length === 0;
 }
 

@@ -15,7 +15,7 @@ import type { ResultCount } from '@/domain/generator';
 import type { Simulation } from '@/domain/simulation';
 import { createInitialSettings } from '@/state/initial-settings';
 import { useStores } from '@/state/stores-context';
-import { SPACING } from '@/theme/metrics';
+import { MIN_TOUCH_SIZE, SPACING } from '@/theme/metrics';
 import { IconButton } from '@/ui/icon-button';
 
 import { AutoplayHeader } from './autoplay-header';
@@ -62,7 +62,8 @@ export function AutoplayPlayer({ run, simulation, resultCount }: AutoplayPlayerP
         simulation={simulation}
         clock={playback.clock}
         appearance={{ traceBeats: traceOn ? simulation.settings.traceBeats : 0 }}
-        insets={layout.sceneInsets}
+        // The announcement lies across the bottom of the scene and must not hide the hands.
+        insets={{ ...layout.sceneInsets, bottom: layout.sceneInsets.bottom + MIN_TOUCH_SIZE }}
       />
       <FadeOverlay isOpaque={state.isFadingOut} />
       <ControlsOverlay

@@ -14,7 +14,7 @@ const MAX_HISTORY_LENGTH = 100;
 const PLANNING_BEATS = ANTICIPATION_BEATS + 1;
 
 /** The throws that lead to `nextEntry`, once they are part of the simulation. */
-export interface Transition {
+interface Transition {
   readonly throwValues: readonly number[];
   readonly startBeat: number;
   readonly endBeat: number;
