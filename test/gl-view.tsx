@@ -12,11 +12,16 @@ export class GLView extends Component {
     this.createContext();
   }
 
+  componentWillUnmount() {
+    this.gl.isDestroyed = true;
+  }
+
   /** Android does this again whenever it recreates the surface. */
   createContext = () => {
-    const context = createFakeGlContext();
-    glContexts.push(context);
-    this.props.onContextCreate(context);
+    if (this.gl) this.gl.isDestroyed = true;
+    this.gl = createFakeGlContext();
+    glContexts.push(this.gl);
+    this.props.onContextCreate(this.gl);
   };
 
   render() {

@@ -32,13 +32,14 @@ export function ControlsOverlay({
   const hasControls = mode === 'controls';
   const { left, right, bottom } = layout.sceneInsets;
   const headerRight = layout.hasSidePanel ? layout.sidePanelWidth : right;
+  const paddingTop = Math.max(safeArea.top + SPACING.sm, SPACING.lg);
 
   return (
     <>
       <TransitionView
         isVisible={hasControls}
         onLayout={({ nativeEvent }) => layout.setHeaderHeight(nativeEvent.layout.height)}
-        style={[styles.header, { left, right: headerRight, paddingTop: safeArea.top + SPACING.sm }]}
+        style={[styles.header, { left, right: headerRight, paddingTop }]}
       >
         {header}
       </TransitionView>

@@ -34,7 +34,7 @@ export function NotationStrip({ tokens, simulation, clock }: NotationStripProps)
   );
   const pages = useMemo(() => paginateTokens(tokens, width), [tokens, width]);
   const pageIndex = Math.max(
-    pages.findIndex(({ endIndex }) => (currentIndex ?? 0) < endIndex),
+    pages.findIndex(({ endIndex }) => currentIndex < endIndex),
     0,
   );
   const { startIndex, endIndex } = pages[pageIndex];

@@ -18,11 +18,7 @@ export function SidePanel({ isVisible, width, children }: SidePanelProps): React
   const styles = useStyles();
   const { top, right, bottom } = useSafeAreaInsets();
   return (
-    <TransitionView
-      isVisible={isVisible}
-      offsetX={isVisible ? 0 : width}
-      style={[styles.panel, { width, paddingTop: top }]}
-    >
+    <TransitionView isVisible={isVisible} style={[styles.panel, { width, paddingTop: top }]}>
       <ScrollView
         alwaysBounceVertical={false}
         contentContainerStyle={[styles.content, { paddingRight: right, paddingBottom: bottom }]}

@@ -7,24 +7,19 @@ const TIMING = { duration: 260, easing: Easing.out(Easing.cubic) };
 interface TransitionViewProps extends ViewProps {
   /** A hidden view keeps its layout, but takes no touches and is skipped by screen readers. */
   isVisible: boolean;
-  offsetX?: number;
   offsetY?: number;
 }
 
 /** Eases between opacities and offsets. Touches between its children reach the scene. */
 export function TransitionView({
   isVisible,
-  offsetX = 0,
   offsetY = 0,
   style,
   ...viewProps
 }: TransitionViewProps): ReactNode {
   const animatedStyle = useAnimatedStyle(() => ({
     opacity: withTiming(isVisible ? 1 : 0, TIMING),
-    transform: [
-      { translateX: withTiming(offsetX, TIMING) },
-      { translateY: withTiming(offsetY, TIMING) },
-    ],
+    transform: [{ translateY: withTiming(offsetY, TIMING) }],
   }));
   return (
     <Animated.View

@@ -2,9 +2,10 @@ import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 
 import { FavoriteButton } from '@/components/favorite-button';
-import { describeObjects } from '@/components/pattern-summary';
 import { StageHeader } from '@/components/player/stage-header';
+import { describeObjects } from '@/domain/favorites';
 import type { CurrentPattern } from '@/state/current-pattern-store';
+import type { SharedScene } from '@/state/share-request';
 import { useStores } from '@/state/stores-context';
 import { IconButton } from '@/ui/icon-button';
 
@@ -14,20 +15,21 @@ import type { PatternIdentity } from './use-pattern-identity';
 interface AnimationHeaderProps {
   pattern: CurrentPattern;
   identity: PatternIdentity;
+  sharedScene: SharedScene;
   isCompact: boolean;
-  onShare: () => void;
 }
 
 export function AnimationHeader(props: AnimationHeaderProps): ReactNode {
-  const { pattern, isCompact, onShare } = props;
-  const { draft, trick } = props.identity;
+  const { pattern, sharedScene, isCompact } = props;
+  const { draft, favorite, trick } = props.identity;
   const { notation, isGroundState } = pattern.siteswap;
-  const { currentPattern } = useStores();
+  const { currentPattern, shareSheet } = useStores();
   const title = draft.name ?? notation;
   const objects = describeObjects(draft);
   const state = isGroundState ? 'ground state' : 'excited state';
-  const subtitle = title === notation ? `${objects} · ${state}` : `${notation} · ${objects}`;
-  const isOpenedAsTrick = trick !== undefined && pattern.name === trick.name;
+  const detail = title === notation ? state : `siteswap ${notation}`;
+  const subtitle = isCompact ? objects : `${objects} · ${detail}`;
+  const isOpenedAsTrick = trick !== undefined && pattern.name === trick.name && !favorite;
   return (
     <>
       <StageHeader title={title} subtitle={subtitle}>
@@ -36,10 +38,16 @@ export function AnimationHeader(props: AnimationHeaderProps): ReactNode {
           favoriteId={pattern.favoriteId}
           onFavoriteIdChange={currentPattern.setFavoriteId}
         />
-        <IconButton variant="stage" icon={Share} label="Share" onPress={onShare} />
+        <IconButton
+          variant="stage"
+          icon={Share}
+          label="Share"
+          onPress={() => shareSheet.openSheet({ pattern: draft, scene: sharedScene })}
+        />
       </StageHeader>
       <PatternNotes
         notation={notation}
+        handStyle={pattern.settings.handStyle}
         tip={trick?.tip}
         isTipInitiallyOpen={isOpenedAsTrick && !isCompact}
       />

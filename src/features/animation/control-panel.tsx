@@ -1,6 +1,6 @@
 import StepBack from 'lucide-react-native/icons/step-back';
 import StepForward from 'lucide-react-native/icons/step-forward';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { DiagramPanel } from '@/components/diagram/diagram-panel';
@@ -8,29 +8,25 @@ import { NotationStrip } from '@/components/player/notation-strip';
 import { PlayButton } from '@/components/player/play-button';
 import { SpeedSlider } from '@/components/player/speed-slider';
 import type { Playback } from '@/components/player/use-playback';
-import type { Simulation } from '@/domain/simulation';
-import type { Siteswap } from '@/domain/siteswap';
 import { useStores } from '@/state/stores-context';
 import { SPACING } from '@/theme/metrics';
 import { IconButton } from '@/ui/icon-button';
 
 import { getBeatsPerThrow } from './step-size';
-import { Toolbar } from './toolbar';
+import { Toolbar, type ToolbarProps } from './toolbar';
 
-interface ControlPanelProps {
-  siteswap: Siteswap;
-  simulation: Simulation;
+interface ControlPanelProps extends ToolbarProps {
   /** The object colors as drawn, which the diagram repeats. */
   colors: readonly string[];
   playback: Playback;
   isCompact: boolean;
-  onOpenSettings: () => void;
 }
 
 export function ControlPanel(props: ControlPanelProps): ReactNode {
-  const { siteswap, simulation, colors, playback, isCompact, onOpenSettings } = props;
+  const { colors, playback, isCompact, ...toolbarProps } = props;
+  const { simulation, isDiagramOpen } = toolbarProps;
+  const { siteswap } = simulation;
   const { currentPattern } = useStores();
-  const [isDiagramOpen, setIsDiagramOpen] = useState(false);
   const beatsPerThrow = getBeatsPerThrow(siteswap);
   return (
     <View style={[styles.panel, isCompact && styles.compactPanel]}>
@@ -40,6 +36,7 @@ export function ControlPanel(props: ControlPanelProps): ReactNode {
           simulation={simulation}
           colors={colors}
           beat={playback.clock.beat}
+          onScrubStart={playback.startScrub}
           onChangePattern={currentPattern.changeNotation}
         />
       ) : (
@@ -65,13 +62,7 @@ export function ControlPanel(props: ControlPanelProps): ReactNode {
         <PlayButton isPlaying={playback.isPlaying} onPress={playback.togglePlayback} />
         <SpeedSlider speed={playback.speed} onChange={playback.setSpeed} />
       </View>
-      <Toolbar
-        siteswap={siteswap}
-        settings={simulation.settings}
-        isDiagramOpen={isDiagramOpen}
-        onToggleDiagram={() => setIsDiagramOpen(!isDiagramOpen)}
-        onOpenSettings={onOpenSettings}
-      />
+      <Toolbar {...toolbarProps} />
     </View>
   );
 }

@@ -16,13 +16,19 @@ const MAX_TIP_WIDTH = 440;
 
 interface PatternNotesProps {
   notation: string;
+  handStyle: string;
   tip: string | undefined;
   isTipInitiallyOpen: boolean;
 }
 
 /** The tip of a library trick and the personal best, each only when there is one. */
-export function PatternNotes({ notation, tip, isTipInitiallyOpen }: PatternNotesProps): ReactNode {
-  const bestCatchCount = usePersonalBest(notation);
+export function PatternNotes({
+  notation,
+  handStyle,
+  tip,
+  isTipInitiallyOpen,
+}: PatternNotesProps): ReactNode {
+  const bestCatchCount = usePersonalBest(notation, handStyle);
   const [isTipOpen, setIsTipOpen] = useState(isTipInitiallyOpen);
   return (
     <>
@@ -39,7 +45,7 @@ export function PatternNotes({ notation, tip, isTipInitiallyOpen }: PatternNotes
           </Text>
         </Touchable>
       )}
-      <View style={styles.corners}>
+      <View style={[styles.row, bestCatchCount === null && styles.overlappingRow]}>
         {tip !== undefined && !isTipOpen && (
           <IconButton
             variant="plain"
@@ -84,12 +90,14 @@ const styles = StyleSheet.create({
     backgroundColor: STAGE_COLORS.control,
   },
   tipText: { flex: 1 },
-  // No throw reaches the corners, so this row takes no height from the pattern.
-  corners: {
-    height: MIN_TOUCH_SIZE,
-    marginBottom: -MIN_TOUCH_SIZE,
+  row: { flexDirection: 'row', alignItems: 'flex-start', pointerEvents: 'box-none' },
+  // No throw reaches the corner, so the tip button alone takes no height from the pattern.
+  overlappingRow: { height: MIN_TOUCH_SIZE, marginBottom: -MIN_TOUCH_SIZE },
+  best: {
+    marginLeft: 'auto',
+    marginTop: SPACING.md,
     flexDirection: 'row',
-    pointerEvents: 'box-none',
+    alignItems: 'center',
+    gap: SPACING.xs + 2,
   },
-  best: { marginLeft: 'auto', flexDirection: 'row', alignItems: 'center', gap: SPACING.xs + 2 },
 });

@@ -1,72 +1,55 @@
 import { type ReactNode, useMemo, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { View } from 'react-native';
 
 import { ControlsOverlay } from '@/components/player/controls-overlay';
 import { StageScreen } from '@/components/player/stage-screen';
 import { usePlayback } from '@/components/player/use-playback';
 import { useScreenMode } from '@/components/player/use-screen-mode';
 import { useStageLayout } from '@/components/player/use-stage-layout';
-import { SceneView, type SceneViewHandle } from '@/components/scene-view/scene-view';
+import type { SceneViewHandle } from '@/components/scene-view/scene-view';
 import { useTakeSnapshot } from '@/components/use-take-snapshot';
 import { createSimulation } from '@/domain/simulation';
 import type { CurrentPattern } from '@/state/current-pattern-store';
-import { useStores } from '@/state/stores-context';
 
 import { AnimationHeader } from './animation-header';
+import { AnimationScene } from './animation-scene';
 import { ControlPanel } from './control-panel';
 import { PatternSettingsSheet } from './pattern-settings-sheet';
 import { StageButtons } from './stage-buttons';
 import { usePatternIdentity } from './use-pattern-identity';
 import { useSceneRecording } from './use-scene-recording';
-import { DEFAULT_VIEW_OPTIONS, getViewAppearance, type ViewOptions } from './view-options';
+import { useViewOptions } from './use-view-options';
 import { ViewOptionsSheet } from './view-options-sheet';
 
 export function PatternPlayer({ pattern }: { pattern: CurrentPattern }): ReactNode {
   const { siteswap, settings } = pattern;
-  const { shareSheet } = useStores();
   const sceneRef = useRef<SceneViewHandle>(null);
   const captureRef = useRef<View>(null);
   const [mode, setMode] = useScreenMode();
-  const [viewOptions, setViewOptions] = useState(DEFAULT_VIEW_OPTIONS);
+  const [isDiagramOpen, setIsDiagramOpen] = useState(false);
   const layout = useStageLayout(mode);
   const identity = usePatternIdentity(pattern);
+  const view = useViewOptions(pattern, sceneRef);
   const simulation = useMemo(() => createSimulation(siteswap, settings), [siteswap, settings]);
-  const appearance = useMemo(() => getViewAppearance(pattern, viewOptions), [pattern, viewOptions]);
   const { isRecording, startRecording } = useSceneRecording(sceneRef);
   const playback = usePlayback(simulation, { isSuspended: isRecording });
   const takeSnapshot = useTakeSnapshot(captureRef, siteswap.notation);
-  const { right, bottom } = layout.panelInsets;
-
-  function openShareSheet(): void {
-    const scene = { speed: playback.speed, takeSnapshot, startRecording };
-    shareSheet.openSheet({ pattern: identity.draft, scene });
-  }
-
-  function changeViewOptions(changes: Partial<ViewOptions>): void {
-    setViewOptions((options) => ({ ...options, ...changes }));
-    // Choosing the current view again undoes a drag or pinch.
-    if (changes.cameraView) sceneRef.current?.resetCamera();
-  }
+  // A visible ladder diagram takes the scrubber's role.
+  const hasScrubber =
+    !playback.isPlaying && (mode === 'fullScreen' || (mode === 'controls' && !isDiagramOpen));
+  const sheetProps = { layout, pattern, view, onClose: () => setMode('controls') };
 
   return (
     <StageScreen isStatusBarHidden={mode === 'fullScreen'}>
-      {/* A snapshot is cropped to this view; the scene extends under the panel at a constant size. */}
-      <View
-        ref={captureRef}
-        collapsable={false}
-        style={[StyleSheet.absoluteFill, { right, bottom }]}
-      >
-        <SceneView
-          ref={sceneRef}
-          label={`Juggler throwing ${siteswap.notation}`}
-          simulation={simulation}
-          clock={playback.clock}
-          appearance={appearance}
-          cameraView={viewOptions.cameraView}
-          insets={layout.sceneInsets}
-          style={[StyleSheet.absoluteFill, { right: -right, bottom: -bottom }]}
-        />
-      </View>
+      <AnimationScene
+        sceneRef={sceneRef}
+        captureRef={captureRef}
+        simulation={simulation}
+        clock={playback.clock}
+        view={view}
+        layout={layout}
+        hasScrubber={hasScrubber}
+      />
       <ControlsOverlay
         mode={mode}
         layout={layout}
@@ -74,14 +57,15 @@ export function PatternPlayer({ pattern }: { pattern: CurrentPattern }): ReactNo
           <AnimationHeader
             pattern={pattern}
             identity={identity}
+            sharedScene={{ speed: playback.speed, takeSnapshot, startRecording }}
             isCompact={layout.isCompact}
-            onShare={openShareSheet}
           />
         }
         buttons={
           <StageButtons
             siteswap={siteswap}
             playback={playback}
+            hasScrubber={hasScrubber}
             mode={mode}
             onModeChange={setMode}
             onSnapshot={takeSnapshot}
@@ -89,32 +73,22 @@ export function PatternPlayer({ pattern }: { pattern: CurrentPattern }): ReactNo
         }
         panel={
           <ControlPanel
-            siteswap={siteswap}
             simulation={simulation}
-            colors={appearance.colors}
+            colors={view.appearance.colors}
             playback={playback}
-            isCompact={layout.isCompact}
+            isCompact={layout.isCompact && !layout.hasSidePanel}
+            isDiagramOpen={isDiagramOpen}
+            onToggleDiagram={() => setIsDiagramOpen(!isDiagramOpen)}
             onOpenSettings={() => setMode('settings')}
           />
         }
       />
       <PatternSettingsSheet
+        {...sheetProps}
         isOpen={mode === 'settings'}
-        layout={layout}
-        pattern={pattern}
         favorite={identity.favorite}
-        onColorChange={() => changeViewOptions({ isColoredByOrbit: false })}
-        onClose={() => setMode('controls')}
       />
-      <ViewOptionsSheet
-        isOpen={mode === 'viewOptions'}
-        layout={layout}
-        settings={settings}
-        appearance={appearance}
-        options={viewOptions}
-        onChange={changeViewOptions}
-        onClose={() => setMode('controls')}
-      />
+      <ViewOptionsSheet {...sheetProps} isOpen={mode === 'viewOptions'} />
     </StageScreen>
   );
 }

@@ -3,8 +3,9 @@ import type { ReactNode } from 'react';
 import { ObjectTypeControl } from '@/components/object-type-control';
 import { StageSheet, type StageSheetProps } from '@/components/player/stage-sheet';
 import type { Favorite } from '@/domain/favorites';
-import { createDefaultSettings, type PatternSettings } from '@/domain/simulation';
+import type { PatternSettings } from '@/domain/simulation';
 import type { CurrentPattern } from '@/state/current-pattern-store';
+import { createInitialSettings } from '@/state/initial-settings';
 import { useStores } from '@/state/stores-context';
 import { Button } from '@/ui/button';
 import { SegmentedControl } from '@/ui/segmented-control';
@@ -14,6 +15,7 @@ import { FieldRow } from './field-row';
 import { HandStyleField } from './hand-style-field';
 import { SettingSliders } from './setting-sliders';
 import { useSettingsUndo } from './use-settings-undo';
+import type { ViewState } from './use-view-options';
 
 const LIGHTING_OPTIONS = [
   { value: 'stage', label: 'Stage' },
@@ -24,11 +26,11 @@ interface PatternSettingsSheetProps extends StageSheetProps {
   pattern: CurrentPattern;
   /** The open favorite, to which the changes are saved. */
   favorite: Favorite | undefined;
-  onColorChange: () => void;
+  view: ViewState;
 }
 
 export function PatternSettingsSheet(props: PatternSettingsSheetProps): ReactNode {
-  const { pattern, favorite, onColorChange, ...sheetProps } = props;
+  const { pattern, favorite, view, ...sheetProps } = props;
   const { siteswap, settings } = pattern;
   const { currentPattern, preferences } = useStores();
   const { changeSettings } = currentPattern;
@@ -36,21 +38,15 @@ export function PatternSettingsSheet(props: PatternSettingsSheetProps): ReactNod
 
   function changeColors(colors: PatternSettings['colors']): void {
     changeSettings({ colors });
-    onColorChange();
+    // Orbit colors would hide the change.
+    view.changeOptions({ isColoredByOrbit: false });
   }
 
   /** Keeps the settings that have their controls outside this sheet. */
   function resetSettings(): void {
     const { traceOn, soundOn, hapticOn, startHand } = settings;
-    const { objectType } = preferences.getState().value;
-    changeSettings({
-      ...createDefaultSettings(siteswap),
-      objectType,
-      traceOn,
-      soundOn,
-      hapticOn,
-      startHand,
-    });
+    const initialSettings = createInitialSettings(siteswap, preferences.getState().value);
+    changeSettings({ ...initialSettings, traceOn, soundOn, hapticOn, startHand });
   }
 
   return (

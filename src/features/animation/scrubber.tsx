@@ -1,10 +1,10 @@
-import { type ReactNode, useMemo } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { FadeIn, useAnimatedStyle } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
 
 import type { Playback } from '@/components/player/use-playback';
+import { useScrubGesture } from '@/components/player/use-scrub-gesture';
 import { STAGE_COLORS } from '@/theme/colors';
 import { MIN_TOUCH_SIZE, RADII } from '@/theme/metrics';
 import { createThemedStyles } from '@/ui/theme';
@@ -32,15 +32,7 @@ export function Scrubber({ playback, beatsPerThrow }: ScrubberProps): ReactNode 
   const { startScrub, stepBy } = playback;
   const { beat } = playback.clock;
 
-  const drag = useMemo(
-    () =>
-      Gesture.Pan()
-        .withTestId('scrub')
-        .minDistance(1)
-        .onStart(() => scheduleOnRN(startScrub))
-        .onChange(({ changeX }) => beat.set(beat.get() - changeX / BEAT_WIDTH)),
-    [beat, startScrub],
-  );
+  const drag = useScrubGesture(beat, BEAT_WIDTH, startScrub);
   const rulerStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: (Math.floor(beat.get()) - beat.get()) * BEAT_WIDTH }],
   }));

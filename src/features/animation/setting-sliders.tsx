@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { type PatternSettings, SETTING_RANGES } from '@/domain/simulation';
 import { formatCount } from '@/domain/text';
+import { SPACING } from '@/theme/metrics';
 import { Slider } from '@/ui/slider';
+
+const MIN_COLUMN_WIDTH = 160;
 
 interface SettingSlidersProps {
   settings: PatternSettings;
@@ -13,20 +16,24 @@ interface SettingSlidersProps {
 export function SettingSliders({ settings, onChange }: SettingSlidersProps): ReactNode {
   return (
     <View>
-      <Slider
-        label="Throw height"
-        valueText={`${settings.heightFactor.toFixed(2)}×`}
-        value={settings.heightFactor}
-        range={SETTING_RANGES.heightFactor}
-        onChange={(heightFactor) => onChange({ heightFactor })}
-      />
-      <Slider
-        label="Dwell"
-        valueText={settings.dwellRatio.toFixed(2)}
-        value={settings.dwellRatio}
-        range={SETTING_RANGES.dwellRatio}
-        onChange={(dwellRatio) => onChange({ dwellRatio })}
-      />
+      <View style={styles.columns}>
+        <Slider
+          label="Throw height"
+          valueText={`${settings.heightFactor.toFixed(2)}×`}
+          value={settings.heightFactor}
+          range={SETTING_RANGES.heightFactor}
+          onChange={(heightFactor) => onChange({ heightFactor })}
+          style={styles.column}
+        />
+        <Slider
+          label="Dwell"
+          valueText={settings.dwellRatio.toFixed(2)}
+          value={settings.dwellRatio}
+          range={SETTING_RANGES.dwellRatio}
+          onChange={(dwellRatio) => onChange({ dwellRatio })}
+          style={styles.column}
+        />
+      </View>
       <Slider
         label="Tempo"
         valueText={`${settings.bpm} bpm`}
@@ -45,3 +52,13 @@ export function SettingSliders({ settings, onChange }: SettingSlidersProps): Rea
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  columns: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    columnGap: SPACING.xl,
+  },
+  column: { flexGrow: 1, flexBasis: MIN_COLUMN_WIDTH },
+});

@@ -20,6 +20,7 @@ const SNAPSHOT_ACTIONS = [{ name: 'snapshot', label: 'Take a snapshot' }];
 interface StageButtonsProps {
   siteswap: Siteswap;
   playback: Playback;
+  hasScrubber: boolean;
   mode: ScreenMode;
   onModeChange: (mode: ScreenMode) => void;
   onSnapshot: () => void;
@@ -28,6 +29,7 @@ interface StageButtonsProps {
 export function StageButtons({
   siteswap,
   playback,
+  hasScrubber,
   mode,
   onModeChange,
   onSnapshot,
@@ -51,7 +53,7 @@ export function StageButtons({
           onPress={() => onModeChange('viewOptions')}
         />
       )}
-      {!isPlaying && <Scrubber playback={playback} beatsPerThrow={getBeatsPerThrow(siteswap)} />}
+      {hasScrubber && <Scrubber playback={playback} beatsPerThrow={getBeatsPerThrow(siteswap)} />}
       <IconButton
         variant="stage"
         icon={isFullScreen ? Minimize2 : Maximize2}

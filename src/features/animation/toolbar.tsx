@@ -6,22 +6,21 @@ import Waypoints from 'lucide-react-native/icons/waypoints';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { createDefaultSettings, type PatternSettings } from '@/domain/simulation';
-import type { Siteswap } from '@/domain/siteswap';
+import { createDefaultSettings, type Simulation } from '@/domain/simulation';
 import { useStores } from '@/state/stores-context';
 
 import { ToolButton } from './tool-button';
 
-interface ToolbarProps {
-  siteswap: Siteswap;
-  settings: PatternSettings;
+export interface ToolbarProps {
+  simulation: Simulation;
   isDiagramOpen: boolean;
   onToggleDiagram: () => void;
   onOpenSettings: () => void;
 }
 
 export function Toolbar(props: ToolbarProps): ReactNode {
-  const { siteswap, settings, isDiagramOpen, onToggleDiagram, onOpenSettings } = props;
+  const { simulation, isDiagramOpen, onToggleDiagram, onOpenSettings } = props;
+  const { siteswap, settings } = simulation;
   const { soundOn, hapticOn } = settings;
   const { changeSettings } = useStores().currentPattern;
   const hasTrace = settings.traceOn && settings.traceBeats > 0;

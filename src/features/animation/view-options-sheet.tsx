@@ -2,15 +2,15 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { StageSheet, type StageSheetProps } from '@/components/player/stage-sheet';
-import type { PatternSettings } from '@/domain/simulation';
 import { getDefaultCameraView } from '@/scene';
+import type { CurrentPattern } from '@/state/current-pattern-store';
 import { useStores } from '@/state/stores-context';
 import { SegmentedControl } from '@/ui/segmented-control';
 import { SwitchRow } from '@/ui/switch-row';
 import { Text } from '@/ui/text';
 
 import { ObjectPicker } from './object-picker';
-import type { ViewAppearance, ViewOptions } from './view-options';
+import type { ViewState } from './use-view-options';
 
 const CAMERA_VIEW_OPTIONS = [
   { value: 'front', label: 'Front' },
@@ -20,14 +20,14 @@ const CAMERA_VIEW_OPTIONS = [
 ] as const;
 
 interface ViewOptionsSheetProps extends StageSheetProps {
-  settings: PatternSettings;
-  appearance: ViewAppearance;
-  options: ViewOptions;
-  onChange: (changes: Partial<ViewOptions>) => void;
+  pattern: CurrentPattern;
+  view: ViewState;
 }
 
 export function ViewOptionsSheet(props: ViewOptionsSheetProps): ReactNode {
-  const { settings, appearance, options, onChange, ...sheetProps } = props;
+  const { pattern, view, ...sheetProps } = props;
+  const { settings } = pattern;
+  const { appearance, options, changeOptions } = view;
   const { changeSettings } = useStores().currentPattern;
   return (
     <StageSheet {...sheetProps} title="View">
@@ -35,18 +35,18 @@ export function ViewOptionsSheet(props: ViewOptionsSheetProps): ReactNode {
         label="Point of view"
         options={CAMERA_VIEW_OPTIONS}
         value={options.cameraView ?? getDefaultCameraView(settings.objectType)}
-        onChange={(cameraView) => onChange({ cameraView })}
+        onChange={(cameraView) => changeOptions({ cameraView })}
       />
       <View>
         <SwitchRow
           label="Throw numbers"
           value={options.showsThrowNumbers}
-          onChange={(showsThrowNumbers) => onChange({ showsThrowNumbers })}
+          onChange={(showsThrowNumbers) => changeOptions({ showsThrowNumbers })}
         />
         <SwitchRow
           label="Colour by orbit"
           value={options.isColoredByOrbit}
-          onChange={(isColoredByOrbit) => onChange({ isColoredByOrbit })}
+          onChange={(isColoredByOrbit) => changeOptions({ isColoredByOrbit })}
         />
         <SwitchRow
           label="Start with the left hand"
@@ -57,11 +57,11 @@ export function ViewOptionsSheet(props: ViewOptionsSheetProps): ReactNode {
           label="Follow one"
           colors={appearance.colors}
           selectedIndex={appearance.followedObjectIndex}
-          onSelect={(followedObjectIndex) => onChange({ followedObjectIndex })}
+          onSelect={(followedObjectIndex) => changeOptions({ followedObjectIndex })}
         />
       </View>
       <Text variant="caption" color="textSecondary">
-        On the juggler: drag to turn, pinch to zoom, double-tap to reset.
+        Drag to turn, pinch to zoom, double-tap to reset.
       </Text>
     </StageSheet>
   );

@@ -1,0 +1,38 @@
+import { cleanup, renderHook } from '@testing-library/react-native';
+
+import { useBeatClock } from './use-beat-clock';
+
+async function startClock(beatsPerSecond) {
+  const useClockSpy = jest.fn(useBeatClock);
+  const clock = renderHook(() => useClockSpy()).result.current;
+  clock.setRate(beatsPerSecond);
+  clock.start();
+  await jest.advanceTimersByTimeAsync(1000);
+  return { clock, useClockSpy };
+}
+
+beforeAll(() => jest.useFakeTimers());
+afterEach(() => {
+  cleanup();
+  jest.runOnlyPendingTimers();
+});
+
+test('advances at its rate', async () => {
+  const { clock } = await startClock(3);
+  const startBeat = clock.getBeat();
+  await jest.advanceTimersByTimeAsync(2000);
+  expect(clock.getBeat() - startBeat).toBeCloseTo(6, 1);
+});
+
+test('runs without rendering again', async () => {
+  const { useClockSpy } = await startClock(3);
+  expect(useClockSpy).toHaveBeenCalledTimes(1);
+});
+
+test('continues from a seek', async () => {
+  const { clock } = await startClock(3);
+  clock.seek(100);
+  expect(clock.getBeat()).toBe(100);
+  await jest.advanceTimersByTimeAsync(1000);
+  expect(clock.getBeat()).toBeCloseTo(103, 1);
+});

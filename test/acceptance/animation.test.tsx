@@ -1,0 +1,24 @@
+import { screen } from '@testing-library/react-native';
+
+import { moveSlider, openAnimation, waitForFrames } from '../animation-flows';
+import { glContexts } from '../gl-view';
+import { pressControl } from '../render-app';
+
+const QUARTER_SPEED_STOP_INDEX = 3;
+
+test('acceptance 4: 531 slows to 0.25× and gains trails without a restart', async () => {
+  const { scene } = await openAnimation('531');
+  const fullSpeedRate = await scene.measureBeatsPerSecond();
+  expect(scene.getAppearance().traceBeats).toBe(0);
+
+  await moveSlider('Speed', QUARTER_SPEED_STOP_INDEX);
+  await pressControl('Trace', 'switch');
+  await waitForFrames();
+
+  expect(screen.getByText('0.25×')).toBeOnTheScreen();
+  expect((await scene.measureBeatsPerSecond()) / fullSpeedRate).toBeCloseTo(0.25, 1);
+  expect(scene.getAppearance().traceBeats).toBe(4);
+  const drawnBeats = scene.getRenderer().renderFrame.mock.calls.map(([beat]) => beat);
+  expect(drawnBeats).toEqual(drawnBeats.toSorted((first, second) => first - second));
+  expect(glContexts).toHaveLength(1);
+});

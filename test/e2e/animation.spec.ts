@@ -1,0 +1,56 @@
+import { expect, openApp, test } from '../browser/fixture';
+import { dragWithoutRelease } from '../browser/gestures';
+
+/** Shows the scene and no control, on both Patterns and Animation. */
+const SCENE_REGION = { x: 70, y: 160, width: 250, height: 130 };
+
+function capturePixels(page) {
+  return page.screenshot({ clip: SCENE_REGION });
+}
+
+/** Waits until two captures a few frames apart are equal, and returns that picture. */
+async function waitForStill(page) {
+  let pixels;
+  await expect(async () => {
+    pixels = await capturePixels(page);
+    await page.waitForTimeout(300);
+    expect(pixels.equals(await capturePixels(page))).toBe(true);
+  }).toPass();
+  return pixels;
+}
+
+async function expectRedraw(page, performAction) {
+  const pixels = await waitForStill(page);
+  await performAction();
+  await expect.poll(async () => pixels.equals(await capturePixels(page))).toBe(false);
+}
+
+async function dragHorizontally(locator) {
+  await dragWithoutRelease(locator, { deltaX: -50 });
+  await locator.page().mouse.up();
+}
+
+test('a paused pattern redraws for a scrub, a camera drag and a setting', async ({ page }) => {
+  await openApp(page);
+  await page.getByRole('textbox', { name: 'Siteswap' }).fill('531');
+  await page.getByRole('button', { name: 'Animate' }).click();
+  await page.getByRole('switch', { name: 'Sound' }).click();
+  await expect(page.getByTestId('current-throw')).toHaveText('1');
+  await page.getByRole('button', { name: 'Pause' }).click();
+
+  await expectRedraw(page, () => dragHorizontally(page.getByLabel('Position in the pattern')));
+  await expectRedraw(page, () => dragHorizontally(page.getByLabel('Juggler throwing 531')));
+  await expectRedraw(page, () => page.getByRole('switch', { name: 'Trace' }).click());
+
+  await page.getByRole('button', { name: 'Pattern settings' }).click();
+  await page.getByRole('radio', { name: 'Clubs' }).click();
+  await page.getByRole('button', { name: 'Close sheet' }).click({ position: { x: 22, y: 22 } });
+  await expect(page.getByText('3 clubs · ground state')).toBeVisible();
+});
+
+test('the preview is a still under reduced motion', async ({ page }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await openApp(page);
+  await page.locator('canvas').waitFor();
+  await expectRedraw(page, () => page.getByRole('textbox', { name: 'Siteswap' }).fill('5'));
+});

@@ -1,0 +1,87 @@
+import { captureScreenshot, expect, openApp, test } from '../browser/fixture';
+import { buildFavorite } from '../build-favorite';
+import { buildWorkout } from '../workout-fixtures';
+
+const PERSONAL_BEST = buildWorkout('2026-03-01T10:00', {
+  patternNotation: '3',
+  handStyle: 'mills-mess',
+  bestRunCatches: 86,
+});
+
+/** Opens the pattern from the recents, where a library trick keeps its name and tip. */
+async function openPattern(page, name, pattern) {
+  const recent = { ...buildFavorite(name, pattern), viewedAt: '2027-01-01T09:00:00.000Z' };
+  await openApp(page, {
+    storedRecords: { recents: [recent], 'workouts/2026-03': [PERSONAL_BEST] },
+    configureServices: ({ purchase }) => (purchase.ownershipStatus = 'owned'),
+  });
+  await page.getByText(name, { exact: true }).last().click();
+  await expect(page.getByRole('button', { name: 'Pause' })).toBeVisible();
+}
+
+function pressControl(page, name, role = 'button') {
+  return page.getByRole(role, { name, exact: true }).click();
+}
+
+function closeSheet(page) {
+  return page.getByRole('button', { name: 'Close sheet' }).click({ position: { x: 22, y: 22 } });
+}
+
+test('animation', { tag: ['@tablet', '@landscape'] }, async ({ page }) => {
+  await openPattern(page, '531', { notation: '531', settings: { traceOn: true } });
+  await captureScreenshot(page, 'animation-playing');
+  await pressControl(page, 'Pause');
+  await captureScreenshot(page, 'animation-paused');
+
+  await pressControl(page, 'View options');
+  await pressControl(page, 'Throw numbers', 'switch');
+  await pressControl(page, 'Object 1, Red', 'radio');
+  await captureScreenshot(page, 'animation-view-options');
+  await pressControl(page, 'Object 1, Red', 'radio');
+  await closeSheet(page);
+
+  await pressControl(page, 'Diagram', 'switch');
+  await captureScreenshot(page, 'animation-diagram');
+  await pressControl(page, 'Diagram', 'switch');
+
+  await pressControl(page, 'Pattern settings');
+  await pressControl(page, 'Clubs', 'radio');
+  await captureScreenshot(page, 'animation-settings');
+  await pressControl(page, 'Object 2, Yellow', 'radio');
+  await pressControl(page, 'Purple', 'radio');
+  await captureScreenshot(page, 'animation-settings-colors');
+  await pressControl(page, 'Glow', 'radio');
+  await pressControl(page, 'Reverse cascade', 'radio');
+  await captureScreenshot(page, 'animation-settings-hand-style');
+  await closeSheet(page);
+
+  await pressControl(page, 'Maximise');
+  await captureScreenshot(page, 'animation-full-screen');
+});
+
+test('library trick with a personal best', async ({ page }) => {
+  await openPattern(page, 'Mills Mess', { notation: '3', settings: { handStyle: 'mills-mess' } });
+  await captureScreenshot(page, 'animation-trick');
+
+  await pressControl(page, 'View options');
+  await pressControl(page, 'Juggler', 'radio');
+  await closeSheet(page);
+  await captureScreenshot(page, 'animation-juggler-view');
+
+  await page.evaluate(() => {
+    console.error = () => {};
+    WebGL2RenderingContext.prototype.useProgram = () => {
+      throw new Error('Simulated GL failure');
+    };
+  });
+  await captureScreenshot(page, 'animation-draw-failure');
+});
+
+test('long synchronous pattern with many objects', async ({ page }) => {
+  const notation = '(e,e)(c,c)(a,a)(8,8)(6,6)(ax,ax)';
+  await openPattern(page, 'The finale of the Friday class show', { notation });
+  await pressControl(page, 'Pause');
+  await captureScreenshot(page, 'animation-long-pattern');
+  await pressControl(page, 'Pattern settings');
+  await captureScreenshot(page, 'animation-settings-many-objects');
+});
