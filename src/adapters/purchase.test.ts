@@ -1,17 +1,21 @@
 import { EventEmitter } from 'node:events';
+import { setImmediate } from 'node:timers/promises';
 
 import { Platform } from 'react-native';
 
 import { createPurchaseService } from './purchase';
 
 // Only the native module is replaced, so expo-iap's own validation and de-duplication run.
-const nativeModule = {};
-beforeAll(() => {
-  const core = require('expo-modules-core');
-  const { requireNativeModule } = core;
-  core.requireNativeModule = (name) =>
-    name === 'ExpoIap' ? nativeModule : requireNativeModule(name);
+jest.mock('expo-iap/build/ExpoIapModule', () => {
+  const module = {};
+  return {
+    __esModule: true,
+    default: module,
+    getNativeModule: () => module,
+    NATIVE_ERROR_CODES: {},
+  };
 });
+const nativeModule = jest.requireMock('expo-iap/build/ExpoIapModule').default;
 
 const isIos = Platform.OS === 'ios';
 const OWNED = { status: 'owned', purchasedAt: '2026-03-14T12:00:00.000Z' };
@@ -171,25 +175,35 @@ describe('purchaseProduct', () => {
 });
 
 describe('subscribeToOwnership', () => {
-  function collectReports(purchase) {
+  async function collectReports(purchase) {
     const reports = [];
     service.subscribeToOwnership((ownership) => reports.push(ownership));
     events.emit('purchase-updated', purchase);
+    await setImmediate();
     return reports;
   }
 
-  test('reports a purchase that no call is waiting for', () => {
-    expect(collectReports(createPurchase())).toEqual([OWNED]);
+  test('reports a purchase that no call is waiting for', async () => {
+    expect(await collectReports(createPurchase())).toEqual([OWNED]);
   });
 
-  test('reports a transaction with a revocation date as revoked', () => {
-    expect(collectReports(createPurchase({ revocationDateIOS: 1 }))).toEqual([
-      { status: 'revoked' },
+  test('reports a refund as the store confirms it', async () => {
+    const refundedPurchase = createPurchase({ revocationDateIOS: 1 });
+    nativeModule.latestTransactionIOS.mockResolvedValue(refundedPurchase);
+
+    expect(await collectReports(refundedPurchase)).toEqual([
+      { status: isIos ? 'revoked' : 'absent' },
     ]);
   });
 
-  test('ignores another product', () => {
-    expect(collectReports(createPurchase({ productId: 'other' }))).toEqual([]);
+  test('keeps a newer purchase when the refund of an older one is delivered', async () => {
+    nativeModule.getAvailableItems.mockResolvedValue([createPurchase()]);
+
+    expect(await collectReports(createPurchase({ revocationDateIOS: 1 }))).toEqual([OWNED]);
+  });
+
+  test('ignores another product', async () => {
+    expect(await collectReports(createPurchase({ productId: 'other' }))).toEqual([]);
   });
 });
 

@@ -107,26 +107,29 @@ export function createPurchaseService(): PurchaseService {
     return ownership;
   }
 
+  function fetchOwnership(): Promise<Ownership> {
+    return callStore(queryPurchases).then(trackReport);
+  }
+
   return {
     subscribeToOwnership(listener) {
       const subscription = iap.purchaseUpdatedListener((purchase) => {
         const report = findProReport([purchase]);
-        if (report) listener(trackReport(report));
+        // A refund event can concern an earlier purchase than the one that the user now owns.
+        if (report?.ownership.status === 'revoked') fetchOwnership().then(listener, () => {});
+        else if (report) listener(trackReport(report));
       });
       return () => subscription.remove();
     },
     fetchPrice: () => callStore(queryPrice),
-    fetchOwnership: () => callStore(queryPurchases).then(trackReport),
+    fetchOwnership,
     async purchaseProduct() {
       const report = await callStore(() => showPaymentDialog().catch(recoverFromPaymentError));
       const { status } = report.ownership;
       if (status !== 'owned' && status !== 'pending') throw new PurchaseError('failed');
       return trackReport(report);
     },
-    async restorePurchases() {
-      await callStore(iap.restorePurchases);
-      return trackReport(await callStore(queryPurchases));
-    },
+    restorePurchases: () => callStore(iap.restorePurchases).then(fetchOwnership),
     async acknowledgePurchase() {
       const purchase = unacknowledgedPurchase;
       if (!purchase) return;

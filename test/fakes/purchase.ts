@@ -1,7 +1,7 @@
 import type { Ownership } from '@/domain/entitlement';
 import { PurchaseError, type PurchaseService } from '@/services/purchase';
 
-export interface FakePurchaseService extends PurchaseService {
+interface FakePurchaseService extends PurchaseService {
   /** Calls to an `unresponsive` store never settle. */
   connection: 'online' | 'offline' | 'unavailable' | 'unresponsive';
   /** How the next payment dialog ends. */
