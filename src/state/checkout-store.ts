@@ -56,7 +56,7 @@ export function createCheckoutStore({
     const { operation, notice } = store.getState();
     const isAwaited = !entitlement.getState().value.pro && (operation !== null || notice !== null);
     if (ownership.status === 'owned' && isAwaited) {
-      toasts.showToast({ message: 'All features unlocked. Thank you!' });
+      toasts.showToast({ message: 'All features unlocked' });
     }
     isPaymentPending = ownership.status === 'pending';
     await entitlement.recordOwnership(ownership);

@@ -1,7 +1,7 @@
 import type { TimelineEntry, WidgetName } from '@/domain/widgets';
 import type { WidgetService } from '@/services/widgets';
 
-export interface FakeWidgetService extends WidgetService {
+interface FakeWidgetService extends WidgetService {
   isFailing: boolean;
   updateCount: number;
   readonly timelines: Partial<Record<WidgetName, readonly TimelineEntry[]>>;

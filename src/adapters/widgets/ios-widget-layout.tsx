@@ -107,7 +107,7 @@ export function IosWidgetLayout(props: LayoutProps, environment: WidgetEnvironme
             <Spacer />
           ) : (
             <HStack modifiers={[frame({ maxWidth: Infinity })]}>
-              {renderPicture(sizes.pictureHeight)}
+              {renderPicture(sizes.pictureHeight + (card.value === '' ? sizes.valueSize : 0))}
             </HStack>
           )}
           {renderValue(sizes.valueSize, sizes.captionSize)}
@@ -136,7 +136,7 @@ export function IosWidgetLayout(props: LayoutProps, environment: WidgetEnvironme
     const fill = frame({ maxWidth: Infinity, alignment: 'leading' });
     return (
       <VStack alignment="leading" spacing={0} modifiers={[fill]}>
-        {renderText(card.heading, 12, style.secondaryColor)}
+        {renderText(card.heading, 12, style.primaryColor)}
         {renderValue(20, 13)}
         {renderText(card.caption, 13, style.primaryColor)}
       </VStack>
