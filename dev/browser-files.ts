@@ -2,6 +2,7 @@ import type { Files, PickedDocument } from '@/services/files';
 
 const MIME_TYPES_BY_EXTENSION: Record<string, string> = {
   gif: 'image/gif',
+  jpeg: 'image/jpeg',
   png: 'image/png',
 };
 

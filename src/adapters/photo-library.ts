@@ -1,4 +1,5 @@
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
+import { Linking } from 'react-native';
 
 import type { PhotoLibrary } from '@/services/photo-library';
 
@@ -15,5 +16,6 @@ export function createPhotoLibrary(): PhotoLibrary {
       await Asset.create(fileUri);
       return 'saved';
     },
+    openSettings: () => Linking.openSettings(),
   };
 }

@@ -8,7 +8,7 @@ import { Text } from '@/ui/text';
 
 import { PatternThumbnail } from './pattern-thumbnail';
 
-const THUMBNAIL_SIZE = 60;
+export const SUMMARY_THUMBNAIL_SIZE = 60;
 
 interface PatternSummaryProps {
   pattern: FavoriteDraft;
@@ -30,7 +30,7 @@ export function PatternSummary({ pattern, children }: PatternSummaryProps): Reac
       <PatternThumbnail
         notation={pattern.notation}
         settings={pattern.settings}
-        size={THUMBNAIL_SIZE}
+        size={SUMMARY_THUMBNAIL_SIZE}
       />
       <View style={styles.labels}>
         <Text variant={name === null ? 'notation' : 'bodyStrong'} numberOfLines={2}>
@@ -64,4 +64,3 @@ const styles = StyleSheet.create({
   },
   description: { flexShrink: 1 },
 });
-export { describeObjects };

@@ -3,15 +3,18 @@ import { type RefObject, useCallback, useRef } from 'react';
 import type { View } from 'react-native';
 
 import { useServices } from '@/services/services-context';
-import { createSnapshotFileName } from '@/state/snapshot-store';
+import { createSnapshotFileName, type Snapshot } from '@/state/snapshot-store';
 import { useStores } from '@/state/stores-context';
 
-/** Returns a function that captures the view and opens Snapshot Preview. It never rejects. */
-export function useTakeSnapshot(
-  viewRef: RefObject<View | null>,
+/**
+ * Returns a function that opens Snapshot Preview with the result of `captureImage`, taking over its
+ * file. The function never rejects.
+ */
+export function useSnapshotCapture(
+  captureImage: () => Promise<Snapshot>,
   notation: string,
 ): () => Promise<void> {
-  const { files, viewCapture } = useServices();
+  const { files } = useServices();
   const { snapshots, toasts } = useStores();
   const isCapturingRef = useRef(false);
 
@@ -19,15 +22,31 @@ export function useTakeSnapshot(
     if (isCapturingRef.current) return;
     isCapturingRef.current = true;
     try {
-      const captureUri = await viewCapture.captureView(viewRef);
-      const fileName = createSnapshotFileName(notation, 'png');
+      const { fileUri: captureUri, format } = await captureImage();
+      const fileName = createSnapshotFileName(notation, format);
       const fileUri = await files.moveToTemporaryFile(fileName, captureUri);
-      snapshots.replaceSnapshot({ fileUri, format: 'png' });
+      snapshots.replaceSnapshot({ fileUri, format });
       router.navigate('/snapshot');
     } catch {
       toasts.showToast({ message: 'The snapshot could not be taken. Try again.', tone: 'error' });
     } finally {
       isCapturingRef.current = false;
     }
-  }, [files, notation, snapshots, toasts, viewCapture, viewRef]);
+  }, [captureImage, files, notation, snapshots, toasts]);
+}
+
+/** `useSnapshotCapture` for a view. */
+export function useTakeSnapshot(
+  viewRef: RefObject<View | null>,
+  notation: string,
+): () => Promise<void> {
+  const { viewCapture } = useServices();
+  const captureImage = useCallback(
+    async (): Promise<Snapshot> => ({
+      fileUri: await viewCapture.captureView(viewRef),
+      format: 'png',
+    }),
+    [viewCapture, viewRef],
+  );
+  return useSnapshotCapture(captureImage, notation);
 }

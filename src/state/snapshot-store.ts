@@ -7,9 +7,8 @@ import type { ReadonlyStore } from './readonly-store';
 const MAX_FILE_NAME_NOTATION_LENGTH = 24;
 
 export interface Snapshot {
-  /** A temporary file from the `Files` service. */
   readonly fileUri: string;
-  readonly format: 'png' | 'gif';
+  readonly format: 'png' | 'jpeg' | 'gif';
 }
 
 /**
@@ -17,7 +16,7 @@ export interface Snapshot {
  * then name any file to share or delete.
  */
 export interface SnapshotStore extends ReadonlyStore<{ snapshot: Snapshot | null }> {
-  /** Deletes the file of the previous snapshot. */
+  /** Takes over the temporary file of `snapshot`, and deletes that of the previous one. */
   replaceSnapshot(snapshot: Snapshot | null): void;
 }
 

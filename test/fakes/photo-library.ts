@@ -21,6 +21,10 @@ export function createFakePhotoLibrary(): FakePhotoLibrary {
       fake.savedUris.push(fileUri);
       return 'saved';
     },
+    /** Acts as a user who grants the permission there. */
+    async openSettings() {
+      fake.permission = 'granted';
+    },
   };
   return fake;
 }

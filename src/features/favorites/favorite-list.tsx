@@ -6,7 +6,7 @@ import { LinearTransition } from 'react-native-reanimated';
 import ReorderableList, { useIsActive } from 'react-native-reorderable-list';
 
 import type { Favorite } from '@/domain/favorites';
-import { STAGE_COLORS } from '@/theme/colors';
+import { COLORS, STAGE_COLORS } from '@/theme/colors';
 import { RADII, SPACING } from '@/theme/metrics';
 import { CardSegment } from '@/ui/card';
 import { CONTENT_COLUMN_STYLE } from '@/ui/screen';
@@ -67,7 +67,7 @@ export function FavoriteList({
             canMoveUp={isReorderable && index > 0}
             canMoveDown={isReorderable && index < lastIndex}
             hasDragHandle={width / fontScale >= MIN_WIDTH_FOR_DRAG_HANDLE}
-            onSwipeStart={replaceOpenSwipeable}
+            replaceOpenSwipeable={replaceOpenSwipeable}
             {...rowHandlers}
           />
         </LiftableSegment>
@@ -93,6 +93,9 @@ function LiftableSegment({
 }
 
 const styles = StyleSheet.create({
-  dragged: { borderRadius: RADII.card, boxShadow: `0 8px 24px ${STAGE_COLORS.scrim}55` },
+  dragged: {
+    borderRadius: RADII.card,
+    boxShadow: `0 0 0 1.5px ${COLORS.dark.accent}, 0 8px 24px ${STAGE_COLORS.scrim}55`,
+  },
   content: { ...CONTENT_COLUMN_STYLE, paddingBottom: SPACING.xl },
 });

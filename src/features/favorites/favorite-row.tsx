@@ -1,10 +1,8 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import { memo, type ReactNode, useRef } from 'react';
-import { type AccessibilityActionEvent, Pressable } from 'react-native';
-import ReanimatedSwipeable, {
-  type SwipeableMethods,
-} from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { type AccessibilityActionEvent, Pressable, StyleSheet } from 'react-native';
+import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { useReorderableDrag } from 'react-native-reorderable-list';
 
 import { describePattern, PatternSummary } from '@/components/pattern-summary';
@@ -16,7 +14,6 @@ import { MIN_TOUCH_SIZE, SPACING } from '@/theme/metrics';
 import { Badge } from '@/ui/badge';
 import { Icon } from '@/ui/icon';
 import { IconButton } from '@/ui/icon-button';
-import { createThemedStyles } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 
 import {
@@ -25,7 +22,7 @@ import {
   type FavoriteActionName,
   listActionNames,
 } from './favorite-actions';
-import { SwipeActions } from './swipe-actions';
+import { SwipeableRow } from './swipeable-row';
 import type { PerformAction } from './use-favorite-action';
 
 export interface FavoriteMenu {
@@ -43,7 +40,8 @@ export interface FavoriteRowHandlers {
 interface FavoriteRowProps extends AllowedMoves, FavoriteRowHandlers {
   favorite: Favorite;
   hasDragHandle: boolean;
-  onSwipeStart: (swipeable: SwipeableMethods | null) => void;
+  /** Closes the row that is swiped open, unless it is `swipeable`. */
+  replaceOpenSwipeable: (swipeable: SwipeableMethods | null) => void;
 }
 
 function listBadgeLabels(favorite: Favorite, isPro: boolean): string[] {
@@ -59,18 +57,32 @@ export const FavoriteRow = memo(function FavoriteRow({
   onOpen,
   onOpenMenu,
   onAction,
-  onSwipeStart,
+  replaceOpenSwipeable,
 }: FavoriteRowProps): ReactNode {
-  const styles = useStyles();
   const startDrag = useReorderableDrag();
-  const swipeableRef = useRef<SwipeableMethods>(null);
+  const isSwipedRef = useRef(false);
   const badgeLabels = listBadgeLabels(favorite, useIsPro());
   const actionNames = listActionNames(favorite, { canMoveUp, canMoveDown });
   const isMovable = canMoveUp || canMoveDown;
 
-  function handleSwipeAction(actionName: FavoriteActionName): void {
-    swipeableRef.current?.close();
-    onAction(actionName, favorite);
+  function handleSwipeStart(swipeable: SwipeableMethods | null): void {
+    isSwipedRef.current = true;
+    replaceOpenSwipeable(swipeable);
+  }
+
+  function handleSwipeClose(): void {
+    isSwipedRef.current = false;
+  }
+
+  function openFavorite(): void {
+    if (isSwipedRef.current) return;
+    replaceOpenSwipeable(null);
+    onOpen(favorite);
+  }
+
+  function openMenu(): void {
+    replaceOpenSwipeable(null);
+    onOpenMenu({ favorite, actionNames });
   }
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
@@ -79,12 +91,10 @@ export const FavoriteRow = memo(function FavoriteRow({
   }
 
   return (
-    <ReanimatedSwipeable
-      ref={swipeableRef}
-      overshootRight={false}
-      onSwipeableOpenStartDrag={() => onSwipeStart(swipeableRef.current)}
-      renderRightActions={() => <SwipeActions onSelect={handleSwipeAction} />}
-      childrenContainerStyle={styles.row}
+    <SwipeableRow
+      onSelect={(actionName) => onAction(actionName, favorite)}
+      onSwipeStart={handleSwipeStart}
+      onClose={handleSwipeClose}
     >
       <Touchable
         label={[favorite.name, describePattern(favorite), ...badgeLabels].join(', ')}
@@ -94,8 +104,8 @@ export const FavoriteRow = memo(function FavoriteRow({
           label: FAVORITE_ACTIONS[name].label,
         }))}
         onAccessibilityAction={handleAccessibilityAction}
-        onPress={() => onOpen(favorite)}
-        onLongPress={isMovable ? startDrag : () => onOpenMenu({ favorite, actionNames })}
+        onPress={openFavorite}
+        onLongPress={isMovable ? startDrag : openMenu}
         style={styles.content}
       >
         <PatternSummary pattern={favorite}>
@@ -109,7 +119,7 @@ export const FavoriteRow = memo(function FavoriteRow({
         icon={Ellipsis}
         color="textSecondary"
         label={`More actions for ${favorite.name}`}
-        onPress={() => onOpenMenu({ favorite, actionNames })}
+        onPress={openMenu}
       />
       {hasDragHandle && isMovable && (
         // Unlike `onPressIn`, a long press cannot fire after the release and leave the row lifted.
@@ -124,12 +134,11 @@ export const FavoriteRow = memo(function FavoriteRow({
           <Icon icon={GripVertical} color="textSecondary" size={20} />
         </Pressable>
       )}
-    </ReanimatedSwipeable>
+    </SwipeableRow>
   );
 });
 
-const useStyles = createThemedStyles((colors) => ({
-  row: { flexDirection: 'row', alignItems: 'center', backgroundColor: colors.surface },
+const styles = StyleSheet.create({
   content: { flex: 1, paddingVertical: SPACING.md, paddingLeft: SPACING.lg },
   dragHandle: {
     width: MIN_TOUCH_SIZE,
@@ -137,4 +146,4 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
-}));
+});

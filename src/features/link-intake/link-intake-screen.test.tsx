@@ -1,18 +1,28 @@
 import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import { createLinkIntakeHref } from '@/components/link-intake-href';
 import { encodePatternLink } from '@/domain/sharing';
 import { buildFavorite } from '@test/build-favorite';
-import { launchWithFavorites, listVisibleNames } from '@test/favorites-flows';
+import { createFakeServices } from '@test/fakes/services';
+import { listVisibleNames } from '@test/favorites-flows';
 import { pressControl, renderApp } from '@test/render-app';
+import { seedFavorites } from '@test/seed-favorites';
 
 import { redirectSystemPath } from './redirect-system-path';
 
 const TOWER = buildFavorite('Tower', { settings: { objectType: 'club', bpm: 150 } });
 const TOWER_LINK = encodePatternLink(TOWER);
 
+/** Delivers `link` as each platform does on a cold start, so that `+native-intent` receives it. */
+function launchFromLink(link: string, services = createFakeServices()) {
+  jest.spyOn(jest.requireMock('expo-linking'), 'getLinkingURL').mockReturnValue(link);
+  jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(link);
+  return renderApp({ services, initialUrl: null });
+}
+
 test('shows the settings of a link on a cold start', async () => {
-  await renderApp({ initialUrl: TOWER_LINK });
+  await launchFromLink(TOWER_LINK);
 
   expect(screen.getByText('3 clubs')).toBeOnTheScreen();
   expect(screen.getByText('150 bpm')).toBeOnTheScreen();
@@ -21,16 +31,14 @@ test('shows the settings of a link on a cold start', async () => {
 test.each(['A&bpm=61 + 100% #1?', '%26 %2525 _0041 [a] (b)', '🤹🏽‍♀️ お手玉 شلال'])(
   'keeps the name %j through the router',
   async (name) => {
-    await renderApp({
-      initialUrl: encodePatternLink(buildFavorite(name, { notation: '(4,2x)*' })),
-    });
+    await launchFromLink(encodePatternLink(buildFavorite(name, { notation: '(4,2x)*' })));
 
     expect(screen.getByRole('heading', { name })).toBeOnTheScreen();
   },
 );
 
 test('adds the pattern to the favorites', async () => {
-  const { relaunchApp } = await renderApp({ initialUrl: TOWER_LINK });
+  const { relaunchApp } = await launchFromLink(TOWER_LINK);
 
   await pressControl('Add to Favourites');
   await relaunchApp({ initialUrl: '/favorites' });
@@ -39,13 +47,16 @@ test('adds the pattern to the favorites', async () => {
 });
 
 test('does not offer to add a pattern that is already saved', async () => {
-  await launchWithFavorites([TOWER], TOWER_LINK);
+  const services = createFakeServices();
+  await seedFavorites(services, [TOWER]);
+
+  await launchFromLink(TOWER_LINK, services);
 
   expect(screen.getByRole('button', { name: 'In your Favourites' })).toBeDisabled();
 });
 
 test('animates the pattern', async () => {
-  await renderApp({ initialUrl: TOWER_LINK });
+  await launchFromLink(TOWER_LINK);
 
   await pressControl('Animate');
 
@@ -53,7 +64,7 @@ test('animates the pattern', async () => {
 });
 
 test('opens the unlock sheet to animate a pattern over the free limits', async () => {
-  await renderApp({ initialUrl: 'jugglingpatterns://pattern?v=1&notation=7' });
+  await launchFromLink('jugglingpatterns://pattern?v=1&notation=7');
 
   await pressControl('Animate');
 
@@ -61,7 +72,7 @@ test('opens the unlock sheet to animate a pattern over the free limits', async (
 });
 
 test('closes to Patterns after a cold start', async () => {
-  const { getPathname } = await renderApp({ initialUrl: TOWER_LINK });
+  const { getPathname } = await launchFromLink(TOWER_LINK);
 
   await pressControl('Close');
 
@@ -74,7 +85,7 @@ test.each([
   ['oversized', `v=1&notation=${'3'.repeat(20_000)}`],
   ['unknown-version', 'v=2&notation=441'],
 ])('rejects the %s link', async (_, query) => {
-  await renderApp({ initialUrl: `jugglingpatterns://pattern?${query}` });
+  await launchFromLink(`jugglingpatterns://pattern?${query}`);
 
   expect(screen.getByText('This pattern could not be read')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Add to Favourites' })).toBeNull();

@@ -49,6 +49,8 @@ const styles = StyleSheet.create({
   quietZone: {
     padding: SPACING.lg,
     borderRadius: RADII.card,
+    borderWidth: 1,
+    borderColor: COLORS.light.border,
     backgroundColor: COLORS.light.surface,
   },
 });

@@ -22,7 +22,7 @@ import { useGifExport } from './use-gif-export';
 const GIF_FAILURES = {
   failed: {
     title: 'Could not make the GIF',
-    message: 'Check that there is free space, then try again.',
+    message: 'Keep the app open while it records, and check that there is free space.',
   },
   'too-long': {
     title: 'Too long for a GIF',

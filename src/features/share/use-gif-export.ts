@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
-import { AppState } from 'react-native';
 
 import type { FavoriteDraft } from '@/domain/favorites';
 import { useServices } from '@/services/services-context';
@@ -39,18 +38,9 @@ export function useGifExport(): GifExport {
   const [state, setState] = useState<GifExportState>({ status: 'idle' });
   const controllerRef = useRef<AbortController | null>(null);
 
-  useEffect(() => {
-    const unsubscribeFromSheet = shareSheet.subscribe(() => controllerRef.current?.abort());
-    // iOS forbids GL calls in the background, and Android destroys the context.
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'background') controllerRef.current?.abort();
-    });
-    return () => {
-      unsubscribeFromSheet();
-      subscription.remove();
-      controllerRef.current?.abort();
-    };
-  }, [shareSheet]);
+  // The sheet's content stays mounted while it slides out, so the store signals the closing.
+  useEffect(() => shareSheet.subscribe(() => controllerRef.current?.abort()), [shareSheet]);
+  useEffect(() => () => controllerRef.current?.abort(), []);
 
   async function openPreview(notation: string, bytes: Uint8Array): Promise<void> {
     const fileUri = await files.writeTemporaryFile(createSnapshotFileName(notation, 'gif'), bytes);

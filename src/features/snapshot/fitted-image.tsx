@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 
 import { RADII } from '@/theme/metrics';
@@ -12,10 +12,6 @@ interface FittedImageProps {
 export function FittedImage({ uri, label }: FittedImageProps): ReactNode {
   const [bounds, setBounds] = useState({ width: 0, height: 0 });
   const [aspectRatio, setAspectRatio] = useState<number | null>(null);
-
-  useEffect(() => {
-    Image.getSize(uri, (width, height) => setAspectRatio(width / height));
-  }, [uri]);
 
   // `contain` alone fits the picture, but leaves the corner radius on the empty margins.
   const size = aspectRatio
@@ -35,6 +31,7 @@ export function FittedImage({ uri, label }: FittedImageProps): ReactNode {
         aria-label={label}
         source={{ uri }}
         resizeMode="contain"
+        onLoad={() => Image.getSize(uri, (width, height) => setAspectRatio(width / height))}
         style={[styles.image, size]}
       />
     </View>

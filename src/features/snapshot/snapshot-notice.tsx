@@ -1,14 +1,24 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import type { ReactNode } from 'react';
-import { Linking } from 'react-native';
 
+import { useServices } from '@/services/services-context';
+import { useStores } from '@/state/stores-context';
 import { Banner } from '@/ui/banner';
 
 import type { SnapshotStatus } from './use-snapshot-actions';
 
 /** Explains why the last action did not succeed; otherwise renders nothing. */
 export function SnapshotNotice({ status }: { status: SnapshotStatus }): ReactNode {
+  const { photoLibrary } = useServices();
+  const { toasts } = useStores();
+
+  function openSettings(): void {
+    photoLibrary.openSettings().catch(() => {
+      toasts.showToast({ message: 'Allow Photos access in your phone’s settings.', tone: 'info' });
+    });
+  }
+
   switch (status) {
     case 'access-denied':
       return (
@@ -16,7 +26,7 @@ export function SnapshotNotice({ status }: { status: SnapshotStatus }): ReactNod
           icon={ImageOff}
           title="Photos access is off"
           message="You can still share this picture."
-          action={{ label: 'Settings', onPress: () => void Linking.openSettings() }}
+          action={{ label: 'Settings', onPress: openSettings }}
         />
       );
     case 'save-failed':

@@ -77,6 +77,17 @@ test.each([
   expect(services.files.temporaryFiles.has(FILE_URI)).toBe(true);
 });
 
+test('saves after permission is granted in the system settings', async () => {
+  const { services } = await openPreview();
+  services.photoLibrary.permission = 'denied';
+  await pressControl('Save to Photos');
+
+  await pressControl('Settings');
+  await pressControl('Save to Photos');
+
+  expect(services.photoLibrary.savedUris).toEqual([FILE_URI]);
+});
+
 test('reports a failed capture', async () => {
   const { services } = await openAnimation();
   services.viewCapture.isFailing = true;

@@ -18,7 +18,11 @@ import { FittedImage } from './fitted-image';
 import { SnapshotNotice } from './snapshot-notice';
 import { useSnapshotActions } from './use-snapshot-actions';
 
-const TITLES: Record<Snapshot['format'], string> = { png: 'Snapshot', gif: 'Looping GIF' };
+const TITLES: Record<Snapshot['format'], string> = {
+  png: 'Snapshot',
+  jpeg: 'Snapshot',
+  gif: 'Looping GIF',
+};
 
 export function SnapshotScreen(): ReactNode {
   const { snapshots } = useStores();

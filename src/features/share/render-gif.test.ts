@@ -1,0 +1,79 @@
+import { GifReader } from 'omggif';
+
+import { buildFavorite } from '@test/build-favorite';
+
+import { renderGif } from './render-gif';
+
+/** Three objects return to their hands after 6 beats, which is 1.5 s at 240 bpm. */
+const CASCADE = buildFavorite('Cascade', { notation: '3', settings: { bpm: 240 } });
+const OPAQUE_BLACK = 0xff000000;
+
+function createScene(speed = 1) {
+  const recording = {
+    readFramePixels: jest.fn(
+      (_beat, { width, height }) =>
+        new Uint8Array(new Uint32Array(width * height).fill(OPAQUE_BLACK).buffer),
+    ),
+    stop: jest.fn(),
+  };
+  return { speed, recording, startRecording: jest.fn((_colors) => recording) };
+}
+
+describe('a complete export at double speed', () => {
+  const scene = createScene(2);
+  let reader;
+
+  beforeAll(() => {
+    const steps = renderGif(CASCADE, scene);
+    let step = steps.next();
+    while (!step.done) step = steps.next();
+    reader = new GifReader(step.value);
+  });
+
+  test('lasts one color cycle at the playback speed', () => {
+    expect(reader.numFrames() * reader.frameInfo(0).delay * 10).toBe(750);
+  });
+
+  test('ends one frame before the loop closes', () => {
+    expect(scene.recording.readFramePixels.mock.lastCall[0]).toBeCloseTo(6 - 6 / 25);
+  });
+
+  test('draws the caption above the juggler', () => {
+    const pixels = new Uint8Array(reader.width * reader.height * 4);
+    reader.decodeAndBlitFrameRGBA(0, pixels);
+
+    const lastBrightOffset = pixels.findLastIndex(
+      (value, offset) => offset % 4 === 0 && value > 200,
+    );
+
+    expect(lastBrightOffset).toBeGreaterThan(0);
+    expect(lastBrightOffset).toBeLessThan(60 * reader.width * 4);
+  });
+
+  test('stops the recording', () => {
+    expect(scene.recording.stop).toHaveBeenCalledTimes(1);
+  });
+});
+
+test('keeps the chosen colors when their cycle is short', () => {
+  const scene = createScene();
+
+  renderGif(CASCADE, scene).next();
+
+  expect(scene.startRecording).toHaveBeenCalledWith(CASCADE.settings.colors);
+});
+
+test('colors by orbit when the color cycle is long', () => {
+  const scene = createScene();
+
+  // Five objects in one orbit return to their hands after 50 beats.
+  renderGif(buildFavorite('Long', { notation: '66661' }), scene).next();
+
+  expect(new Set(scene.startRecording.mock.lastCall[0]).size).toBe(1);
+});
+
+test('refuses a loop of more than 64 beats without recording', () => {
+  const pattern = buildFavorite('Routine', { notation: `${'3'.repeat(64)}42` });
+
+  expect(renderGif(pattern, createScene()).next()).toEqual({ done: true, value: null });
+});

@@ -1,0 +1,135 @@
+import { screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+
+import { layOutScene, setAppState } from '@test/animation-flows';
+import { buildFavorite } from '@test/build-favorite';
+import { launchWithFavorites, selectMenuAction } from '@test/favorites-flows';
+import { glContexts } from '@test/gl-view';
+import { advanceTime, pressControl } from '@test/render-app';
+
+describe('opened from Favourites', () => {
+  async function openShareSheet(notation = '441') {
+    const app = await launchWithFavorites([buildFavorite('Tower', { notation })]);
+    await selectMenuAction('Tower', 'Share');
+    return app;
+  }
+
+  test('sends a message with the link', async () => {
+    const { services } = await openShareSheet();
+
+    await pressControl('Send link');
+
+    expect(services.systemShare.sharedTexts).toEqual([
+      expect.stringContaining('jugglingpatterns://pattern?v=1&notation=441&name=Tower'),
+    ]);
+  });
+
+  test('reports a failure of the system share sheet', async () => {
+    const { services } = await openShareSheet();
+    services.systemShare.isFailing = true;
+
+    await pressControl('Send link');
+
+    expect(screen.getByText(/Could not share the link/)).toBeOnTheScreen();
+  });
+
+  test('shows a QR code', async () => {
+    await openShareSheet();
+
+    expect(screen.getByRole('img', { name: 'QR code of the link' })).toBeOnTheScreen();
+  });
+
+  test('explains that a link is too long for a QR code', async () => {
+    await openShareSheet('(4,4)'.repeat(60));
+
+    expect(screen.getByText('Too long for a QR code')).toBeOnTheScreen();
+  });
+});
+
+describe('opened from Animation', () => {
+  const EXPORT_DURATION_MS = 100;
+
+  async function openShareSheet() {
+    // A two-beat loop keeps the export short.
+    const app = await launchWithFavorites([
+      buildFavorite('Pass', { notation: '1', settings: { bpm: 240 } }),
+    ]);
+    await pressControl(/^Pass,/);
+    await layOutScene();
+    await pressControl('Share');
+    return app;
+  }
+
+  afterEach(() => {
+    AppState.currentState = 'active';
+  });
+
+  test('takes a snapshot', async () => {
+    await openShareSheet();
+
+    await pressControl('Snapshot');
+    await advanceTime(200);
+
+    expect(screen.getByRole('img', { name: 'Snapshot of the juggler' })).toBeOnTheScreen();
+  });
+
+  test('shows the progress of a GIF', async () => {
+    await openShareSheet();
+
+    await pressControl('Make GIF');
+
+    expect(screen.getByRole('progressbar', { name: 'Making your GIF' })).toBeOnTheScreen();
+  });
+
+  test('opens a finished GIF in the preview', async () => {
+    await openShareSheet();
+
+    await pressControl('Make GIF');
+    await advanceTime(EXPORT_DURATION_MS);
+
+    expect(screen.getByRole('img', { name: 'Looping GIF of the juggler' })).toHaveProp('source', {
+      uri: 'file:///temporary/1/juggling-1.gif',
+    });
+  });
+
+  test.each(['Cancel', 'Close sheet'])('writes no GIF after %s', async (label) => {
+    const { services } = await openShareSheet();
+
+    await pressControl('Make GIF');
+    await pressControl(label);
+    await advanceTime(EXPORT_DURATION_MS);
+
+    expect(services.files.temporaryFiles.size).toBe(0);
+  });
+
+  test('resumes drawing after a cancelled GIF', async () => {
+    await openShareSheet();
+    await pressControl('Make GIF');
+    const { frameCount } = glContexts.at(-1);
+
+    await pressControl('Cancel');
+    await advanceTime(100);
+
+    expect(glContexts.at(-1).frameCount).toBeGreaterThan(frameCount);
+  });
+
+  test('reports a GIF that the background interrupted', async () => {
+    await openShareSheet();
+    await pressControl('Make GIF');
+
+    await setAppState('background');
+    await advanceTime(EXPORT_DURATION_MS);
+
+    expect(screen.getByText('Could not make the GIF')).toBeOnTheScreen();
+  });
+
+  test('reports a GIF that cannot be written', async () => {
+    const { services } = await openShareSheet();
+    services.files.isFailing = true;
+
+    await pressControl('Make GIF');
+    await advanceTime(EXPORT_DURATION_MS);
+
+    expect(screen.getByText('Could not make the GIF')).toBeOnTheScreen();
+  });
+});

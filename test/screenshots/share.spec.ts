@@ -1,0 +1,75 @@
+import { captureScreenshot, expect, openApp, test } from '../browser/fixture';
+import { buildFavorite } from '../build-favorite';
+
+async function pressButton(page, name) {
+  await page.getByRole('button', { name, exact: true }).click();
+}
+
+async function openShareSheet(page, favorite) {
+  await openApp(page, { path: '/favorites', storedRecords: { favorites: [favorite] } });
+  await pressButton(page, new RegExp(`^${favorite.name},`));
+  await pressButton(page, 'Pause');
+  await pressButton(page, 'Share');
+}
+
+test('from Favourites', async ({ page }) => {
+  await openApp(page, {
+    path: '/favorites',
+    storedRecords: { favorites: [buildFavorite('Tower')] },
+  });
+  await pressButton(page, 'More actions for Tower');
+  await pressButton(page, 'Share');
+  await expect(page.getByRole('img', { name: 'QR code' })).toBeInViewport();
+  await captureScreenshot(page, 'share-favorite');
+});
+
+test('snapshot', { tag: ['@tablet', '@landscape'] }, async ({ page }) => {
+  await openShareSheet(page, buildFavorite('Tower', { settings: { traceOn: true } }));
+  await expect(page.getByRole('img', { name: 'QR code' })).toBeInViewport({ ratio: 0.9 });
+  await captureScreenshot(page, 'share-animation');
+
+  await pressButton(page, 'Snapshot');
+  await expect(page.getByRole('heading', { name: 'Snapshot' })).toBeVisible();
+  await captureScreenshot(page, 'share-snapshot');
+
+  await page.evaluate(() =>
+    Object.assign(globalThis.devServices.photoLibrary, { isFailing: true }),
+  );
+  await pressButton(page, 'Save to Photos');
+  await captureScreenshot(page, 'share-snapshot-failed');
+
+  await page.evaluate(() =>
+    Object.assign(globalThis.devServices.photoLibrary, { permission: 'denied' }),
+  );
+  await pressButton(page, 'Save to Photos');
+  await captureScreenshot(page, 'share-snapshot-denied');
+});
+
+test('GIF', async ({ page }) => {
+  await openShareSheet(
+    page,
+    buildFavorite('Cascade', { notation: '3', settings: { traceOn: true } }),
+  );
+
+  await pressButton(page, 'Make GIF');
+  await expect(page.getByText(/^\d\d%$/)).toBeVisible();
+  await captureScreenshot(page, 'share-gif-progress');
+
+  await expect(page.getByRole('heading', { name: 'Looping GIF' })).toBeVisible({ timeout: 90_000 });
+  await captureScreenshot(page, 'share-gif');
+
+  const pendingDownload = page.waitForEvent('download');
+  await pressButton(page, 'Share');
+  await (await pendingDownload).saveAs('screenshots/loop.gif');
+});
+
+test('long pattern', async ({ page }) => {
+  await openShareSheet(
+    page,
+    buildFavorite('Routine', { notation: `${'(4x,2x)(4,2)'.repeat(20)}(2,4)` }),
+  );
+
+  await pressButton(page, 'Make GIF');
+  await expect(page.getByText('Too long for a GIF')).toBeVisible();
+  await captureScreenshot(page, 'share-too-long');
+});
