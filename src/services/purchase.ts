@@ -1,16 +1,10 @@
 import type { Ownership } from '@/domain/entitlement';
 
+import { ServiceError } from './service-error';
+
 export type PurchaseErrorCode = 'cancelled' | 'network' | 'unavailable' | 'failed';
 
-export class PurchaseError extends Error {
-  readonly code: PurchaseErrorCode;
-
-  constructor(code: PurchaseErrorCode, cause?: unknown) {
-    super(`The store request ended with code "${code}"`, { cause });
-    this.name = 'PurchaseError';
-    this.code = code;
-  }
-}
+export class PurchaseError extends ServiceError<PurchaseErrorCode> {}
 
 /**
  * The platform store, for the app's one non-consumable product. Calls reject with a
