@@ -9,8 +9,8 @@ import {
 
 import { computePose, createPose } from './compute-pose';
 import { BALL } from './dimensions';
-import { sampleObjectPath } from './sampling';
 import { OBJECT_TYPES } from './settings';
+import { sampleObjectPath } from './timeline/sampling';
 
 const NOTATIONS = [
   '1',

@@ -1,14 +1,14 @@
 import type { Hand } from '@/domain/siteswap';
 
-import type { Clip } from './clip';
-import { computeGripRatio, sampleHandCurve } from './hand-path';
-import { createPlacement } from './placement';
-import type { Placement } from './placement';
+import { computeGripRatio, sampleHandCurve } from './motion/hand-path';
+import { createPlacement } from './motion/placement';
+import type { Placement } from './motion/placement';
 import type { HandPose, ObjectPose, Pose, Quaternion, Vector3 } from './pose';
-import { findHandCurve, sampleThrowMotion } from './sampling';
-import { getBeatOffset, getThrowMotion } from './section';
+import { findActiveItem } from './schedule/throw-schedule';
 import type { Simulation } from './simulation';
-import { findActiveItem } from './throw-schedule';
+import type { Clip } from './timeline/clip';
+import { findHandCurve, sampleThrowMotion } from './timeline/sampling';
+import { getBeatOffset, getThrowMotion } from './timeline/section';
 
 /** Objects attract the gaze in proportion to the cube of their height above this, in metres. */
 const GAZE_BASE_HEIGHT = 1.1;

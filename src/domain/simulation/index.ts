@@ -1,4 +1,4 @@
-export type { Bounds } from './bounds';
+export type { Bounds } from './timeline/bounds';
 export { findClosedLoop } from './closed-loop';
 export type { ClosedLoop } from './closed-loop';
 export { computePose, createPose } from './compute-pose';
@@ -7,7 +7,7 @@ export { getHandStyle, listHandStyles } from './hand-styles/catalog';
 export { computeModulo } from './math';
 export { listObjectOrbits, listOrbitColors } from './object-orbits';
 export type { HandPose, ObjectPose, Pose, Quaternion, Vector3 } from './pose';
-export { sampleObjectPath } from './sampling';
+export { sampleObjectPath } from './timeline/sampling';
 export { ANTICIPATION_BEATS, appendPattern } from './sequence';
 export {
   createDefaultSettings,
@@ -23,8 +23,8 @@ export { createSimulation } from './simulation';
 export type { Simulation } from './simulation';
 export { getTokenIndex, listThrows } from './throw-events';
 export type { ThrowEvent } from './throw-events';
-export { getOppositeHand } from './throw-schedule';
-export { createThumbnail } from './thumbnail';
-export type { ThumbnailObject } from './thumbnail';
-export { computeArcPoint } from './thumbnail-arcs';
-export type { Arc, Point } from './thumbnail-arcs';
+export { getOppositeHand } from './schedule/throw-schedule';
+export { createThumbnail } from './thumbnail/thumbnail';
+export type { ThumbnailObject } from './thumbnail/thumbnail';
+export { computeArcPoint } from './thumbnail/thumbnail-arcs';
+export type { Arc, Point } from './thumbnail/thumbnail-arcs';

@@ -1,11 +1,11 @@
 import { getSlotIndex, listOrbits } from '@/domain/siteswap';
 import type { Siteswap } from '@/domain/siteswap';
 
-import { listPendingThrows } from './clip';
-import { listHandActions } from './hand-actions';
-import { getGripIndex } from './scheduled-throws';
+import { listHandActions } from './schedule/hand-actions';
+import { getGripIndex } from './schedule/scheduled-throws';
+import { createPatternSegment } from './schedule/throw-schedule';
 import { getPaletteColor } from './settings';
-import { createPatternSegment } from './throw-schedule';
+import { listPendingThrows } from './timeline/clip';
 
 /** For each object of a simulation of `siteswap`, returns its index into `listOrbits(siteswap)`. */
 export function listObjectOrbits(siteswap: Siteswap): number[] {

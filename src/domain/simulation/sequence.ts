@@ -1,20 +1,20 @@
 import { findTransition, MAX_THROW_VALUE } from '@/domain/siteswap';
 import type { Hand, Siteswap } from '@/domain/siteswap';
 
-import { computeBounds } from './bounds';
-import { createClip, CURVE_MARGIN_BEATS } from './clip';
-import type { Clip } from './clip';
-import { createSection, getBeatOffset, getThrowMotion, rankByNextThrow } from './section';
-import type { Section } from './section';
-import { SETTING_RANGES } from './settings';
-import { countMotionBeats } from './simulation';
-import type { Simulation } from './simulation';
 import {
   createPatternSegment,
   createTransitionSegment,
   findActiveItem,
   getOppositeHand,
-} from './throw-schedule';
+} from './schedule/throw-schedule';
+import { SETTING_RANGES } from './settings';
+import { countMotionBeats } from './simulation';
+import type { Simulation } from './simulation';
+import { computeBounds } from './timeline/bounds';
+import { createClip, CURVE_MARGIN_BEATS } from './timeline/clip';
+import type { Clip } from './timeline/clip';
+import { createSection, getBeatOffset, getThrowMotion, rankByNextThrow } from './timeline/section';
+import type { Section } from './timeline/section';
 
 /** The hands start to prepare a throw less than this many beats before its release. */
 export const ANTICIPATION_BEATS = 3;

@@ -1,17 +1,17 @@
 import type { Siteswap } from '@/domain/siteswap';
 
-import { computeBounds } from './bounds';
-import type { Bounds } from './bounds';
-import { createClip } from './clip';
 import { computeLeastCommonMultiple } from './math';
-import { createMotionParameters } from './motion-parameters';
-import type { MotionParameters } from './motion-parameters';
-import { createSection } from './section';
-import type { Section } from './section';
+import { createMotionParameters } from './motion/motion-parameters';
+import type { MotionParameters } from './motion/motion-parameters';
+import { createPatternSegment } from './schedule/throw-schedule';
+import type { ThrowSchedule } from './schedule/throw-schedule';
 import { fitSettings } from './settings';
 import type { PatternSettings } from './settings';
-import { createPatternSegment } from './throw-schedule';
-import type { ThrowSchedule } from './throw-schedule';
+import { computeBounds } from './timeline/bounds';
+import type { Bounds } from './timeline/bounds';
+import { createClip } from './timeline/clip';
+import { createSection } from './timeline/section';
+import type { Section } from './timeline/section';
 
 /** The motion of a pattern, or of a sequence of patterns, at every beat. Immutable. */
 export interface Simulation {

@@ -1,8 +1,8 @@
 import type { Hand, Throw } from '@/domain/siteswap';
 
-import { getBeatOffset, getThrowMotion } from './section';
+import { findActiveItem, getSegmentBeat } from './schedule/throw-schedule';
 import type { Simulation } from './simulation';
-import { findActiveItem, getSegmentBeat } from './throw-schedule';
+import { getBeatOffset, getThrowMotion } from './timeline/section';
 
 /** One throw or hold by a specific object. */
 export interface ThrowEvent extends Throw {

@@ -1,17 +1,17 @@
 import type { Hand } from '@/domain/siteswap';
 
 import type { Clip, ThrowMotion } from './clip';
-import { SIDE_SIGNS } from './dimensions';
-import { sampleFlight } from './flight';
-import { sampleHandCurve } from './hand-path';
-import type { HandCurve } from './hand-path';
-import { applyGrip } from './object-handling';
-import type { ObjectHandling } from './object-handling';
-import { createPlacement } from './placement';
-import type { Placement } from './placement';
 import { getBeatOffset, getThrowMotion } from './section';
-import type { Simulation } from './simulation';
-import { findActiveItem } from './throw-schedule';
+import { SIDE_SIGNS } from '../dimensions';
+import { sampleFlight } from '../motion/flight';
+import { sampleHandCurve } from '../motion/hand-path';
+import type { HandCurve } from '../motion/hand-path';
+import { applyGrip } from '../motion/object-handling';
+import type { ObjectHandling } from '../motion/object-handling';
+import { createPlacement } from '../motion/placement';
+import type { Placement } from '../motion/placement';
+import { findActiveItem } from '../schedule/throw-schedule';
+import type { Simulation } from '../simulation';
 
 /** Reused so that sampling allocates nothing. It is fully written before each read. */
 const scratchPlacement = createPlacement();

@@ -1,6 +1,6 @@
 import { findLargestStep, samplePoses, simulatePattern } from '@test/motion-samples';
 
-import { computePose } from './compute-pose';
+import { computePose } from '../compute-pose';
 
 const STEP_BEATS = 1e-5;
 

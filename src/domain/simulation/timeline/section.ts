@@ -1,7 +1,7 @@
 import type { Hand } from '@/domain/siteswap';
 
 import type { Clip, ThrowMotion } from './clip';
-import { computeModulo } from './math';
+import { computeModulo } from '../math';
 
 /** A clip that repeats from its `startBeat` until the next section starts. */
 export interface Section {

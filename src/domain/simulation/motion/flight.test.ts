@@ -5,8 +5,8 @@ import {
   simulatePattern,
 } from '@test/motion-samples';
 
-import { computePose } from './compute-pose';
-import { BALL, RING } from './dimensions';
+import { computePose } from '../compute-pose';
+import { BALL, RING } from '../dimensions';
 
 /** Object 0 is the one that the first throw releases at beat 0. */
 function getFirstObject(simulation, beat) {

@@ -1,17 +1,17 @@
 import type { Siteswap } from '@/domain/siteswap';
 
-import { createClip } from './clip';
-import type { Clip } from './clip';
-import { createMotionParameters } from './motion-parameters';
-import { OBJECT_HANDLING } from './object-handling';
-import { createPlacement } from './placement';
-import { sampleThrowMotion } from './sampling';
-import { createDefaultSettings, fitSettings } from './settings';
-import type { ObjectType, PatternSettings } from './settings';
-import { countMotionBeats } from './simulation';
-import { createPatternSegment } from './throw-schedule';
 import { computeArcPoint, listArcs } from './thumbnail-arcs';
 import type { Arc, Point } from './thumbnail-arcs';
+import { createMotionParameters } from '../motion/motion-parameters';
+import { OBJECT_HANDLING } from '../motion/object-handling';
+import { createPlacement } from '../motion/placement';
+import { createPatternSegment } from '../schedule/throw-schedule';
+import { createDefaultSettings, fitSettings } from '../settings';
+import type { ObjectType, PatternSettings } from '../settings';
+import { countMotionBeats } from '../simulation';
+import { createClip } from '../timeline/clip';
+import type { Clip } from '../timeline/clip';
+import { sampleThrowMotion } from '../timeline/sampling';
 
 /** Share of the square's side that the paths may fill. The rest is for the objects' own size. */
 const CONTENT_SIZES: Readonly<Record<ObjectType, number>> = { ball: 0.68, club: 0.58, ring: 0.62 };

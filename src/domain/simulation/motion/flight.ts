@@ -1,9 +1,9 @@
-import { SIDE_SIGNS } from './dimensions';
-import type { LinkedThrow } from './hand-actions';
 import { computeCatchPlacement, computeReleasePlacement } from './hand-placement';
 import type { MotionParameters } from './motion-parameters';
 import { applyGrip, countTurns } from './object-handling';
 import type { Placement } from './placement';
+import { SIDE_SIGNS } from '../dimensions';
+import type { LinkedThrow } from '../schedule/hand-actions';
 
 /** A parabola with constant spin. */
 export interface Flight {

@@ -1,8 +1,8 @@
 import { requireSiteswap } from '@/domain/siteswap';
 
-import { createDefaultSettings } from './settings';
 import { createThumbnail } from './thumbnail';
 import { computeArcPoint } from './thumbnail-arcs';
+import { createDefaultSettings } from '../settings';
 
 it.each(['1', '2', '20', '3', '40', 'f1', '(4,2x)*', '[54][22]2', '[22222]'])(
   'keeps the paths and objects of %s clear of the edges',

@@ -1,6 +1,6 @@
 import type { HandKeyframe, HandVelocity } from './hand-keyframes';
-import { computeSmoothstep } from './math';
 import type { Placement } from './placement';
+import { computeSmoothstep } from '../math';
 
 /** With this exponent at both ends a curve is the cubic Hermite spline. */
 const HERMITE_EXPONENT = 2;

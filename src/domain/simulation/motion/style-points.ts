@@ -1,8 +1,8 @@
-import { findLeadThrow } from './hand-actions';
-import type { HandAction, LinkedThrow } from './hand-actions';
-import { isPass } from './hand-styles/pattern-filters';
-import type { HandStyle, StylePoint, StyleStep } from './hand-styles/types';
-import { computeModulo } from './math';
+import { isPass } from '../hand-styles/pattern-filters';
+import type { HandStyle, StylePoint, StyleStep } from '../hand-styles/types';
+import { computeModulo } from '../math';
+import { findLeadThrow } from '../schedule/hand-actions';
+import type { HandAction, LinkedThrow } from '../schedule/hand-actions';
 
 /** Centimetres that an outer point gains per throw value above 3, and the limit of that gain. */
 const WIDTH_GAIN_PER_VALUE = 3.5;

@@ -1,8 +1,8 @@
-import { getHandStyle } from './hand-styles/catalog';
-import type { HandStyle } from './hand-styles/types';
 import { OBJECT_HANDLING } from './object-handling';
 import type { ObjectHandling } from './object-handling';
-import type { PatternSettings } from './settings';
+import { getHandStyle } from '../hand-styles/catalog';
+import type { HandStyle } from '../hand-styles/types';
+import type { PatternSettings } from '../settings';
 
 export const METERS_PER_CENTIMETER = 0.01;
 

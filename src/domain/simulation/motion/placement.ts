@@ -1,4 +1,4 @@
-import type { Vector3 } from './pose';
+import type { Vector3 } from '../pose';
 
 /**
  * The position and angles, in radians, of a hand or an object. Also used for their rates of change

@@ -1,15 +1,15 @@
 import type { Flight } from './flight';
-import { findLeadThrow } from './hand-actions';
-import type { HandAction, LinkedThrow } from './hand-actions';
 import {
   computeCarryPlacement,
   computeCatchPlacement,
   computeReleasePlacement,
 } from './hand-placement';
-import type { StylePoint } from './hand-styles/types';
 import type { MotionParameters } from './motion-parameters';
 import type { Placement } from './placement';
 import { getStyleStep } from './style-points';
+import type { StylePoint } from '../hand-styles/types';
+import { findLeadThrow } from '../schedule/hand-actions';
+import type { HandAction, LinkedThrow } from '../schedule/hand-actions';
 
 /** A hand acts on every second beat in both rhythms. */
 export const HAND_CYCLE_BEATS = 2;

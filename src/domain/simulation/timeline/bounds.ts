@@ -1,10 +1,10 @@
 import type { Clip } from './clip';
-import { sampleFlight } from './flight';
-import type { Flight } from './flight';
-import { sampleHandCurve } from './hand-path';
-import type { ObjectHandling } from './object-handling';
-import { createPlacement } from './placement';
-import type { Vector3 } from './pose';
+import { sampleFlight } from '../motion/flight';
+import type { Flight } from '../motion/flight';
+import { sampleHandCurve } from '../motion/hand-path';
+import type { ObjectHandling } from '../motion/object-handling';
+import { createPlacement } from '../motion/placement';
+import type { Vector3 } from '../pose';
 
 /** An axis-aligned box in metres. */
 export interface Bounds {

@@ -1,11 +1,11 @@
-import type { Clip } from './clip';
-import { SIDE_SIGNS } from './dimensions';
-import { sampleFlight } from './flight';
-import { sampleHandCurve } from './hand-path';
-import { applyGrip } from './object-handling';
-import type { ObjectHandling } from './object-handling';
-import { createPlacement } from './placement';
-import type { Placement } from './placement';
+import { SIDE_SIGNS } from '../dimensions';
+import { sampleFlight } from '../motion/flight';
+import { sampleHandCurve } from '../motion/hand-path';
+import { applyGrip } from '../motion/object-handling';
+import type { ObjectHandling } from '../motion/object-handling';
+import { createPlacement } from '../motion/placement';
+import type { Placement } from '../motion/placement';
+import type { Clip } from '../timeline/clip';
 
 export interface Point {
   readonly x: number;

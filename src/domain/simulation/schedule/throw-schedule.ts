@@ -1,9 +1,9 @@
 import { getSlotIndex } from '@/domain/siteswap';
 import type { Hand, Siteswap } from '@/domain/siteswap';
 
-import { computeModulo } from './math';
 import { createTransitionThrow, listScheduledSlots } from './scheduled-throws';
 import type { ScheduledThrow } from './scheduled-throws';
+import { computeModulo } from '../math';
 
 /** What one hand does on one beat of a segment. */
 interface ScheduledAction {

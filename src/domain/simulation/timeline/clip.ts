@@ -1,15 +1,15 @@
 import type { Hand } from '@/domain/siteswap';
 
-import { createFlight } from './flight';
-import type { Flight } from './flight';
-import { listHandActions } from './hand-actions';
-import type { HandAction, LinkedThrow } from './hand-actions';
-import { HAND_CYCLE_BEATS, listActionKeyframes } from './hand-keyframes';
-import { createHandCurves } from './hand-path';
-import type { HandCurve } from './hand-path';
-import type { MotionParameters } from './motion-parameters';
-import type { ScheduledThrow } from './scheduled-throws';
-import type { ThrowSchedule } from './throw-schedule';
+import { createFlight } from '../motion/flight';
+import type { Flight } from '../motion/flight';
+import { HAND_CYCLE_BEATS, listActionKeyframes } from '../motion/hand-keyframes';
+import { createHandCurves } from '../motion/hand-path';
+import type { HandCurve } from '../motion/hand-path';
+import type { MotionParameters } from '../motion/motion-parameters';
+import { listHandActions } from '../schedule/hand-actions';
+import type { HandAction, LinkedThrow } from '../schedule/hand-actions';
+import type { ScheduledThrow } from '../schedule/scheduled-throws';
+import type { ThrowSchedule } from '../schedule/throw-schedule';
 
 /** A hand curve depends on actions up to this many beats before and after it. */
 export const CURVE_MARGIN_BEATS = 2 * HAND_CYCLE_BEATS;

@@ -1,16 +1,16 @@
 import type { Hand } from '@/domain/siteswap';
 
-import { getShoulderPosition, SIDE_SIGNS } from './dimensions';
-import { findLeadThrow } from './hand-actions';
-import type { HandAction, LinkedThrow } from './hand-actions';
-import type { StylePoint } from './hand-styles/types';
-import { computeDistance, computeModulo, convertToRadians } from './math';
 import { METERS_PER_CENTIMETER } from './motion-parameters';
 import type { MotionParameters } from './motion-parameters';
 import { countTurns } from './object-handling';
 import type { Stance } from './object-handling';
 import type { Placement } from './placement';
 import { getStyleStep, selectCatchPoint, selectReleasePoint } from './style-points';
+import { getShoulderPosition, SIDE_SIGNS } from '../dimensions';
+import type { StylePoint } from '../hand-styles/types';
+import { computeDistance, computeModulo, convertToRadians } from '../math';
+import { findLeadThrow } from '../schedule/hand-actions';
+import type { HandAction, LinkedThrow } from '../schedule/hand-actions';
 
 /** The origin of style points, in metres. */
 const NEUTRAL_HEIGHT = 1.13;

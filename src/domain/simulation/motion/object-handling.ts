@@ -1,7 +1,7 @@
-import { BALL, CLUB, RING } from './dimensions';
-import { convertToRadians } from './math';
 import type { Placement } from './placement';
-import type { ObjectType } from './settings';
+import { BALL, CLUB, RING } from '../dimensions';
+import { convertToRadians } from '../math';
+import type { ObjectType } from '../settings';
 
 /** Displacement of one of several objects in a hand, in metres and radians. */
 interface GripOffset {
