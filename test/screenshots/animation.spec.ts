@@ -78,7 +78,7 @@ test('library trick with a personal best', async ({ page }) => {
 });
 
 test('long synchronous pattern with many objects', async ({ page }) => {
-  const notation = '(e,e)(c,c)(a,a)(8,8)(6,6)(ax,ax)';
+  const notation = '(c,c)(8,8)(ax,ax)(e,e)(a,a)(6,6)';
   await openPattern(page, 'The finale of the Friday class show', { notation });
   await pressControl(page, 'Pause');
   await captureScreenshot(page, 'animation-long-pattern');

@@ -234,7 +234,7 @@ describe('an open favorite', () => {
     await launchWithFavorites([buildFavorite('Tower')]);
     await pressControl(/^Tower/);
     await pressControl('Pattern settings');
-    await pressControl('Close sheet');
+    await pressAndDraw('Close sheet');
     expect(screen.queryByText('Undo')).toBeNull();
   });
 });

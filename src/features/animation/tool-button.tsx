@@ -8,6 +8,10 @@ import { Text } from '@/ui/text';
 import { createThemedStyles } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 
+/** Inside the touch target, so that six buttons keep 44 pt each on the narrowest phone. */
+export const TILE_MARGIN = 3;
+const TILE_HEIGHT = 46;
+
 interface ToolButtonProps {
   icon: LucideIcon;
   label: string;
@@ -53,8 +57,8 @@ export function ToolButton({
 const useStyles = createThemedStyles((colors) => ({
   button: { flex: 1, gap: SPACING.xs },
   tile: {
-    height: 46,
-    marginHorizontal: 3,
+    height: TILE_HEIGHT,
+    marginHorizontal: TILE_MARGIN,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADII.button,

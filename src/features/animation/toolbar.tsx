@@ -1,3 +1,5 @@
+import { router } from 'expo-router';
+import Scan from 'lucide-react-native/icons/scan';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Spline from 'lucide-react-native/icons/spline';
 import Vibrate from 'lucide-react-native/icons/vibrate';
@@ -8,8 +10,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { createDefaultSettings, type Simulation } from '@/domain/simulation';
 import { useStores } from '@/state/stores-context';
+import { useIsArSupported } from '@/state/use-is-ar-supported';
 
-import { ToolButton } from './tool-button';
+import { TILE_MARGIN, ToolButton } from './tool-button';
 
 export interface ToolbarProps {
   simulation: Simulation;
@@ -23,6 +26,7 @@ export function Toolbar(props: ToolbarProps): ReactNode {
   const { siteswap, settings } = simulation;
   const { soundOn, hapticOn } = settings;
   const { changeSettings } = useStores().currentPattern;
+  const isArSupported = useIsArSupported();
   const hasTrace = settings.traceOn && settings.traceBeats > 0;
 
   function toggleTrace(): void {
@@ -47,6 +51,14 @@ export function Toolbar(props: ToolbarProps): ReactNode {
         onPress={() => changeSettings({ hapticOn: !hapticOn })}
       />
       <ToolButton icon={Waypoints} label="Diagram" isOn={isDiagramOpen} onPress={onToggleDiagram} />
+      {isArSupported && (
+        <ToolButton
+          icon={Scan}
+          label="AR"
+          accessibilityLabel="View in AR"
+          onPress={() => router.navigate('/ar')}
+        />
+      )}
       <ToolButton
         icon={SlidersHorizontal}
         label="Settings"
@@ -57,4 +69,6 @@ export function Toolbar(props: ToolbarProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ toolbar: { flexDirection: 'row', marginHorizontal: -3 } });
+const styles = StyleSheet.create({
+  toolbar: { flexDirection: 'row', marginHorizontal: -TILE_MARGIN },
+});
