@@ -37,6 +37,7 @@ test('more options', async ({ page }) => {
 
   await page.getByRole('button', { name: 'Done' }).click();
   await page.getByRole('button', { name: 'Generate' }).click();
+  await expect(page.getByText(/^Period 8/).nth(1)).toBeInViewport();
   await captureScreenshot(page, 'generator-long-results');
 });
 

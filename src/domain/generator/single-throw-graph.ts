@@ -110,7 +110,7 @@ function listCandidates(
 ): Candidate[] {
   const candidates: Candidate[] = [];
   for (const action of actions) {
-    const [slotThrow] = action.throws;
+    const slotThrow = action.throws[0];
     // A 0 reserves its own slot, because no object may land there.
     const landingIndex =
       slotIndex + (slotThrow ? getSlotOffset(query.rhythm, slotIndex, slotThrow) : 0);

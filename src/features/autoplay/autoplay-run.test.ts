@@ -5,7 +5,7 @@ import { createPreferencesStore } from '@/state/preferences-store';
 import { createFakeStorage } from '@test/fakes/storage';
 import { listResults, SMALL_QUERY } from '@test/generator-fixtures';
 
-import { FADE_DURATION_MS } from './autoplay-run';
+import { CUT_DELAY_MS } from './autoplay-run';
 import { createQueryRun } from './query-run';
 
 const FRAMES_PER_BEAT = 16;
@@ -45,7 +45,7 @@ async function startRun(fields = {}, options = {}) {
     for (let index = 0; index < patternCount; index++) {
       notations.push(getNotation());
       run.playNext();
-      await jest.advanceTimersByTimeAsync(FADE_DURATION_MS);
+      await jest.advanceTimersByTimeAsync(CUT_DELAY_MS);
     }
     return notations;
   }
@@ -98,7 +98,7 @@ test('a synchronous result is replaced only after the scene has faded out', asyn
     isFadingOut: true,
     simulation: { siteswap: { notation: '(2,4)' } },
   });
-  await jest.advanceTimersByTimeAsync(FADE_DURATION_MS);
+  await jest.advanceTimersByTimeAsync(CUT_DELAY_MS);
   expect(run.getState()).toMatchObject({
     isFadingOut: false,
     simulation: { siteswap: { notation: '(2x,4x)' } },
@@ -135,7 +135,7 @@ test('going back during a planned transition abandons it', async () => {
   const { run, playBeats } = await startRun();
   await playBeats(10);
   run.playPrevious();
-  await jest.advanceTimersByTimeAsync(FADE_DURATION_MS);
+  await jest.advanceTimersByTimeAsync(CUT_DELAY_MS);
   expect(run.getState()).toMatchObject({
     transition: null,
     simulation: { siteswap: { notation: '3' } },

@@ -8,7 +8,9 @@ import type { AutoplayOptions } from '@/storage/generator-formats';
 
 import type { Playlist, PlaylistEntry } from './playlist';
 
-export const FADE_DURATION_MS = 260;
+export const FADE_DURATION_MS = 200;
+/** The fade starts a render later than this timer, and must end before the pattern changes. */
+export const CUT_DELAY_MS = FADE_DURATION_MS + 100;
 const MAX_HISTORY_LENGTH = 100;
 /** A transition is planned during the last beat in which the hands can still adapt to it. */
 const PLANNING_BEATS = ANTICIPATION_BEATS + 1;
@@ -101,7 +103,7 @@ export function createAutoplayRun({
     if (store.getState().simulation === null) return replaceSimulation();
     store.setState({ isFadingOut: true });
     clearTimeout(fadeTimeoutId);
-    fadeTimeoutId = setTimeout(replaceSimulation, FADE_DURATION_MS);
+    fadeTimeoutId = setTimeout(replaceSimulation, CUT_DELAY_MS);
   }
 
   function playNext(): void {

@@ -38,7 +38,7 @@ function AutoplaySession({ query }: { query: GeneratorQuery }): ReactNode {
       <EmptyState
         illustration={<ActivityIndicator size="large" color={COLORS.dark.accent} />}
         title="Searching…"
-        message="Autoplay starts with the first pattern found."
+        message="Autoplay starts with the first result."
       >
         <Button label="Cancel" variant="secondary" size="small" onPress={navigateBack} />
       </EmptyState>
