@@ -1,3 +1,5 @@
+import { ServiceError } from './service-error';
+
 /**
  * Permission to write workouts. Health Connect does not tell a refusal from a request that was
  * never made, and reports both as `undetermined`.
@@ -6,15 +8,7 @@ export type HealthStatus = 'unavailable' | 'undetermined' | 'denied' | 'granted'
 
 export type HealthErrorCode = 'denied' | 'unavailable' | 'failed';
 
-export class HealthError extends Error {
-  readonly code: HealthErrorCode;
-
-  constructor(code: HealthErrorCode, cause?: unknown) {
-    super(`Health store operation rejected with code "${code}"`, { cause });
-    this.name = 'HealthError';
-    this.code = code;
-  }
-}
+export class HealthError extends ServiceError<HealthErrorCode> {}
 
 /** One uninterrupted interval, because neither health library can record a pause. */
 export interface HealthWorkout {

@@ -6,7 +6,7 @@ import {
   type HealthWorkout,
 } from '@/services/health';
 
-export interface FakeHealthService extends HealthService {
+interface FakeHealthService extends HealthService {
   status: HealthStatus;
   /** The user's choice in the permission prompt. */
   promptResult: 'granted' | 'denied';

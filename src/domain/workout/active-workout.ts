@@ -46,6 +46,7 @@ export function startWorkout(id: string, pattern: WorkoutPattern, now: Date): Ac
     bodyMassKg: DEFAULT_BODY_MASS_KG,
     patternNotation: pattern.patternNotation,
     patternName: pattern.patternName,
+    handStyle: pattern.handStyle,
     bestRunCatches: null,
     notes: '',
   };
@@ -107,6 +108,7 @@ export function completeWorkout(workout: ActiveWorkout): Workout {
     kcal: computeEnergyKcal(activeSeconds, workout.bodyMassKg),
     patternNotation: workout.patternNotation,
     patternName: workout.patternName,
+    handStyle: workout.handStyle,
     bestRunCatches: workout.bestRunCatches,
     notes: workout.notes,
     healthSampleId: null,

@@ -14,7 +14,7 @@ export { computeEnergyKcal } from './energy';
 export { groupByMonth, mergeWorkouts, selectNewWorkouts } from './history';
 export { formatLocalDate, getYearMonth } from './local-date';
 export { computePersonalBests, getPersonalBestCatches } from './personal-best';
-export { computeDayTotals, computeStreakDays, computeWeekTotals, type DayTotals } from './totals';
+export { computeStreakDays, computeWeekTotals, type DayTotals } from './totals';
 export {
   fromPortableWorkout,
   MAX_BEST_RUN_CATCHES,

@@ -19,7 +19,7 @@ it('returns the most catches among the rotations of the pattern', () => {
     ['441', 100],
   ]);
 
-  expect(getPersonalBestCatches(bests, '531')).toBe(86);
+  expect(getPersonalBestCatches(bests, '531', 'normal')).toBe(86);
 });
 
 it.each([
@@ -31,15 +31,15 @@ it.each([
 ])('shares a record between %s and %s', (savedNotation, queriedNotation) => {
   const bests = computeBestsOfRuns([[savedNotation, 12]]);
 
-  expect(getPersonalBestCatches(bests, queriedNotation)).toBe(12);
+  expect(getPersonalBestCatches(bests, queriedNotation, 'normal')).toBe(12);
 });
 
 it('separates patterns with the same throws in a different cyclic order', () => {
-  expect(getPersonalBestCatches(computeBestsOfRuns([['12345', 9]]), '13524')).toBeNull();
+  expect(getPersonalBestCatches(computeBestsOfRuns([['12345', 9]]), '13524', 'normal')).toBeNull();
 });
 
 it('has no record for a pattern whose workouts noted no run', () => {
-  expect(getPersonalBestCatches(computeBestsOfRuns([['531', null]]), '531')).toBeNull();
+  expect(getPersonalBestCatches(computeBestsOfRuns([['531', null]]), '531', 'normal')).toBeNull();
 });
 
 it('gives a tied record to the earlier workout', () => {
@@ -49,4 +49,17 @@ it('gives a tied record to the earlier workout', () => {
   ]).values();
 
   expect(recordHolder.localDate).toBe('2027-01-01');
+});
+
+it('separates hand styles of one siteswap', () => {
+  const bests = computePersonalBests([
+    buildWorkout('2027-01-01T12:00', { patternNotation: '3', bestRunCatches: 500 }),
+    buildWorkout('2027-01-02T12:00', {
+      patternNotation: '3',
+      handStyle: 'reverse',
+      bestRunCatches: 12,
+    }),
+  ]);
+
+  expect(getPersonalBestCatches(bests, '3', 'reverse')).toBe(12);
 });

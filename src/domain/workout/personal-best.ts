@@ -2,11 +2,11 @@ import { parseSiteswap } from '@/domain/siteswap';
 
 import type { Workout } from './workout';
 
-/** The workout that holds the record, by `computePatternKey`. */
-export type PersonalBests = ReadonlyMap<string, Workout>;
+/** The workout that holds the record, by `computeRecordKey`. */
+type PersonalBests = ReadonlyMap<string, Workout>;
 
 /** Returns text that is equal for the rotations and repetitions of a pattern: `531`, `153153`. */
-function computePatternKey(notation: string): string {
+function computeRotationKey(notation: string): string {
   const result = parseSiteswap(notation);
   if (!result.ok) return notation;
   const { tokens } = result.siteswap;
@@ -18,6 +18,10 @@ function computePatternKey(notation: string): string {
   return smallestRotation.split(' ', rotations.size).join(' ');
 }
 
+function computeRecordKey(notation: string, handStyle: string): string {
+  return `${handStyle} ${computeRotationKey(notation)}`;
+}
+
 /** Of two equal runs, the earlier one holds the record. */
 function isBetterRun(workout: Workout, recordHolder: Workout | undefined): boolean {
   if (!recordHolder) return true;
@@ -25,29 +29,30 @@ function isBetterRun(workout: Workout, recordHolder: Workout | undefined): boole
   return catchDifference === 0 ? workout.startedAt < recordHolder.startedAt : catchDifference > 0;
 }
 
-export function computePersonalBests(workouts: readonly Workout[]): PersonalBests {
-  // Grouping by text first parses each distinct notation once.
-  const bestsByNotation = new Map<string, Workout>();
-  for (const workout of workouts) {
-    const { patternNotation, bestRunCatches } = workout;
-    if (patternNotation === null || bestRunCatches === null) continue;
-    if (isBetterRun(workout, bestsByNotation.get(patternNotation))) {
-      bestsByNotation.set(patternNotation, workout);
-    }
-  }
-
+function selectBestRuns(
+  workouts: readonly Workout[],
+  getKey: (notation: string, handStyle: string) => string,
+): PersonalBests {
   const bestsByKey = new Map<string, Workout>();
-  for (const [notation, workout] of bestsByNotation) {
-    const key = computePatternKey(notation);
+  for (const workout of workouts) {
+    if (workout.patternNotation === null || workout.bestRunCatches === null) continue;
+    const key = getKey(workout.patternNotation, workout.handStyle);
     if (isBetterRun(workout, bestsByKey.get(key))) bestsByKey.set(key, workout);
   }
   return bestsByKey;
+}
+
+export function computePersonalBests(workouts: readonly Workout[]): PersonalBests {
+  // Grouping by text first avoids parsing the notation of every workout.
+  const candidates = selectBestRuns(workouts, (notation, handStyle) => `${handStyle} ${notation}`);
+  return selectBestRuns([...candidates.values()], computeRecordKey);
 }
 
 /** Returns the most catches recorded for the pattern in any rotation, or `null` without a record. */
 export function getPersonalBestCatches(
   personalBests: PersonalBests,
   notation: string,
+  handStyle: string,
 ): number | null {
-  return personalBests.get(computePatternKey(notation))?.bestRunCatches ?? null;
+  return personalBests.get(computeRecordKey(notation, handStyle))?.bestRunCatches ?? null;
 }

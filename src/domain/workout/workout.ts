@@ -22,8 +22,9 @@ export const WorkoutDetailsSchema = v.object({
   patternNotation: v.nullable(
     v.pipe(v.string(), v.nonEmpty(), v.maxLength(NOTATION_LIMITS.characterCount)),
   ),
-  /** Tricks share notations: Mills Mess and the cascade are both `3`. */
   patternName: v.nullable(FavoriteNameSchema),
+  /** Separates tricks that share a notation: Mills Mess and the cascade are both `3`. */
+  handStyle: v.pipe(v.string(), v.maxLength(MAX_ID_LENGTH)),
   bestRunCatches: v.nullable(
     v.pipe(v.number(), v.integer(), v.minValue(1), v.maxValue(MAX_BEST_RUN_CATCHES)),
   ),
@@ -57,11 +58,15 @@ export const WorkoutSchema = v.object({
 });
 
 export type WorkoutDetails = v.InferOutput<typeof WorkoutDetailsSchema>;
-export type WorkoutPattern = Pick<WorkoutDetails, 'patternNotation' | 'patternName'>;
-export type PortableWorkout = v.InferOutput<typeof PortableWorkoutSchema>;
+export type WorkoutPattern = Pick<WorkoutDetails, 'patternNotation' | 'patternName' | 'handStyle'>;
+type PortableWorkout = v.InferOutput<typeof PortableWorkoutSchema>;
 export type Workout = v.InferOutput<typeof WorkoutSchema>;
 
-export const NO_PATTERN: WorkoutPattern = { patternNotation: null, patternName: null };
+export const NO_PATTERN: WorkoutPattern = {
+  patternNotation: null,
+  patternName: null,
+  handStyle: 'normal',
+};
 
 export function toPortableWorkout({
   healthSampleId,

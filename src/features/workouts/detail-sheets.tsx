@@ -29,7 +29,7 @@ export function DetailSheets({
   onChange,
   onClose,
 }: DetailSheetsProps): ReactNode {
-  const personalBest = usePersonalBest(details.patternNotation);
+  const personalBest = usePersonalBest(details.patternNotation, details.handStyle);
 
   function selectPattern(pattern: WorkoutPattern): void {
     onChange(pattern);

@@ -21,8 +21,8 @@ interface DetailsCardProps {
 
 export function DetailsCard({ details, onChange }: DetailsCardProps): ReactNode {
   const [openDetail, setOpenDetail] = useState<DetailName | null>(null);
-  const { patternNotation, bestRunCatches, notes } = details;
-  const personalBest = usePersonalBest(patternNotation) ?? 0;
+  const { patternNotation, handStyle, bestRunCatches, notes } = details;
+  const personalBest = usePersonalBest(patternNotation, handStyle) ?? 0;
   const isPersonalBest =
     patternNotation !== null && bestRunCatches !== null && bestRunCatches >= personalBest;
   const bestRunText = bestRunCatches === null ? 'Add your catches' : formatCatches(bestRunCatches);

@@ -56,7 +56,7 @@ export function PatternChoice({ selectedPattern, onSelect }: PatternChoiceProps)
           </Text>
           {patterns.map((pattern) => (
             <PatternOption
-              key={`${pattern.patternNotation} ${pattern.patternName}`}
+              key={`${pattern.patternNotation} ${pattern.handStyle} ${pattern.patternName}`}
               pattern={pattern}
               isSelected={isSamePattern(pattern, selectedPattern)}
               onPress={() => onSelect(pattern)}

@@ -27,7 +27,7 @@ interface PatternOptions {
 }
 
 function createUnnamedPattern(patternNotation: string): WorkoutPattern {
-  return { patternNotation, patternName: null };
+  return { ...NO_PATTERN, patternNotation };
 }
 
 function searchPatterns(

@@ -2,9 +2,8 @@ import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import type { FavoriteDraft } from '@/domain/favorites';
-import { TRICKS } from '@/domain/library';
 import { getCustomName } from '@/domain/sharing';
-import type { PatternSettings } from '@/domain/simulation';
+import { fitSettings, type PatternSettings } from '@/domain/simulation';
 import { parseSiteswap, type Siteswap } from '@/domain/siteswap';
 import type { WorkoutPattern } from '@/domain/workout';
 import { createInitialSettings } from '@/state/initial-settings';
@@ -16,12 +15,18 @@ export interface DrawablePattern {
 }
 
 export function toWorkoutPattern(pattern: FavoriteDraft): WorkoutPattern {
-  return { patternNotation: pattern.notation, patternName: getCustomName(pattern) };
+  return {
+    patternNotation: pattern.notation,
+    patternName: getCustomName(pattern),
+    handStyle: pattern.settings.handStyle,
+  };
 }
 
 export function isSamePattern(first: WorkoutPattern, second: WorkoutPattern): boolean {
   return (
-    first.patternNotation === second.patternNotation && first.patternName === second.patternName
+    first.patternNotation === second.patternNotation &&
+    first.patternName === second.patternName &&
+    first.handStyle === second.handStyle
   );
 }
 
@@ -36,12 +41,12 @@ function findSettings(
 }
 
 /**
- * Returns the pattern with the settings of the matching favorite, recent or library trick, else
- * with the user's defaults. Returns `null` without a valid notation.
+ * Returns the pattern with the settings of the matching favorite or recent, else with the user's
+ * defaults. Returns `null` without a valid notation.
  */
 export function useDrawablePattern(pattern: WorkoutPattern): DrawablePattern | null {
   const { favorites, recents, preferences } = useStores();
-  const { patternNotation, patternName } = pattern;
+  const { patternNotation, handStyle } = pattern;
   const favoriteSettings = useStore(favorites, ({ value }) => findSettings(value, pattern));
   const recentSettings = useStore(recents, ({ value }) => findSettings(value, pattern));
   const savedSettings = favoriteSettings ?? recentSettings;
@@ -51,11 +56,7 @@ export function useDrawablePattern(pattern: WorkoutPattern): DrawablePattern | n
     const result = parseSiteswap(patternNotation ?? '');
     if (!result.ok) return null;
     const { siteswap } = result;
-    if (savedSettings) return { siteswap, settings: savedSettings };
-    const settings = createInitialSettings(siteswap, defaults);
-    const trick = TRICKS.find(
-      ({ notation, name }) => notation === patternNotation && name === patternName,
-    );
-    return { siteswap, settings: trick ? { ...settings, handStyle: trick.handStyle } : settings };
-  }, [patternNotation, patternName, savedSettings, defaults]);
+    const settings = savedSettings ?? createInitialSettings(siteswap, defaults);
+    return { siteswap, settings: fitSettings({ ...settings, handStyle }, siteswap) };
+  }, [patternNotation, handStyle, savedSettings, defaults]);
 }
