@@ -11,8 +11,6 @@ let isAppMounted = false;
 async function unmountApp() {
   if (!isAppMounted) return;
   isAppMounted = false;
-  // A frame callback that has just mounted registers 1 ms later under fake timers.
-  await advanceTime(1);
   cleanup();
   await jest.runOnlyPendingTimersAsync();
 }
@@ -24,6 +22,12 @@ export function advanceTime(durationMs = 0) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
+/** Renders pending updates, then runs the UI jobs of their effects, which fake timers delay by 1 ms. */
+async function flushUpdates() {
+  await advanceTime(0);
+  await advanceTime(1);
+}
+
 /** Launches the whole app on fakes, under Jest's fake timers, and waits until storage has loaded. */
 export async function renderApp({ services = createFakeServices(), initialUrl = '/' } = {}) {
   const router = renderRouter('src/app', {
@@ -31,7 +35,7 @@ export async function renderApp({ services = createFakeServices(), initialUrl = 
     wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
   });
   isAppMounted = true;
-  await advanceTime();
+  await flushUpdates();
 
   /** Launches again with nothing but what `services` retain, as after a killed process. */
   async function relaunchApp(options = {}) {
@@ -45,5 +49,5 @@ export async function renderApp({ services = createFakeServices(), initialUrl = 
 /** Presses the control with the accessible `name` and waits for the promises that it starts. */
 export async function pressControl(name, role = 'button') {
   fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime();
+  await flushUpdates();
 }
