@@ -9,13 +9,19 @@ const PERSONAL_BEST = buildWorkout('2026-03-01T10:00', {
 });
 
 /** Opens the pattern from the recents, where a library trick keeps its name and tip. */
-async function openPattern(page, name, pattern) {
-  const recent = { ...buildFavorite(name, pattern), viewedAt: '2027-01-01T09:00:00.000Z' };
+async function openPattern(page, { name, ...pattern }) {
+  const { notation, settings } = buildFavorite('Recent', pattern);
+  const recent = { notation, name, settings, viewedAt: '2027-01-01T09:00:00.000Z' };
+  // Software WebGL is too slow for panels and the camera to settle before a capture.
+  await page.emulateMedia({ reducedMotion: 'reduce' });
   await openApp(page, {
     storedRecords: { recents: [recent], 'workouts/2026-03': [PERSONAL_BEST] },
     configureServices: ({ purchase }) => (purchase.ownershipStatus = 'owned'),
   });
-  await page.getByText(name, { exact: true }).last().click();
+  await page
+    .getByText(name ?? notation, { exact: true })
+    .last()
+    .click();
   await expect(page.getByRole('button', { name: 'Pause' })).toBeVisible();
 }
 
@@ -28,7 +34,7 @@ function closeSheet(page) {
 }
 
 test('animation', { tag: ['@tablet', '@landscape'] }, async ({ page }) => {
-  await openPattern(page, '531', { notation: '531', settings: { traceOn: true } });
+  await openPattern(page, { notation: '531', settings: { traceOn: true } });
   await captureScreenshot(page, 'animation-playing');
   await pressControl(page, 'Pause');
   await captureScreenshot(page, 'animation-paused');
@@ -60,7 +66,11 @@ test('animation', { tag: ['@tablet', '@landscape'] }, async ({ page }) => {
 });
 
 test('library trick with a personal best', async ({ page }) => {
-  await openPattern(page, 'Mills Mess', { notation: '3', settings: { handStyle: 'mills-mess' } });
+  await openPattern(page, {
+    name: 'Mills Mess',
+    notation: '3',
+    settings: { handStyle: 'mills-mess' },
+  });
   await captureScreenshot(page, 'animation-trick');
 
   await pressControl(page, 'View options');
@@ -79,7 +89,7 @@ test('library trick with a personal best', async ({ page }) => {
 
 test('long synchronous pattern with many objects', async ({ page }) => {
   const notation = '(c,c)(8,8)(ax,ax)(e,e)(a,a)(6,6)';
-  await openPattern(page, 'The finale of the Friday class show', { notation });
+  await openPattern(page, { name: 'The finale of the Friday class show', notation });
   await pressControl(page, 'Pause');
   await captureScreenshot(page, 'animation-long-pattern');
   await pressControl(page, 'Pattern settings');

@@ -2,7 +2,7 @@ import { type ReactNode, useMemo, useState, useSyncExternalStore } from 'react';
 import { View } from 'react-native';
 
 import { getTokenIndex, type Simulation } from '@/domain/simulation';
-import { MIN_TOUCH_SIZE, RADII } from '@/theme/metrics';
+import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/theme/metrics';
 import { Text } from '@/ui/text';
 import { createThemedStyles } from '@/ui/theme';
 
@@ -13,7 +13,8 @@ import type { BeatClock } from './use-beat-clock';
 const INITIAL_WIDTH = 200;
 /** A token grows by up to this much where there is room. */
 const TOKEN_GROWTH = 18;
-const PROGRESS_HEIGHT = 2;
+const PAGE_TRACK_WIDTH = 64;
+const PAGE_TRACK_HEIGHT = 3;
 
 interface NotationStripProps {
   /** Tokens of the pattern that `simulation` is playing. */
@@ -38,7 +39,7 @@ export function NotationStrip({ tokens, simulation, clock }: NotationStripProps)
     0,
   );
   const { startIndex, endIndex } = pages[pageIndex];
-  const pageMarkerWidth = width / pages.length;
+  const pageMarkerWidth = PAGE_TRACK_WIDTH / pages.length;
 
   return (
     <View
@@ -104,14 +105,13 @@ const useStyles = createThemedStyles((colors) => ({
   currentToken: { backgroundColor: colors.accent },
   pageTrack: {
     position: 'absolute',
-    left: 0,
-    right: 0,
-    bottom: -TOKEN_GAP - PROGRESS_HEIGHT,
+    width: PAGE_TRACK_WIDTH,
+    bottom: -SPACING.sm,
     borderRadius: RADII.pill,
     backgroundColor: colors.surfaceRaised,
   },
   pageMarker: {
-    height: PROGRESS_HEIGHT,
+    height: PAGE_TRACK_HEIGHT,
     borderRadius: RADII.pill,
     backgroundColor: colors.textSecondary,
   },

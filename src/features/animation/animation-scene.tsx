@@ -9,7 +9,7 @@ import type { Simulation } from '@/domain/simulation';
 import type { ViewState } from './use-view-options';
 
 /** In a low window the scrubber would cover the hands unless the camera leaves this much room. */
-const SCRUBBER_CLEARANCE = 24;
+const SCRUBBER_CLEARANCE = 40;
 
 interface AnimationSceneProps {
   sceneRef: Ref<SceneViewHandle>;
