@@ -8,5 +8,6 @@ export function redirectBrowserLink(): void {
   const { pathname, search } = window.location;
   if (pathname !== '/pattern' || search.startsWith('?text=')) return;
   const path = redirectSystemPath({ path: `jugglingpatterns:/${pathname}${search}` });
-  window.history.replaceState(null, '', path);
+  // The router has already read the address, so the page must load again.
+  window.location.replace(path);
 }

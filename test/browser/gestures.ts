@@ -1,3 +1,5 @@
+import { expect } from './fixture';
+
 const STEP_COUNT = 12;
 const STEP_DURATION_MS = 30;
 
@@ -13,4 +15,9 @@ export async function dragWithoutRelease(locator, { deltaX = 0, deltaY = 0, hold
     await page.mouse.move(x + width / 2 + deltaX * fraction, y + height / 2 + deltaY * fraction);
     await page.waitForTimeout(STEP_DURATION_MS);
   }
+}
+
+/** Waits until a sheet has slid in far enough to show all of its button `name`. */
+export async function waitForSheetButton(page, name) {
+  await expect(page.getByRole('button', { name, exact: true })).toBeInViewport({ ratio: 1 });
 }

@@ -1,5 +1,5 @@
 import { captureScreenshot, expect, openApp, test } from '../browser/fixture';
-import { dragWithoutRelease } from '../browser/gestures';
+import { dragWithoutRelease, waitForSheetButton } from '../browser/gestures';
 import { buildFavorite } from '../build-favorite';
 
 const FAVORITES = [
@@ -38,8 +38,10 @@ test('list and its sheets', { tag: ['@tablet'] }, async ({ page }) => {
   await captureScreenshot(page, 'favorites-swipe');
 
   await page.getByRole('button', { name: 'More actions for Friday' }).click();
+  await waitForSheetButton(page, 'Delete');
   await captureScreenshot(page, 'favorites-menu');
   await page.getByRole('button', { name: 'Rename' }).click();
+  await waitForSheetButton(page, 'Save');
   await captureScreenshot(page, 'favorites-rename');
   await page
     .getByRole('textbox', { name: 'Name' })
@@ -49,6 +51,7 @@ test('list and its sheets', { tag: ['@tablet'] }, async ({ page }) => {
 
   await page.getByRole('button', { name: 'More actions for Tower' }).click();
   await page.getByRole('button', { name: 'Delete' }).click();
+  await waitForSheetButton(page, 'Cancel');
   await captureScreenshot(page, 'favorites-delete');
 });
 

@@ -45,7 +45,7 @@ export function LinkQrCode({ link }: { link: string }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  container: { alignItems: 'center', gap: SPACING.sm, paddingVertical: SPACING.xs },
+  container: { alignItems: 'center', gap: SPACING.sm },
   quietZone: {
     padding: SPACING.lg,
     borderRadius: RADII.card,

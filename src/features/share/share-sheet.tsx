@@ -1,22 +1,20 @@
-import Camera from 'lucide-react-native/icons/camera';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import Film from 'lucide-react-native/icons/film';
-import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { PatternSummary } from '@/components/pattern-summary';
-import { encodePatternLink, formatShareMessage } from '@/domain/sharing';
-import { useServices } from '@/services/services-context';
+import { encodePatternLink } from '@/domain/sharing';
 import type { ShareRequest } from '@/state/share-request';
 import { useStores } from '@/state/stores-context';
+import { MAX_CONTENT_WIDTH, SPACING } from '@/theme/metrics';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
-import { ButtonRow } from '@/ui/button-row';
 import { Sheet } from '@/ui/sheet';
 
 import { GifProgress } from './gif-progress';
 import { LinkQrCode } from './link-qr-code';
+import { ShareButtons } from './share-buttons';
 import { useGifExport } from './use-gif-export';
 
 const GIF_FAILURES = {
@@ -26,7 +24,7 @@ const GIF_FAILURES = {
   },
   'too-long': {
     title: 'Too long for a GIF',
-    message: 'This pattern takes too many beats to repeat. Send the link instead.',
+    message: 'This pattern takes too many beats to repeat.',
   },
 };
 
@@ -35,58 +33,41 @@ export function ShareSheet(): ReactNode {
   const request = useStore(shareSheet, (state) => state.content);
   return (
     <Sheet isOpen={request !== null} onClose={shareSheet.closeSheet} title="Share pattern">
-      {request && (
-        <>
-          <PatternSummary pattern={request.pattern} />
-          <ShareOptions {...request} />
-        </>
-      )}
+      {request && <ShareOptions {...request} />}
     </Sheet>
   );
 }
 
 function ShareOptions({ pattern, scene }: ShareRequest): ReactNode {
-  const { systemShare } = useServices();
-  const { shareSheet, toasts } = useStores();
-  const { state: gifState, startExport, cancelExport } = useGifExport();
-
-  function sendLink(): void {
-    systemShare.shareText(formatShareMessage(pattern)).catch(() => {
-      toasts.showToast({ message: 'Could not share the link. Try again.', tone: 'error' });
-    });
-  }
-
-  function takeSnapshot(): void {
-    shareSheet.closeSheet();
-    scene?.takeSnapshot();
-  }
-
-  if (gifState.status === 'running') {
-    return (
-      <>
-        <GifProgress progress={gifState.progress} />
-        <Button variant="secondary" label="Cancel" onPress={cancelExport} />
-      </>
-    );
-  }
-  return (
-    <>
+  const { state: gifState, startExport, cancelExport } = useGifExport(pattern);
+  const hasTwoColumns = useWindowDimensions().width >= MAX_CONTENT_WIDTH;
+  const figure =
+    gifState.status === 'running' ? (
+      <GifProgress progress={gifState.progress} />
+    ) : (
       <LinkQrCode link={encodePatternLink(pattern)} />
-      {gifState.status !== 'idle' && (
-        <Banner tone="error" icon={CircleAlert} {...GIF_FAILURES[gifState.status]} />
-      )}
-      <Button icon={Share} label="Send link" onPress={sendLink} />
-      {scene && (
-        <ButtonRow>
-          <Button variant="secondary" icon={Camera} label="Snapshot" onPress={takeSnapshot} />
-          <Button
-            variant="secondary"
-            icon={Film}
-            label="Make GIF"
-            onPress={() => startExport(pattern, scene)}
-          />
-        </ButtonRow>
-      )}
-    </>
+    );
+
+  return (
+    <View style={styles.columns}>
+      {hasTwoColumns && <View style={styles.column}>{figure}</View>}
+      <View style={styles.column}>
+        <PatternSummary pattern={pattern} />
+        {!hasTwoColumns && figure}
+        {(gifState.status === 'failed' || gifState.status === 'too-long') && (
+          <Banner tone="error" icon={CircleAlert} {...GIF_FAILURES[gifState.status]} />
+        )}
+        {gifState.status === 'running' ? (
+          <Button variant="secondary" label="Cancel" onPress={cancelExport} />
+        ) : (
+          <ShareButtons pattern={pattern} scene={scene} onMakeGif={startExport} />
+        )}
+      </View>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
+  column: { flex: 1, gap: SPACING.md },
+});

@@ -13,7 +13,7 @@ export type GifExportState =
 
 interface GifExport {
   state: GifExportState;
-  startExport(pattern: FavoriteDraft, scene: SharedScene): Promise<void>;
+  startExport(scene: SharedScene): Promise<void>;
   cancelExport(): void;
 }
 
@@ -32,7 +32,7 @@ async function runSteps(
 }
 
 /** Exports a GIF while the share sheet is open, then shows it in Snapshot Preview. */
-export function useGifExport(): GifExport {
+export function useGifExport(pattern: FavoriteDraft): GifExport {
   const { files } = useServices();
   const { shareSheet, snapshots } = useStores();
   const [state, setState] = useState<GifExportState>({ status: 'idle' });
@@ -42,14 +42,15 @@ export function useGifExport(): GifExport {
   useEffect(() => shareSheet.subscribe(() => controllerRef.current?.abort()), [shareSheet]);
   useEffect(() => () => controllerRef.current?.abort(), []);
 
-  async function openPreview(notation: string, bytes: Uint8Array): Promise<void> {
-    const fileUri = await files.writeTemporaryFile(createSnapshotFileName(notation, 'gif'), bytes);
+  async function openPreview(bytes: Uint8Array): Promise<void> {
+    const fileName = createSnapshotFileName(pattern.notation, 'gif');
+    const fileUri = await files.writeTemporaryFile(fileName, bytes);
     snapshots.replaceSnapshot({ fileUri, format: 'gif' });
     shareSheet.closeSheet();
     router.navigate('/snapshot');
   }
 
-  async function startExport(pattern: FavoriteDraft, scene: SharedScene): Promise<void> {
+  async function startExport(scene: SharedScene): Promise<void> {
     if (controllerRef.current) return;
     controllerRef.current = new AbortController();
     const { signal } = controllerRef.current;
@@ -60,7 +61,7 @@ export function useGifExport(): GifExport {
       const bytes = await runSteps(renderGif(pattern, scene), signal, (progress) =>
         setState({ status: 'running', progress }),
       );
-      if (bytes) await openPreview(pattern.notation, bytes);
+      if (bytes) await openPreview(bytes);
       else setState({ status: 'too-long' });
     } catch {
       setState({ status: signal.aborted ? 'idle' : 'failed' });

@@ -10,7 +10,7 @@ import { SPACING } from '@/theme/metrics';
 import { Button } from '@/ui/button';
 import { ButtonRow } from '@/ui/button-row';
 import { navigateBack } from '@/ui/navigate-back';
-import { Screen, ScreenFooter, ScreenScrollView } from '@/ui/screen';
+import { Screen, ScreenScrollView } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { ColorSchemeContext } from '@/ui/theme';
 
@@ -50,8 +50,6 @@ function SnapshotPreview({ snapshot }: { snapshot: Snapshot }): ReactNode {
         </Text>
         <FittedImage uri={snapshot.fileUri} label={`${title} of the juggler`} />
         <SnapshotNotice status={status} />
-      </ScreenScrollView>
-      <ScreenFooter>
         <ButtonRow minButtonWidth={156}>
           <Button label="Save to Photos" isBusy={status === 'saving'} onPress={saveSnapshot} />
           <Button
@@ -67,12 +65,12 @@ function SnapshotPreview({ snapshot }: { snapshot: Snapshot }): ReactNode {
         ) : (
           <Button variant="destructiveText" label="Discard" onPress={navigateBack} />
         )}
-      </ScreenFooter>
+      </ScreenScrollView>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: 0 },
+  content: { paddingBottom: SPACING.md },
   title: { paddingVertical: SPACING.xs },
 });
