@@ -6,7 +6,7 @@ import {
   type UnsupportedFeature,
 } from '@/domain/siteswap';
 
-export interface ErrorText {
+interface ErrorText {
   readonly title: string;
   /** One sentence that explains the title or shows the correct form. */
   readonly detail: string;

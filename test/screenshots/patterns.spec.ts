@@ -1,7 +1,7 @@
 import { createDefaultSettings } from '@/domain/simulation';
 import { requireSiteswap } from '@/domain/siteswap';
 
-import { captureScreenshot, openApp, test } from '../browser/fixture';
+import { captureScreenshot, expect, openApp, test } from '../browser/fixture';
 
 const KEYBOARD_HEIGHT_RATIO = 0.32;
 
@@ -44,7 +44,9 @@ test('first launch and each kind of entry', async ({ page }) => {
 test('the space that a keyboard leaves', async ({ page }) => {
   await openApp(page);
   await page.addStyleTag({ content: `#root { height: ${100 * (1 - KEYBOARD_HEIGHT_RATIO)}% }` });
-  await captureEntry(page, '432', 'patterns-keyboard');
+  await page.getByRole('textbox', { name: 'Siteswap' }).fill('432');
+  await expect(page.getByRole('button', { name: 'Use 423' })).toBeInViewport({ ratio: 1 });
+  await captureScreenshot(page, 'patterns-keyboard');
 });
 
 test('recent patterns', { tag: ['@tablet'] }, async ({ page }) => {

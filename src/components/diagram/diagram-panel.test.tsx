@@ -64,7 +64,7 @@ describe('Details', () => {
     await openDiagram('51', 'Details');
     for (const label of [
       'Start with: 1 right, 2 left',
-      'Period: 2 beats',
+      'Period: 2',
       'State: Excited',
       'Prime: Yes',
       'From cascade: 4',

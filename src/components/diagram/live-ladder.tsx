@@ -105,7 +105,11 @@ function MovingTile({ tileIndex, scale, beat, children }: MovingTileProps): Reac
   const animatedStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: (tileIndex * TILE_BEAT_COUNT - beat.get()) * beatWidth - originX }],
   }));
-  return <Animated.View style={[styles.tile, animatedStyle]}>{children}</Animated.View>;
+  return (
+    <Animated.View testID={`ladder-tile-${tileIndex}`} style={[styles.tile, animatedStyle]}>
+      {children}
+    </Animated.View>
+  );
 }
 
 const useStyles = createThemedStyles((colors) => ({

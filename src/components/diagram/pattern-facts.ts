@@ -6,7 +6,6 @@ import {
   removeRepetitions,
   type Siteswap,
 } from '@/domain/siteswap';
-import { formatCount } from '@/domain/text';
 
 interface PatternFact {
   readonly label: string;
@@ -16,7 +15,7 @@ interface PatternFact {
 export function listPatternFacts(siteswap: Siteswap, startHand: Hand): PatternFact[] {
   return [
     { label: 'Start with', value: describeStart(siteswap, startHand) },
-    { label: 'Period', value: formatCount(siteswap.period, 'beat') },
+    { label: 'Period', value: String(siteswap.period) },
     { label: 'State', value: siteswap.isGroundState ? 'Ground' : 'Excited' },
     { label: 'Prime', value: isPrime(removeRepetitions(siteswap)) ? 'Yes' : 'No' },
     ...listTransitionFacts(siteswap),

@@ -77,7 +77,7 @@ export function SwapEditor({
       >
         {selectedNode
           ? `Swap the ${selectedNode.label} with which throw?`
-          : 'Tap two throws to swap their landings'}
+          : 'Tap two throws to swap landings'}
       </Text>
       <IconButton icon={Undo2} label="Undo swap" disabled={!edits.canUndoSwap} onPress={undoSwap} />
       <Button variant="secondary" size="small" label="Done" onPress={onClose} />

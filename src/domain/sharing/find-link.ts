@@ -1,4 +1,4 @@
-export interface FoundLink {
+interface FoundLink {
   readonly source: 'app' | 'juggling-lab';
   /** What follows the scheme of an app link, or the `?` of a Juggling Lab link. */
   readonly body: string;

@@ -2,4 +2,4 @@ export { encodePatternLink, getCustomName } from './app-link';
 export { decodePatternLink } from './decode';
 export { containsPatternLink } from './find-link';
 export { formatShareMessage } from './message';
-export type { DeclinedFeature, LinkError, LinkResult, OmittedKey, SharedPattern } from './types';
+export type { DeclinedFeature, LinkError, OmittedKey, SharedPattern } from './types';

@@ -13,6 +13,7 @@ test.each(['', '  ', '""', ' '.repeat(3000)])('blank text %# is empty', (text) =
 test.each([
   ['characterCount', '3 '.repeat(1001)],
   ['characterCount', '[2T2T2T2T2T]^200'],
+  ['characterCount', '\ufdfa'.repeat(200)],
   ['nestingDepth', `${'('.repeat(9)}3${')'.repeat(9)}`],
   ['period', '3'.repeat(257)],
   ['period', '((3^200)^99999999999999999999)'],

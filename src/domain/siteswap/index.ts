@@ -12,13 +12,4 @@ export { isPrime } from './states';
 export { suggestSiteswaps } from './suggestions/suggest';
 export { canSwapLandings, swapLandings } from './swap';
 export { findTransition } from './transition';
-export type {
-  Hand,
-  Rhythm,
-  ScheduledBeat,
-  Siteswap,
-  Slot,
-  SlotSequence,
-  Throw,
-  ThrowPosition,
-} from './types';
+export type { Hand, Rhythm, Siteswap, Slot, Throw, ThrowPosition } from './types';

@@ -8,7 +8,7 @@ const SEPARATORS = /[\s\u0085\u2010-\u2015\u2212-]/g;
 /** The usual characters of the notation, which skip the costly conversion. */
 const NORMALIZED_CHARACTERS = '0123456789[](,)x*abcdef ';
 
-export interface NormalizedText {
+interface NormalizedText {
   /** NFKC and lower case, with `×` as `x`, each separator as a space, and nothing invisible. */
   readonly text: string;
   /** For each index of `text`, the typed character that produced it. */

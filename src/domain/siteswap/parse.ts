@@ -13,7 +13,7 @@ interface Failure {
   readonly error: SiteswapError;
 }
 
-export type ParseResult = { readonly ok: true; readonly siteswap: Siteswap } | Failure;
+type ParseResult = { readonly ok: true; readonly siteswap: Siteswap } | Failure;
 
 type ReadResult =
   { readonly ok: true; readonly sequence: TypedSequence; readonly isMirrored: boolean } | Failure;
@@ -44,7 +44,7 @@ export function requireSiteswap(notation: string): Siteswap {
 
 /** Reads the throws of `text` without testing whether they can be juggled. */
 export function readSequence(text: string): ReadResult {
-  if (text.length > NOTATION_LIMITS.characterCount) {
+  if (exceedsCharacterLimit(text)) {
     const isBlank = text.trim() === '';
     return { ok: false, error: isBlank ? EMPTY_ERROR : createLimitError('characterCount') };
   }
@@ -62,7 +62,13 @@ export function readSequence(text: string): ReadResult {
   return { ok: true, sequence: expandExpression(expression), isMirrored: expression.isMirrored };
 }
 
-export function convertSequence({ rhythm, slots }: TypedSequence): SlotSequence {
+/** NFKC turns one ligature into as many as 18 characters, so its result is limited too. */
+function exceedsCharacterLimit(text: string): boolean {
+  const limit = NOTATION_LIMITS.characterCount;
+  return text.length > limit || text.normalize('NFKC').length > limit;
+}
+
+function convertSequence({ rhythm, slots }: TypedSequence): SlotSequence {
   return {
     rhythm,
     slots: slots.map((slot) =>

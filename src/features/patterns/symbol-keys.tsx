@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, RADII, SPACING } from '@/theme/metrics';
+import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/theme/metrics';
+import { CONTENT_COLUMN_STYLE } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { createThemedStyles } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
@@ -49,14 +50,12 @@ export function SymbolKeys({ onPress }: { onPress: (symbol: string) => void }): 
 
 const useStyles = createThemedStyles((colors) => ({
   bar: {
-    alignItems: 'center',
     borderTopWidth: 1,
     borderTopColor: colors.border,
     backgroundColor: colors.surface,
   },
   keys: {
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
+    ...CONTENT_COLUMN_STYLE,
     flexDirection: 'row',
     paddingHorizontal: SPACING.xs,
   },

@@ -1,4 +1,4 @@
-import { type RefObject, useEffect, useState } from 'react';
+import { type RefObject, useEffect, useRef, useState } from 'react';
 import type { LayoutChangeEvent, ScrollView } from 'react-native';
 
 import { SPACING } from '@/theme/metrics';
@@ -19,11 +19,18 @@ export function useFormReveal(
 ): LayoutHandlers {
   const [viewportHeight, setViewportHeight] = useState(0);
   const [card, setCard] = useState({ y: 0, height: 0 });
+  const revealedOffsetRef = useRef(-Infinity);
   const overflowHeight = card.y + card.height + SPACING.sm - viewportHeight;
   const offsetY = Math.max(0, Math.min(overflowHeight, card.y + previewHeight));
 
   useEffect(() => {
-    if (isEditing) scrollRef.current?.scrollTo({ y: offsetY });
+    if (!isEditing) {
+      revealedOffsetRef.current = -Infinity;
+    } else if (offsetY > revealedOffsetRef.current) {
+      // Scrolling back whenever an error clears would move the field on every other keystroke.
+      revealedOffsetRef.current = offsetY;
+      scrollRef.current?.scrollTo({ y: offsetY });
+    }
   }, [isEditing, offsetY, scrollRef]);
 
   return {

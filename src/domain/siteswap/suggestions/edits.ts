@@ -7,9 +7,9 @@ import { findImbalance, isCollisionFree } from './collisions';
 const MAX_REPLACED_THROW_COUNT = 3;
 /** The cost of inserting or deleting a throw, where changing a value by 1 costs 1. */
 const LENGTH_CHANGE_COST = 1.5;
-/** Longer patterns get no insertions or deletions, and no ranking among equally small edits. */
+/** Longer patterns get no insertions or deletions, and fewer of their edits are ranked. */
 const MAX_SHORT_PERIOD = 10;
-const MAX_RANKED_EDIT_COUNT = 16;
+const RANKED_EDIT_COUNTS = { short: 16, long: 2 };
 
 interface Replacement {
   readonly position: ThrowPosition;
@@ -22,19 +22,17 @@ interface Edit {
   readonly cost: number;
 }
 
-/** Yields the notations of collision-free edits of `sequence`, the smallest first. */
-export function* generateEdits(
+/** Returns the notations of collision-free edits of `sequence`, the smallest first. */
+export function listEdits(
   sequence: SlotSequence,
   { hasIntegerAverage }: { hasIntegerAverage: boolean },
-): Generator<string> {
-  const valueEdits = listValueEdits(sequence);
-  if (sequence.slots.length > MAX_SHORT_PERIOD) {
-    for (const edit of valueEdits) yield formatCanonicalNotation(edit.sequence);
-    return;
-  }
+): string[] {
+  const period = sequence.slots.length;
+  if (period > MAX_SHORT_PERIOD)
+    return rankEdits(listValueEdits(sequence, RANKED_EDIT_COUNTS.long), period);
   // A whole average shows that the number of throws is right.
   const lengthEdits = isVanilla(sequence) && !hasIntegerAverage ? listLengthEdits(sequence) : [];
-  yield* rankEdits([...valueEdits, ...lengthEdits], sequence.slots.length);
+  return rankEdits([...listValueEdits(sequence, RANKED_EDIT_COUNTS.short), ...lengthEdits], period);
 }
 
 /** Among equally small edits, prefers the typed period and then the fewest 0s and 2s. */
@@ -57,7 +55,7 @@ function rankEdits(edits: readonly Edit[], typedPeriod: number): string[] {
 }
 
 /** Sends one throw of each collision to a slot that lacks a landing. */
-function listValueEdits(sequence: SlotSequence): Edit[] {
+function listValueEdits(sequence: SlotSequence, maxEditCount: number): Edit[] {
   const { collisions, vacancies } = findImbalance(sequence);
   if (collisions.length > MAX_REPLACED_THROW_COUNT) return [];
   // Several collisions have many combinations even with only the nearest value for each throw.
@@ -75,7 +73,7 @@ function listValueEdits(sequence: SlotSequence): Edit[] {
       cost: replacements.reduce((sum, { cost }) => sum + cost, 0),
     }))
     .sort((first, second) => first.cost - second.cost)
-    .slice(0, MAX_RANKED_EDIT_COUNT)
+    .slice(0, maxEditCount)
     .map(({ replacements, cost }) => ({
       sequence: applyReplacements(sequence, replacements),
       cost,

@@ -28,7 +28,7 @@ test.each([
   ['a doubled throw', '5311', '531'],
   ['a missing x', '(6,4x)(2,4)', '(6,4x)(2x,4)'],
   ['one wrong value beside multiplexes', '[54][22]3', '[54][22]2'],
-  ['one wrong value in a long pattern', '532 3^200', `531${'3'.repeat(200)}`],
+  ['one wrong value in a long pattern', '97532 5^200', `97531${'5'.repeat(200)}`],
 ])('a suggestion repairs %s', (_, text, expectedNotation) => {
   expect(suggestSiteswaps(text)).toContain(expectedNotation);
 });

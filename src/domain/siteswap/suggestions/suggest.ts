@@ -3,7 +3,7 @@ import { parseSiteswap, readSequence } from '../parse';
 import { formatCanonicalNotation } from '../rotation';
 import type { SlotSequence } from '../types';
 import { convertToken, validateSequence } from '../validate';
-import { generateEdits } from './edits';
+import { listEdits } from './edits';
 import { generateReorderings } from './reorderings';
 import { listSyntaxRepairs, rewriteAsNumbers } from './rewrites';
 
@@ -54,5 +54,5 @@ function* generateCandidates(text: string): Generator<string> {
     for (const reordering of generateReorderings(sequence))
       yield formatCanonicalNotation(reordering);
   }
-  yield* generateEdits(sequence, { hasIntegerAverage });
+  yield* listEdits(sequence, { hasIntegerAverage });
 }
