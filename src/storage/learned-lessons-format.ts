@@ -7,6 +7,6 @@ const MAX_LESSON_ID_LENGTH = 64;
 export const LessonIdSchema = v.pipe(v.string(), v.maxLength(MAX_LESSON_ID_LENGTH), v.slug());
 
 export const LEARNED_LESSONS_FORMAT = defineListFormat({
-  key: 'learnedLessons',
+  key: 'learned-lessons',
   schema: LessonIdSchema,
 });
