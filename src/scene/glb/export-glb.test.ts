@@ -3,10 +3,10 @@ import { AnimationMixer, Box3, LoopOnce, Quaternion, Vector3 } from 'three';
 import { GLTFLoader } from 'three/examples/jsm/loaders/GLTFLoader.js';
 
 import { BODY, CLUB, computePose, listOrbitColors, OBJECT_TYPES } from '@/domain/simulation';
-import { listBeats, simulatePattern } from '@test/scene-fixtures';
+import { listBeats, simulatePattern } from '@test/motion-samples';
 
-import { exportGlb, findGlbLoop } from './export-glb';
-import { GLB_CLIP_NAME } from './gltf-document';
+import { exportGlb } from './export-glb';
+import { findGlbLoop, GLB_CLIP_NAME } from './glb-clip';
 import { HAND } from '../model/proportions';
 import { GRIPS } from '../rig/grips';
 
@@ -74,6 +74,9 @@ describe.each([
   ['3', { handStyle: 'mills-mess' }],
   ['f1', { objectType: 'club', dwellRatio: 0.2, heightFactor: 2 }],
   [LONG_CYCLE_NOTATION, {}],
+  // The largest files: the most throws a beat at the longest odd period, and the longest clip.
+  ['[33333]^255', { objectType: 'club', heightFactor: 2, dwellRatio: 0.8, handStyle: 'overhead' }],
+  ['(fd^63)e', { objectType: 'club', heightFactor: 2, dwellRatio: 0.2, handStyle: 'mills-mess' }],
 ])('the GLB of %s with %j', (notation, settingOverrides) => {
   let model;
 

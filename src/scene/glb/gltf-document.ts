@@ -1,12 +1,10 @@
 import { Color, MathUtils } from 'three';
 
+import { GLB_CLIP_NAME } from './glb-clip';
 import { GlbWriter } from './glb-writer';
-import type { Keyframe } from './keyframes';
+import type { Keyframe } from './simplify-keyframes';
 import type { SurfaceMaterial } from '../model/materials';
 import type { Primitive } from '../model/primitive';
-
-/** The name of the only animation in an exported file. */
-export const GLB_CLIP_NAME = 'juggle';
 
 export interface ExportedNode {
   name: string;

@@ -1,16 +1,15 @@
-import { MathUtils } from 'three';
+import {
+  computeDotProduct,
+  type Keyframe,
+  measureError,
+  simplifyKeyframes,
+} from './simplify-keyframes';
 
 /** One translation, rotation or scale that changes with the beat. */
 export interface Signal {
-  /** Three components, or the four of a quaternion. */
-  readValue(): number[];
-  /** The largest error that interpolation may leave in any component. */
+  readValue(): Keyframe['value'];
+  /** The largest error that interpolation may leave. */
   tolerance: number;
-}
-
-export interface Keyframe {
-  beat: number;
-  value: number[];
 }
 
 /** A keyframe for each signal, all at one beat. */
@@ -18,39 +17,16 @@ type Sample = Keyframe[];
 
 const MIN_SAMPLES_PER_BEAT = 8;
 const MIN_INTERVAL_BEATS = 1 / 512;
+/** Samples are simplified in batches, which bounds the memory and the length of a step. */
+const BATCH_BEAT_COUNT = 6;
 
-function measureError(start: Keyframe, end: Keyframe, { beat, value }: Keyframe): number {
-  const ratio = MathUtils.inverseLerp(start.beat, end.beat, beat);
-  let maxError = 0;
-  for (let index = 0; index < value.length; index++) {
-    const error = start.value[index] * (1 - ratio) + end.value[index] * ratio - value[index];
-    maxError = Math.max(maxError, error, -error);
-  }
-  return maxError;
-}
+/** A longer clip spends the whole 1 cm error budget, to keep the file small. */
+const MAX_PRECISE_BEAT_COUNT = 192;
+const LONG_CLIP_TOLERANCE_FACTOR = 2.4;
 
-/** q and -q are one rotation; a player that interpolates components needs the nearer of them. */
+/** q and -q are one rotation; errors are measured against the nearer of them. */
 function alignQuaternion(value: number[], previous: number[]): number[] {
-  const dotProduct = value.reduce((sum, component, index) => sum + component * previous[index], 0);
-  return dotProduct < 0 ? value.map((component) => -component) : value;
-}
-
-/** The Douglas-Peucker algorithm. The result omits the first keyframe. */
-function simplifyKeyframes(keyframes: Keyframe[], tolerance: number): Keyframe[] {
-  const last = keyframes[keyframes.length - 1];
-  let splitIndex = 0;
-  let maxError = tolerance;
-  for (let index = 1; index < keyframes.length - 1; index++) {
-    const error = measureError(keyframes[0], last, keyframes[index]);
-    if (error > maxError) {
-      maxError = error;
-      splitIndex = index;
-    }
-  }
-  if (splitIndex === 0) return [last];
-  return simplifyKeyframes(keyframes.slice(0, splitIndex + 1), tolerance).concat(
-    simplifyKeyframes(keyframes.slice(splitIndex), tolerance),
-  );
+  return computeDotProduct(value, previous) < 0 ? value.map((component) => -component) : value;
 }
 
 /**
@@ -86,20 +62,23 @@ export function* recordKeyframes(
     return subdivideInterval(start, middle).concat(subdivideInterval(middle, end));
   }
 
+  const toleranceFactor = beatCount > MAX_PRECISE_BEAT_COUNT ? LONG_CLIP_TOLERANCE_FACTOR : 1;
   let start = takeSample(0);
   const tracks = start.map((keyframe) => [keyframe]);
-  for (let beat = 0; beat < beatCount; beat++) {
+  while (start[0].beat < beatCount) {
+    const batchEndBeat = Math.min(start[0].beat + BATCH_BEAT_COUNT, beatCount);
     const samples = [start];
-    for (let step = 1; step <= MIN_SAMPLES_PER_BEAT; step++) {
-      const end = takeSample(beat + step / MIN_SAMPLES_PER_BEAT, start);
+    while (start[0].beat < batchEndBeat) {
+      const end = takeSample(start[0].beat + 1 / MIN_SAMPLES_PER_BEAT, start);
       samples.push(...subdivideInterval(start, end));
       start = end;
       yield;
     }
-    signals.forEach(({ tolerance }, index) => {
+    for (const [index, { tolerance }] of signals.entries()) {
       const keyframes = samples.map((sample) => sample[index]);
-      tracks[index].push(...simplifyKeyframes(keyframes, tolerance));
-    });
+      tracks[index].push(...simplifyKeyframes(keyframes, tolerance * toleranceFactor));
+      yield;
+    }
   }
   return tracks;
 }

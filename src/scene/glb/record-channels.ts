@@ -10,15 +10,21 @@ import type { Skeleton } from '../rig/skeleton';
 type ChannelSignal = Signal & Omit<Channel, 'keyframes'>;
 
 /** Metres, or quaternion components. Fingers are short, so a larger angle moves them as little. */
-const TOLERANCES = { translation: 0.003, scale: 0.005, rotation: 0.005, fingerRotation: 0.03 };
+const TOLERANCES = { translation: 0.0033, scale: 0.005, rotation: 0.006, fingerRotation: 0.03 };
+
+/** A grip point has the errors of both the translation and the rotation of its hand. */
+const HAND_TRANSLATION_TOLERANCE = 0.0022;
 
 function listFigureSignals(skeleton: Skeleton): ChannelSignal[] {
   return NODE_NAMES.flatMap((name, nodeIndex): ChannelSignal[] => {
     const { position, quaternion, scale } = skeleton[name];
     const isFinger = nodeIndex >= NODE_NAMES.indexOf('leftFingers');
     const tolerance = isFinger ? TOLERANCES.fingerRotation : TOLERANCES.rotation;
+    const translation = createVectorSignal(nodeIndex, 'translation', position);
     return [
-      createVectorSignal(nodeIndex, 'translation', position),
+      name.endsWith('Hand')
+        ? { ...translation, tolerance: HAND_TRANSLATION_TOLERANCE }
+        : translation,
       createVectorSignal(nodeIndex, 'scale', scale),
       { ...createRotationSignal(nodeIndex, quaternion), tolerance },
     ];
