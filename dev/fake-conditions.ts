@@ -26,7 +26,7 @@ function describeField<Fake, Key extends keyof Fake>(
 }
 
 export function listFakeConditions(services: DevServices): FakeCondition[] {
-  const { clock, health, photoLibrary, purchase, storage } = services;
+  const { ar, clock, health, photoLibrary, purchase, storage } = services;
   const clockOffsetsMs = [0, 2 * millisecondsInMinute, 5 * millisecondsInHour, millisecondsInDay];
   return [
     describeField(
@@ -58,6 +58,17 @@ export function listFakeConditions(services: DevServices): FakeCondition[] {
     describeField('Health failure', health, 'failureMode', ['none', 'before-write', 'after-write']),
     describeField('Photos permission', photoLibrary, 'permission', ['granted', 'denied']),
     describeField('Photos failure', photoLibrary, 'isFailing', [false, true]),
+    describeField('AR support', ar, 'isSupported', [true, false]),
+    describeField('Camera permission', ar, 'permission', ['granted', 'denied']),
+    describeField('AR surface', ar, 'hasSurface', [true, false]),
+    describeField('AR tracking', ar, 'tracking', [
+      'normal',
+      'excessive-motion',
+      'insufficient-features',
+      'unavailable',
+    ]),
+    describeField('AR model failure', ar, 'isModelFailing', [false, true]),
+    describeField('AR snapshot failure', ar, 'isCaptureFailing', [false, true]),
     describeField('Storage failure', storage, 'failingOperation', ['none', 'read', 'write']),
     describeField('Clock offset (ms)', clock, 'offsetMs', clockOffsetsMs),
   ];

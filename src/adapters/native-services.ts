@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import type { Services } from '@/services/services';
 
+import { createArService } from './ar/ar-service';
 import { createAudioOutput } from './audio';
 import { createSystemClock } from './clock';
 import { createFiles } from './files';
@@ -17,6 +18,7 @@ import { createWidgetService } from './widgets/widget-service';
 export function createNativeServices(): Services {
   const clock = createSystemClock();
   return {
+    ar: createArService(),
     audio: createAudioOutput(),
     clock,
     files: createFiles(),

@@ -1,5 +1,6 @@
 import type { KeyValueStorage } from '@/storage/key-value-storage';
 
+import type { ArService } from './ar';
 import type { AudioOutput } from './audio';
 import type { Clock } from './clock';
 import type { Files } from './files';
@@ -14,6 +15,7 @@ import type { WidgetService } from './widgets';
 
 /** Everything outside JavaScript that the app depends on. An entry point supplies it. */
 export interface Services {
+  ar: ArService;
   audio: AudioOutput;
   clock: Clock;
   files: Files;

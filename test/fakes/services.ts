@@ -1,5 +1,6 @@
 import type { Services } from '@/services/services';
 
+import { createFakeArService } from './ar';
 import { createFakeAudioOutput } from './audio';
 import { createFakeClock } from './clock';
 import { createFakeFiles } from './files';
@@ -17,6 +18,7 @@ export type FakeServices = ReturnType<typeof createFakeServices>;
 
 export function createFakeServices() {
   return {
+    ar: createFakeArService(),
     audio: createFakeAudioOutput(),
     clock: createFakeClock(),
     files: createFakeFiles(),

@@ -4,6 +4,7 @@ import { Stack } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect } from 'react';
+import { Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { applyOrientationLock } from '@/components/player/screen-orientation';
@@ -15,6 +16,11 @@ import { ColorSchemeContext, useColors } from '@/ui/theme';
 import { ToastHost } from './toast-host';
 import { useLoadedStores } from './use-loaded-stores';
 import { useRouteColorScheme } from './use-route-color-scheme';
+
+/** Android detaches the screen under a card, which would end the AR session at each snapshot. */
+function getPresentation(routeName: string): 'card' | 'transparentModal' {
+  return routeName === 'snapshot' && Platform.OS === 'android' ? 'transparentModal' : 'card';
+}
 
 /** `children` are the sheets that any screen can open. */
 export function RootLayout({ children }: { children: ReactNode }): ReactNode {
@@ -36,10 +42,11 @@ export function RootLayout({ children }: { children: ReactNode }): ReactNode {
         <StatusBar style={routeColorScheme === 'dark' ? 'light' : 'dark'} />
         <SheetHost>
           <Stack
-            screenOptions={{
+            screenOptions={({ route }) => ({
               headerShown: false,
               contentStyle: { backgroundColor: colors.background },
-            }}
+              presentation: getPresentation(route.name),
+            })}
           />
           <ColorSchemeContext value={routeColorScheme}>{children}</ColorSchemeContext>
         </SheetHost>

@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SPACING } from '@/theme/metrics';
+
+const MAX_CONTROLS_WIDTH = { portrait: 420, landscape: 280 };
+
+interface ArOverlayProps {
+  header: ReactNode;
+  /** Centred in the area that the controls leave free. It takes no touches. */
+  illustration: ReactNode;
+  /** The controls, from top to bottom. */
+  children: ReactNode;
+}
+
+/** Positions the controls over the camera: below the juggler, or beside it in landscape. */
+export function ArOverlay({ header, illustration, children }: ArOverlayProps): ReactNode {
+  const safeArea = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const isLandscape = width > height;
+  return (
+    <View style={[styles.overlay, safeArea]}>
+      {header}
+      <View style={[styles.body, isLandscape && styles.landscapeBody]}>
+        <View style={styles.illustration}>{illustration}</View>
+        <View style={[styles.controls, isLandscape && styles.landscapeControls]}>{children}</View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: {
+    position: 'absolute',
+    padding: SPACING.lg,
+    paddingTop: SPACING.sm,
+    pointerEvents: 'box-none',
+  },
+  body: { flex: 1, pointerEvents: 'box-none' },
+  landscapeBody: { flexDirection: 'row' },
+  illustration: { flex: 1, alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
+  controls: {
+    width: '100%',
+    maxWidth: MAX_CONTROLS_WIDTH.portrait,
+    alignSelf: 'center',
+    gap: SPACING.lg,
+    pointerEvents: 'box-none',
+  },
+  landscapeControls: { maxWidth: MAX_CONTROLS_WIDTH.landscape, alignSelf: 'flex-end' },
+});
