@@ -1,7 +1,7 @@
 import type { Hand } from '@/domain/siteswap';
 import type { AudioOutput } from '@/services/audio';
 
-export interface FakeAudioOutput extends AudioOutput {
+interface FakeAudioOutput extends AudioOutput {
   /** When false, `resume` rejects. */
   isAvailable: boolean;
   isRunning: boolean;

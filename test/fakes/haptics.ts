@@ -1,7 +1,7 @@
 import type { Hand } from '@/domain/siteswap';
 import type { Haptics } from '@/services/haptics';
 
-export interface FakeHaptics extends Haptics {
+interface FakeHaptics extends Haptics {
   ticks: Hand[];
 }
 

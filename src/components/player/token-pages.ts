@@ -3,7 +3,7 @@ export const TOKEN_GAP = 6;
 const CHARACTER_WIDTH = 11;
 const TOKEN_PADDING = 15;
 
-export interface TokenPage {
+interface TokenPage {
   startIndex: number;
   /** Exclusive. */
   endIndex: number;
