@@ -52,3 +52,8 @@ export function findSmallestGap(poses: readonly Pose[]): number {
 export function computeClubAxis({ x, y, z, w }: Quaternion): Vector3 {
   return { x: 2 * (x * y - w * z), y: 1 - 2 * (x * x + z * z), z: 2 * (y * z + w * x) };
 }
+
+/** Lists `sampleCount` evenly spaced beats in [0, `endBeat`). */
+export function listBeats(endBeat: number, sampleCount: number): number[] {
+  return Array.from({ length: sampleCount }, (_, index) => (endBeat * index) / sampleCount);
+}

@@ -1,6 +1,9 @@
 import type { Hand } from '@/domain/siteswap';
 
-import { computeGripRatio, sampleHandCurve } from './motion/hand-path';
+import { SIDE_SIGNS } from './dimensions';
+import { applyMultiplexShift, computeGripRatio } from './motion/hand-grip';
+import { sampleHandCurve } from './motion/hand-path';
+import type { ObjectHandling } from './motion/object-handling';
 import { createPlacement } from './motion/placement';
 import type { Placement } from './motion/placement';
 import type { HandPose, ObjectPose, Pose, Quaternion, Vector3 } from './pose';
@@ -56,8 +59,8 @@ export function computePose(
     object.throwValue = value;
     object.hasCrossingMark = isCrossing && value % 2 === 0;
   }
-  writeHandPose(section.clip, 'left', clipBeat, targetPose.hands.left);
-  writeHandPose(section.clip, 'right', clipBeat, targetPose.hands.right);
+  writeHandPose(section.clip, handling, 'left', clipBeat, targetPose.hands.left);
+  writeHandPose(section.clip, handling, 'right', clipBeat, targetPose.hands.right);
   writeGazeTarget(targetPose);
   return targetPose;
 }
@@ -95,16 +98,23 @@ function writeRotation({ pitch, yaw }: Placement, target: Quaternion): void {
   target.w = yawCosine * tiltCosine;
 }
 
-function writeHandPose(clip: Clip, hand: Hand, clipBeat: number, target: HandPose): void {
+function writeHandPose(
+  clip: Clip,
+  handling: ObjectHandling,
+  hand: Hand,
+  clipBeat: number,
+  target: HandPose,
+): void {
   const curve = findHandCurve(clip, hand, clipBeat);
   sampleHandCurve(curve, clipBeat, scratchPlacement);
   copyVector(scratchPlacement, target.position);
+  applyMultiplexShift(target.position, curve, handling, SIDE_SIGNS[hand], clipBeat);
   const { pitch, roll } = scratchPlacement;
   const rollCosine = Math.cos(roll);
   target.palmNormal.x = Math.sin(roll);
   target.palmNormal.y = rollCosine * Math.cos(pitch);
   target.palmNormal.z = -rollCosine * Math.sin(pitch);
-  target.gripRatio = computeGripRatio(curve, clipBeat);
+  target.gripRatio = computeGripRatio(curve, handling, clipBeat);
 }
 
 /** A juggler watches the top of the pattern, so the target is a mean weighted by height. */

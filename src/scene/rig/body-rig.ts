@@ -16,13 +16,13 @@ const WAIST = { crouch: 0.011, bounce: 0.007, sway: 0.035 };
 const TORSO = { twist: 0.4, tilt: 0.028 };
 
 /** Fractions of the angle to the gaze target that each node turns through. */
-const GAZE_SHARE = { torsoPitch: 0.035, headPitch: 0.25, headYaw: 0.4, headRoll: 0.08 };
+const GAZE_SHARE = { torsoPitch: 0.04, headPitch: 0.36, headYaw: 0.4, headRoll: 0.08 };
 
 /** The gaze target is treated as at least this far ahead, which keeps the head calm. */
 const MIN_GAZE_DEPTH = 0.45;
 
 /** Travel of the irises per radian of gaze, in metres. */
-const IRIS_TRAVEL = 0.0045;
+const IRIS_TRAVEL = 0.0052;
 
 /** Poses the legs, torso and head. It keeps no history, so a pose that loops gives a loop. */
 export class BodyRig {

@@ -1,8 +1,8 @@
 import { Vector3 } from 'three';
 
 import { TRICKS } from '@/domain/library';
-import { BODY, computePose, OBJECT_TYPES } from '@/domain/simulation';
-import { listBeats, simulatePattern } from '@test/scene-fixtures';
+import { BALL, BODY, computePose, OBJECT_TYPES } from '@/domain/simulation';
+import { samplePoses, simulatePattern } from '@test/motion-samples';
 
 import { createFigureRig } from './figure-rig';
 import { GRIPS } from './grips';
@@ -16,11 +16,20 @@ import { TORSO_PROFILE } from '../model/waistcoat';
 const WRIST_RADIUS = 0.025;
 const SAMPLES_PER_BEAT = 24;
 
-function poseSkeleton(simulation, beat) {
+/** The radius of the sleeve or the skin at each point of `listArmPoints`. */
+const ARM_RADII = [
+  0.052, 0.05, 0.047, 0.047, 0.054, 0.045, 0.038, 0.033, 0.027, 0.025, 0.018, 0.014,
+];
+
+function createPosedSkeleton(pose, objectType) {
   const { skeleton, applyPose } = createFigureRig();
-  applyPose(computePose(simulation, beat), simulation.settings.objectType);
+  applyPose(pose, objectType);
   NODE_NAMES.forEach((name) => updateWorldMatrix(skeleton, name));
   return skeleton;
+}
+
+function poseSkeleton(simulation, beat) {
+  return createPosedSkeleton(computePose(simulation, beat), simulation.settings.objectType);
 }
 
 function getWorldPoint(node, y, z = 0) {
@@ -64,18 +73,34 @@ function measureArmSeparation(skeleton) {
   return Math.min(...distances);
 }
 
-const NOTATIONS_BY_HAND_STYLE = new Map(
-  [...TRICKS].reverse().map(({ handStyle, notation }) => [handStyle, notation]),
+function measureBallClearance(skeleton, { objects }) {
+  const clearances = listPointsOfBothArms(skeleton).flatMap((point, index) =>
+    objects.map(({ position }) => point.distanceTo(position) - ARM_RADII[index % ARM_RADII.length]),
+  );
+  return Math.min(...clearances) - BALL.radius;
+}
+
+const STYLED_TRICKS = TRICKS.filter(
+  ({ id, handStyle }) => id === 'cascade' || handStyle !== 'normal',
 );
 
-describe.each([...NOTATIONS_BY_HAND_STYLE])('in hand style %s with %s', (handStyle, notation) => {
+describe.each(STYLED_TRICKS)('in $name', ({ notation, handStyle }) => {
+  let poses;
   let skeletons;
 
   beforeAll(() => {
-    const simulation = simulatePattern(notation, { handStyle });
-    const { beatCount } = simulation.sections[0].clip;
-    const beats = listBeats(beatCount, beatCount * SAMPLES_PER_BEAT);
-    skeletons = beats.map((beat) => poseSkeleton(simulation, beat));
+    poses = samplePoses(simulatePattern(notation, { handStyle }), {
+      stepBeats: 1 / SAMPLES_PER_BEAT,
+    });
+    skeletons = poses.map((pose) => createPosedSkeleton(pose, 'ball'));
+  });
+
+  test('no ball sinks 1 cm into an arm or a palm', () => {
+    const clearances = skeletons.map((skeleton, index) =>
+      measureBallClearance(skeleton, poses[index]),
+    );
+
+    expect(Math.min(...clearances)).toBeGreaterThan(-0.01);
   });
 
   test('the arms stay outside the torso', () => {
@@ -90,12 +115,12 @@ describe.each([...NOTATIONS_BY_HAND_STYLE])('in hand style %s with %s', (handSty
     expect(Math.min(...skeletons.map(measureArmSeparation))).toBeGreaterThan(2 * WRIST_RADIUS);
   });
 
-  test('no arm stretches by more than a tenth', () => {
+  test('no arm stretches by more than 5%', () => {
     const scales = skeletons.flatMap((skeleton) =>
       NODE_NAMES.map((name) => skeleton[name].scale.y),
     );
 
-    expect(Math.max(...scales)).toBeLessThan(1.1);
+    expect(Math.max(...scales)).toBeLessThan(1.05);
   });
 
   test('no node flips between consecutive samples', () => {

@@ -47,7 +47,7 @@ export const GRIPS: Record<ObjectType, Grip> = {
     wristDistance: 0.076,
     palmDistance: 0.012,
     pronation: 1,
-    wristFlexibility: 0.15,
+    wristFlexibility: 0.4,
   },
   ring: {
     knuckle: 1.05,

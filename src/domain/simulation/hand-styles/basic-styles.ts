@@ -59,7 +59,7 @@ export const BASIC_STYLES: readonly HandStyle[] = [
     fits: createNotationFilter('53444'),
     steps: [
       { catch: [48, 8], release: [48, 10, 0, 25] },
-      INSIDE_THROW,
+      { catch: FOUNTAIN_THROW.catch, release: INSIDE_THROW.release },
       FOUNTAIN_THROW,
       FOUNTAIN_THROW,
       FOUNTAIN_THROW,
@@ -86,14 +86,23 @@ export const BASIC_STYLES: readonly HandStyle[] = [
     id: 'claws',
     label: 'Claws',
     fits: isThreeObjectCascade,
-    steps: [{ catch: [29, 20, 5, 175], release: [10, 16, 5, 130], recovery: [[24, 42, -4, 150]] }],
+    steps: [
+      {
+        catch: [29, 15, 8, 170],
+        release: [10, 16, 8, 110],
+        recovery: [
+          [18, 40, -6, 120],
+          [24, 48, -6, 140],
+        ],
+      },
+    ],
   },
   {
     id: 'statue-of-liberty',
     label: 'Statue of Liberty',
     fits: isThreeObjectCascade,
     steps: [
-      { catch: [12, 72, -5], release: [24, 68, 8, 40] },
+      { catch: [25, 81, -12], release: [22, 78, -5, 50] },
       { catch: [6, 0, 8], release: [30, 2, -3, 15] },
     ],
     peakHeight: 42,

@@ -4,7 +4,7 @@ import type { HandStyle, StylePoint, StyleStep } from './types';
 
 /** Low enough for a hand to follow the throw, in centimetres. */
 const FOLLOWED_PEAK_HEIGHT = 48;
-const FOLLOWED_SCOOP_DEPTH = 8;
+const FOLLOWED_SCOOP_DEPTH = 9;
 /** The share of its peak that a 4 has reached at each keyframe of the carrying hand. */
 const RISE_RATIOS = [0.35, 0.62, 0.82, 0.95, 1];
 
@@ -74,11 +74,11 @@ export const CARRY_STYLES: readonly HandStyle[] = [
     label: 'Factory',
     fits: createNotationFilter('(2,4)(2,4x)(2x,4)'),
     steps: [
-      { catch: [16, 0, 9], release: [28, 0, 0, 30], recovery: [[28, 32, 0, 110]] },
+      { catch: [16, 3, 17], release: [28, 0, 0, 30], recovery: [[28, 32, 0, 110]] },
       createColumnStep(24),
       { catch: [28, 54, 0, 170], release: [16, 58, 0, 180] },
-      { catch: [0], release: [0, 0, 5] },
-      { catch: [-20, 58, 0, 180], release: [-24, 54, 0, 180], recovery: [[-2, 49, -6, 110]] },
+      { catch: [0], release: [0, 0, 6] },
+      { catch: [-20, 58, 0, 180], release: [-24, 55, 0, 180], recovery: [[-2, 40, -6, 110]] },
       { catch: [24], release: [6] },
     ],
     peakHeight: FOLLOWED_PEAK_HEIGHT,
@@ -89,7 +89,7 @@ export const CARRY_STYLES: readonly HandStyle[] = [
     fits: createNotationFilter('423'),
     steps: [
       { catch: [24], carry: [[4, -9, 4]], release: [-23, -2] },
-      { catch: [-22, 20, 5], release: [0, 18, -4], recovery: [[22, 12]] },
+      { catch: [-25, 20, 5], release: [0, 18, -4], recovery: [[22, 12]] },
       { catch: [8, 0, 6], release: [4, 8, 2] },
     ],
     scoopScale: 0.5,
@@ -99,9 +99,9 @@ export const CARRY_STYLES: readonly HandStyle[] = [
     label: 'Burke’s Barrage',
     fits: createNotationFilter('423'),
     steps: [
-      { catch: [36, 8, 0, 30], carry: [[10, -10, 4]], release: [-21, -1, 6] },
-      { catch: [-24, 26, -6], release: [-2, 48, -4, 130], recovery: [[28, 42, 0, 90]] },
-      { catch: [8, 0, 5], release: [4, 8, 2] },
+      { catch: [36, 8, 0, 30], carry: [[10, -10, 4]], release: [-25, -1, 2] },
+      { catch: [-24, 25, -6], release: [3, 48, -5, 130], recovery: [[28, 42, 0, 90]] },
+      { catch: [11, 3, 8], release: [1, 8, 8] },
     ],
     scoopScale: 0.5,
   },
@@ -110,9 +110,9 @@ export const CARRY_STYLES: readonly HandStyle[] = [
     label: 'Takeouts',
     fits: createNotationFilter('(4,2)(4x,2)*'),
     steps: createMirroredSteps([
-      { catch: [32], release: [25, 0, -2, 15] },
-      { catch: [2, 0, -5], release: [0] },
-      { catch: [-20, 29, 0, 160], release: [-25, 24, 0, 170], recovery: [[-13, 44, 9, 170]] },
+      { catch: [32], release: [25, 0, -4, 15] },
+      { catch: [2, 0, -5], release: [0], recovery: [[-11, 35, 2, 90]] },
+      { catch: [-20, 28, -6, 135], release: [-25, 24, 0, 170], recovery: [[-13, 44, 9, 170]] },
       { catch: [5, 52, 0, 160], release: [30, 40, 0, 100], recovery: [[38, 18, 0, 40]] },
     ]),
     peakHeight: 56,
@@ -123,7 +123,7 @@ export const CARRY_STYLES: readonly HandStyle[] = [
     label: 'Chops',
     fits: createNotationFilter('(4x,2)*'),
     steps: createMirroredSteps([
-      { catch: [-6, -3, 4, 40], release: [-20, -4, 6], recovery: [[16, -4]] },
+      { catch: [-6, -3, 4, 40], release: [-20, 0, 6], recovery: [[16, -4]] },
       {
         catch: [34, 32],
         carry: [[32, 48, 0, 70]],

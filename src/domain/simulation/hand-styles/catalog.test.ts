@@ -31,6 +31,7 @@ describe('listHandStyles', () => {
 
   it.each([
     ['mills-mess', '(4,4)'],
+    ['mills-mess', '(441^43)'],
     ['columns', '3'],
     ['half-shower', '4'],
     ['box', '51'],

@@ -1,6 +1,9 @@
 import { isVanilla } from '@/domain/siteswap';
 import type { Siteswap, Throw } from '@/domain/siteswap';
 
+/** Steps multiply an odd period by up to 6, and a longer loop does not fit in a GLB file. */
+const MAX_CHOREOGRAPHED_PERIOD = 128;
+
 /** True for a hand-across: a 1 or a 2x. */
 export function isPass({ isCrossing, value }: Throw): boolean {
   return isCrossing && value <= 2;
@@ -15,8 +18,11 @@ export function createNotationFilter(...notations: string[]): (siteswap: Siteswa
   return ({ notation }) => notations.includes(notation);
 }
 
-export function isThrownVanilla(siteswap: Siteswap): boolean {
-  return isVanilla(siteswap) && siteswap.maxThrow > 2;
+/** For a style whose arm movements suit any vanilla pattern with a throw above 2. */
+export function canCrossArms(siteswap: Siteswap): boolean {
+  return (
+    isVanilla(siteswap) && siteswap.maxThrow > 2 && siteswap.period <= MAX_CHOREOGRAPHED_PERIOD
+  );
 }
 
 export function isThreeObjectCascade({ slots, hasMultiplex }: Siteswap): boolean {

@@ -15,15 +15,15 @@ import type { HandAction, LinkedThrow } from '../schedule/hand-actions';
 export const HAND_CYCLE_BEATS = 2;
 
 /** Hand speed over object speed at a catch: the hand gives way without outrunning the object. */
-const CATCH_SPEED_RATIO = 0.5;
+const CATCH_SPEED_RATIO = 0.65;
 /** Wrist rotation speed over object spin at a release. */
 const RELEASE_SPIN_RATIO = 0.9;
 
-/** How far the hand may travel because of its velocity at a contact, in metres. */
-const WIND_UP_LIMIT = 0.1;
-const FOLLOW_THROUGH_LIMIT = 0.08;
-const CATCH_APPROACH_LIMIT = 0.04;
-const CATCH_CUSHION_LIMIT = 0.06;
+/** The longest Bézier handle on each side of a contact, in metres. */
+const WIND_UP_LIMIT = 0.18;
+const FOLLOW_THROUGH_LIMIT = 0.15;
+const CATCH_APPROACH_LIMIT = 0.09;
+const CATCH_CUSHION_LIMIT = 0.19;
 
 /** Per beat. A hand's yaw and roll are at rest at every keyframe. */
 export type HandVelocity = Pick<Placement, 'x' | 'y' | 'z' | 'pitch'>;
@@ -40,8 +40,8 @@ export interface HandKeyframe {
   readonly placement: Placement;
   /** `null` for a point that the hand only passes through. */
   readonly contact: Contact | null;
-  /** Whether the hand holds an object until the next keyframe. */
-  readonly isHolding: boolean;
+  /** The number of objects in the hand until the next keyframe. */
+  readonly heldCount: number;
 }
 
 /** Returns the keyframes from the catch of `action` until just before the hand's next catch. */
@@ -56,13 +56,13 @@ export function listActionKeyframes(
     beat: action.beat - parameters.dwellRatio,
     placement: computeCatchPlacement(parameters, action),
     contact: arrival && createCatchContact(parameters, getFlight(arrival)),
-    isHolding: action.throws.length > 0,
+    heldCount: action.throws.length,
   };
   const releaseKeyframe = {
     beat: action.beat,
     placement: computeReleasePlacement(parameters, action),
     contact: leadThrow && createReleaseContact(parameters, getFlight(leadThrow)),
-    isHolding: action.throws.some(({ scheduled }) => scheduled.isHold),
+    heldCount: action.throws.filter(({ scheduled }) => scheduled.isHold).length,
   };
 
   function listWaypoints(
@@ -75,7 +75,7 @@ export function listActionKeyframes(
       beat: start.beat + intervalBeats * (index + 1),
       placement: computeCarryPlacement(parameters, action.hand, point),
       contact: null,
-      isHolding: start.isHolding,
+      heldCount: start.heldCount,
     }));
   }
 

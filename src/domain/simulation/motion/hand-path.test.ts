@@ -1,6 +1,7 @@
 import { findLargestStep, samplePoses, simulatePattern } from '@test/motion-samples';
 
 import { computePose } from '../compute-pose';
+import { computeDistance } from '../math';
 
 const STEP_BEATS = 1e-5;
 
@@ -18,6 +19,20 @@ function getRightHand(simulation, beat) {
 
 function listHandPositions({ hands }) {
   return [hands.left.position, hands.right.position];
+}
+
+/** Returns the radius of the circle through three points of the front view. */
+function computeTurnRadius([first, second, third]) {
+  const area =
+    Math.abs(
+      (second.x - first.x) * (third.y - first.y) - (third.x - first.x) * (second.y - first.y),
+    ) / 2;
+  return (
+    (computeDistance(first, second) *
+      computeDistance(second, third) *
+      computeDistance(third, first)) /
+    (4 * area)
+  );
 }
 
 describe('in the cascade', () => {
@@ -51,14 +66,18 @@ describe('in the cascade', () => {
 
     expect(Math.atan2(hand.y, hand.x)).toBeCloseTo(Math.atan2(ball.y, ball.x));
   });
+});
 
-  it('closes the fingers during the dwell', () => {
-    expect(getRightHand(simulation, -0.4).gripRatio).toBe(1);
-  });
+it.each([1, 2])('scoops a 5 without a corner at heightFactor %i', (heightFactor) => {
+  const positions = samplePoses(simulatePattern('5', { heightFactor }), {
+    startBeat: -0.75,
+    endBeat: 0,
+    stepBeats: 0.01,
+  }).map(({ hands }) => hands.right.position);
 
-  it('opens the fingers while empty', () => {
-    expect(getRightHand(simulation, 0.6).gripRatio).toBeLessThan(0.2);
-  });
+  const turnRadii = positions.slice(2).map((_, index) => computeTurnRadius(positions.slice(index)));
+
+  expect(Math.min(...turnRadii)).toBeGreaterThan(0.08);
 });
 
 it('catches nearer the centre line than it releases in the reverse cascade', () => {

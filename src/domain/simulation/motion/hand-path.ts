@@ -1,32 +1,27 @@
 import type { HandKeyframe, HandVelocity } from './hand-keyframes';
 import type { Placement } from './placement';
-import { computeSmoothstep } from '../math';
-
-/** With this exponent at both ends a curve is the cubic Hermite spline. */
-const HERMITE_EXPONENT = 2;
-
-const EMPTY_GRIP_RATIO = 0.15;
-const CONTACT_GRIP_RATIO = 0.3;
-const FINGER_TRANSITION_BEATS = 0.15;
 
 /** A keyframe with the values that both adjacent curves share. */
 interface Knot {
   readonly keyframe: HandKeyframe;
   readonly velocity: HandVelocity;
-  readonly gripRatio: number;
+  /** Whether the hand holds several objects on either side of the keyframe. */
+  readonly isMultiplex: boolean;
 }
 
 /**
- * A Hermite curve whose tangent terms `u * (1 - u) ** exponent` decay faster for a higher
- * exponent. The hand has exactly the knot's velocity at each end, and a bounded overshoot.
+ * A cubic Bézier curve whose handles have a limited length, which keeps a scoop round and within
+ * reach. Where a handle is shortened, the hand runs along the curve faster by the same factor, so
+ * it has exactly the knot's velocity at each end.
  */
 export interface HandCurve {
   readonly startBeat: number;
   readonly endBeat: number;
   readonly start: Knot;
   readonly end: Knot;
-  readonly startExponent: number;
-  readonly endExponent: number;
+  /** The factor by which each handle is shortened. At least 1. */
+  readonly startRate: number;
+  readonly endRate: number;
 }
 
 /** Joins `keyframes`, except the first and last, which only shape their neighbours' velocities. */
@@ -42,8 +37,8 @@ export function createHandCurves(keyframes: readonly HandKeyframe[]): HandCurve[
       endBeat: end.keyframe.beat,
       start,
       end,
-      startExponent: computeExponent(start, durationBeats, start.keyframe.contact?.departureLimit),
-      endExponent: computeExponent(end, durationBeats, end.keyframe.contact?.approachLimit),
+      startRate: computeRate(start, durationBeats, start.keyframe.contact?.departureLimit),
+      endRate: computeRate(end, durationBeats, end.keyframe.contact?.approachLimit),
     };
   });
 }
@@ -51,12 +46,13 @@ export function createHandCurves(keyframes: readonly HandKeyframe[]): HandCurve[
 /** Writes the hand's placement at `beat`, which lies within `curve`, to `target`. */
 export function sampleHandCurve(curve: HandCurve, beat: number, target: Placement): void {
   const durationBeats = curve.endBeat - curve.startBeat;
-  const progress = (beat - curve.startBeat) / durationBeats;
+  const progress = computeProgress(curve, (beat - curve.startBeat) / durationBeats);
   const remainder = 1 - progress;
   const endWeight = progress * progress * (3 - 2 * progress);
   const startWeight = 1 - endWeight;
-  const departureWeight = durationBeats * progress * remainder ** curve.startExponent;
-  const approachWeight = -durationBeats * remainder * progress ** curve.endExponent;
+  const tangentWeight = durationBeats * progress * remainder;
+  const departureWeight = (tangentWeight * remainder) / curve.startRate;
+  const approachWeight = -(tangentWeight * progress) / curve.endRate;
   const start = curve.start.keyframe.placement;
   const end = curve.end.keyframe.placement;
   const departure = curve.start.velocity;
@@ -86,26 +82,9 @@ export function sampleHandCurve(curve: HandCurve, beat: number, target: Placemen
   target.roll = start.roll * startWeight + end.roll * endWeight;
 }
 
-export function computeGripRatio(
-  { start, end, startBeat, endBeat }: HandCurve,
-  beat: number,
-): number {
-  const transitionBeats = Math.min(FINGER_TRANSITION_BEATS, (endBeat - startBeat) / 2);
-  const isNearStart = beat - startBeat < endBeat - beat;
-  const knotRatio = isNearStart ? start.gripRatio : end.gripRatio;
-  const beatsFromKnot = isNearStart ? beat - startBeat : endBeat - beat;
-  const steadyRatio = getSteadyGripRatio(start.keyframe);
-  return knotRatio + (steadyRatio - knotRatio) * computeSmoothstep(beatsFromKnot / transitionBeats);
-}
-
-function getSteadyGripRatio({ isHolding }: HandKeyframe): number {
-  return isHolding ? 1 : EMPTY_GRIP_RATIO;
-}
-
 function createKnot(previous: HandKeyframe, keyframe: HandKeyframe, next: HandKeyframe): Knot {
-  if (keyframe.contact) {
-    return { keyframe, velocity: keyframe.contact.velocity, gripRatio: CONTACT_GRIP_RATIO };
-  }
+  const isMultiplex = previous.heldCount > 1 || keyframe.heldCount > 1;
+  if (keyframe.contact) return { keyframe, velocity: keyframe.contact.velocity, isMultiplex };
 
   /** The harmonic mean of the adjacent slopes, or 0 at an extremum, so the path never overshoots. */
   function computeSlope(axis: 'x' | 'y' | 'z'): number {
@@ -124,16 +103,19 @@ function createKnot(previous: HandKeyframe, keyframe: HandKeyframe, next: HandKe
       z: computeSlope('z'),
       pitch: 0,
     },
-    gripRatio: getSteadyGripRatio(keyframe),
+    isMultiplex,
   };
 }
 
-/** The maximum of `u * (1 - u) ** n` is close to `1 / (e * (n + 0.5))`; this solves for `n`. */
-function computeExponent(
-  { velocity }: Knot,
-  durationBeats: number,
-  limitMeters = Infinity,
-): number {
-  const tangentLength = Math.hypot(velocity.x, velocity.y, velocity.z) * durationBeats;
-  return Math.max(HERMITE_EXPONENT, tangentLength / (Math.E * limitMeters) - 0.5);
+function computeRate({ velocity }: Knot, durationBeats: number, limitMeters = Infinity): number {
+  const handleLength = (Math.hypot(velocity.x, velocity.y, velocity.z) * durationBeats) / 3;
+  return Math.max(1, handleLength / limitMeters);
+}
+
+/** A rational quadratic that rises monotonically from 0 to 1, with the curve's rates as end slopes. */
+function computeProgress({ startRate, endRate }: HandCurve, elapsedRatio: number): number {
+  const blend = elapsedRatio * (1 - elapsedRatio);
+  return (
+    (elapsedRatio * elapsedRatio + startRate * blend) / (1 + (startRate + endRate - 2) * blend)
+  );
 }

@@ -95,7 +95,7 @@ function convertPoint(
 
 /**
  * Separates flights whose paths cross in the front view: each throw value flies at its own depth,
- * and one of two mirror-image throws flies above and ahead of the other.
+ * and one of two mirror-image throws flies above or ahead of the other.
  */
 function applyLaneOffset(
   placement: Placement,
@@ -104,7 +104,8 @@ function applyLaneOffset(
 ): void {
   if (style.spreadsByValue) placement.z += scheduled.depthLane * handling.depthLaneSpacing;
   if (!hasMirrorThrow) return;
-  const { up, forward } = handling.mirrorThrowOffset;
+  const offsets = handling.mirrorThrowOffsets;
+  const { up, forward } = offsets[countTurns(scheduled.value) % offsets.length];
   const isUpperLane = computeModulo(source.stepIndex, 2) === 1;
   placement.y += isUpperLane ? up / 2 : -up / 2;
   if (isUpperLane) placement.z += forward;

@@ -31,11 +31,13 @@ export interface ObjectHandling {
   /** Hand speed over object speed at a release. The wrist supplies the rest. */
   readonly releaseSpeedRatio: number;
   readonly spins: boolean;
-  /** The gap between two mirror-image throws. */
-  readonly mirrorThrowOffset: { readonly up: number; readonly forward: number };
+  /** The gap between two mirror-image throws, indexed cyclically by their turn count. */
+  readonly mirrorThrowOffsets: readonly { readonly up: number; readonly forward: number }[];
   /** 0 for an object that is too deep for lanes to separate. */
   readonly depthLaneSpacing: number;
   readonly stances: Readonly<Record<'catch' | 'carry' | 'release', Stance>>;
+  /** How far the fingers close around several objects. */
+  readonly multiplexGripRatio: number;
   /** Indexed by grip. */
   readonly gripOffsets: readonly GripOffset[];
 }
@@ -67,18 +69,19 @@ export const OBJECT_HANDLING: Readonly<Record<ObjectType, ObjectHandling>> = {
     heightScale: 1,
     releaseSpeedRatio: 1,
     spins: false,
-    mirrorThrowOffset: { up: 0.075, forward: 0.075 },
+    mirrorThrowOffsets: [{ up: 0.075, forward: 0.075 }],
     depthLaneSpacing: 2 * BALL.radius,
     stances: {
       catch: createStance(0, 0, 8),
       carry: createStance(0, 0, 0),
       release: createStance(0, 0, 4),
     },
+    multiplexGripRatio: 0.45,
     gripOffsets: [
       createClusterOffset(0, 0, 0),
-      createClusterOffset(-0.068, 0.012, 0.058),
-      createClusterOffset(0.048, 0.024, 0.073),
-      createClusterOffset(-0.018, 0.086, 0.03),
+      createClusterOffset(-0.04, 0.02, 0.088),
+      createClusterOffset(0.05, 0.024, 0.073),
+      createClusterOffset(-0.018, 0.086, 0.028),
       createClusterOffset(0.068, 0.06, -0.01),
     ],
   },
@@ -86,16 +89,21 @@ export const OBJECT_HANDLING: Readonly<Record<ObjectType, ObjectHandling>> = {
     gripDistance: CLUB.gripDistance,
     boundingRadius: CLUB.knobDistance,
     boundingHalfWidth: 0.1,
-    heightScale: 1.1,
+    heightScale: 1.25,
     releaseSpeedRatio: 0.65,
     spins: true,
-    mirrorThrowOffset: { up: 0.22, forward: 0 },
-    depthLaneSpacing: 0,
+    // They meet a quarter of the way across: level with an even turn count, upright with an odd one.
+    mirrorThrowOffsets: [
+      { up: 0.22, forward: 0 },
+      { up: 0, forward: 0.19 },
+    ],
+    depthLaneSpacing: 0.08,
     stances: {
-      catch: createStance(0.04, 0.12, 55),
+      catch: createStance(0.04, 0.12, 65),
       carry: createStance(0, 0.06, 35),
       release: createStance(-0.02, 0.06, 15),
     },
+    multiplexGripRatio: 0.85,
     gripOffsets: createFanOffsets(0.012, -10, 24),
   },
   ring: {
@@ -105,13 +113,14 @@ export const OBJECT_HANDLING: Readonly<Record<ObjectType, ObjectHandling>> = {
     heightScale: 1.15,
     releaseSpeedRatio: 0.75,
     spins: true,
-    mirrorThrowOffset: { up: 0.32, forward: 0.1 },
+    mirrorThrowOffsets: [{ up: 0.32, forward: 0.1 }],
     depthLaneSpacing: 0,
     stances: {
       catch: createStance(0.16, 0.06, 65),
       carry: createStance(0.06, 0.04, 40),
       release: createStance(0.08, 0.04, 35),
     },
+    multiplexGripRatio: 0.85,
     gripOffsets: createFanOffsets(0.018, -8, 12),
   },
 };

@@ -2,7 +2,9 @@ import { createThrow, listOrbits, rankThrow } from '@/domain/siteswap';
 import type { Siteswap, Throw, ThrowPosition } from '@/domain/siteswap';
 
 /** More lanes would not fit between the chest and the end of the arm's reach. */
-const MAX_DEPTH_LANE_COUNT = 3;
+const MAX_DEPTH_LANE_COUNT = 4;
+/** The share of the lanes' spread that is toward the body, where there is less room. */
+const NEAR_SPREAD_SHARE = 0.38;
 
 export interface ScheduledThrow extends Throw {
   /** Position of the object in the throwing hand. Held objects come first, so they never shift. */
@@ -57,15 +59,17 @@ export function getGripIndex(
     .length;
 }
 
-/**
- * Maps the rank of each throw above 2 to a lane, with lower throws nearer. Only a third of the
- * spread is toward the body, where there is less room.
- */
+/** Maps the rank of each throw above 2 to a lane, with lower throws nearer. */
 function assignDepthLanes({ slots }: Siteswap): Map<number, number> {
   const highThrows = slots.flat().filter(isHighThrow);
   const ranks = [...new Set(highThrows.map(rankThrow))].sort((first, second) => first - second);
-  const spread = Math.min(ranks.length, MAX_DEPTH_LANE_COUNT) - 1;
-  return new Map(ranks.map((rank, index) => [rank, (index % MAX_DEPTH_LANE_COUNT) - spread / 3]));
+  const nearestLane = NEAR_SPREAD_SHARE * (1 - Math.min(ranks.length, MAX_DEPTH_LANE_COUNT));
+  return new Map(ranks.map((rank, index) => [rank, nearestLane + getLaneIndex(index)]));
+}
+
+/** Every other throw rises through the path of the lowest, so the first lane is never shared. */
+function getLaneIndex(rankIndex: number): number {
+  return rankIndex === 0 ? 0 : 1 + ((rankIndex - 1) % (MAX_DEPTH_LANE_COUNT - 1));
 }
 
 function isHighThrow({ value }: Throw): boolean {

@@ -37,7 +37,7 @@ export function listArcs(clip: Clip, handling: ObjectHandling): Arc[] {
   );
   for (const hand of ['left', 'right'] as const) {
     for (const curve of new Set(clip.handCurves[hand].flat())) {
-      if (!curve.start.keyframe.isHolding) continue;
+      if (curve.start.keyframe.heldCount === 0) continue;
       const middleBeat = (curve.startBeat + curve.endBeat) / 2;
       const sampleCarry = (beat: number, target: Placement): void => {
         sampleHandCurve(curve, beat, target);

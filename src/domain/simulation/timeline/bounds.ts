@@ -14,6 +14,8 @@ export interface Bounds {
 
 /** Covers the hand itself, several objects in it, and the path between two samples. */
 const HAND_MARGIN_METERS = 0.08;
+/** Clubs and rings are held pointing forward or up, so nothing hangs further below a hand. */
+const HELD_DROP_METERS = 0.12;
 const CURVE_SAMPLE_RATIOS = [0, 0.3, 0.7];
 
 /** Returns a box around every object and hand in `clips`. */
@@ -23,9 +25,9 @@ export function computeBounds(clips: readonly Clip[], handling: ObjectHandling):
   const point = createPlacement();
   const { boundingRadius, boundingHalfWidth } = handling;
 
-  function includePoint(margin: number): void {
+  function includePoint(margin: number, drop: number): void {
     min.x = Math.min(min.x, point.x - boundingHalfWidth - margin);
-    min.y = Math.min(min.y, point.y - boundingRadius - margin);
+    min.y = Math.min(min.y, point.y - drop);
     min.z = Math.min(min.z, point.z - boundingRadius - margin);
     max.x = Math.max(max.x, point.x + boundingHalfWidth + margin);
     max.y = Math.max(max.y, point.y + boundingRadius + margin);
@@ -36,13 +38,13 @@ export function computeBounds(clips: readonly Clip[], handling: ObjectHandling):
     for (const flight of flights) {
       for (const elapsedBeats of [0, computeApexTime(flight), flight.airtimeBeats]) {
         sampleFlight(flight, elapsedBeats, point);
-        includePoint(0);
+        includePoint(0, boundingRadius);
       }
     }
     for (const curve of new Set([...handCurves.left, ...handCurves.right].flat())) {
       for (const ratio of CURVE_SAMPLE_RATIOS) {
         sampleHandCurve(curve, curve.startBeat + ratio * (curve.endBeat - curve.startBeat), point);
-        includePoint(HAND_MARGIN_METERS);
+        includePoint(HAND_MARGIN_METERS, HELD_DROP_METERS);
       }
     }
   }
