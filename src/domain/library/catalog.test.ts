@@ -9,9 +9,8 @@ import {
 } from '@test/body-clearance';
 import { findSmallestGap, samplePoses, simulatePattern } from '@test/motion-samples';
 
-import { createLibrarySettings, findTrick, LESSON_CHAPTERS, TRICKS } from './catalog';
-
-const LESSONS = LESSON_CHAPTERS.flatMap(({ lessons }) => lessons);
+import { createLibrarySettings, findTrick, TRICKS } from './catalog';
+import { LESSONS } from './lesson-progress';
 
 function listFailingIds(entries, isValid) {
   return entries.filter((entry) => !isValid(entry)).map(({ id }) => id);
@@ -68,9 +67,9 @@ describe('TRICKS', () => {
     ).toEqual([]);
   });
 
-  it('has no two balls that overlap by more than 1 cm', () => {
+  it('has no two balls that overlap by more than 1 mm', () => {
     expect(
-      listTricksFailingAtAnyPose({}, (pose) => findSmallestGap([pose]) > 2 * BALL.radius - 0.01),
+      listTricksFailingAtAnyPose({}, (pose) => findSmallestGap([pose]) > 2 * BALL.radius - 0.001),
     ).toEqual([]);
   });
 

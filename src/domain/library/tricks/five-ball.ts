@@ -99,7 +99,7 @@ export const FIVE_BALL_TRICKS: readonly Trick[] = [
     objectCount: 5,
     handStyle: 'normal',
     level: 'expert',
-    tip: 'Only the 5 crosses, and it is always the same ball. Give it its own colour.',
+    tip: 'The same two balls make every 6, one on each side. Give that pair its own colour.',
   },
   {
     id: '744',

@@ -59,6 +59,6 @@ export const ONE_AND_TWO_BALL_TRICKS: readonly Trick[] = [
     objectCount: 2,
     handStyle: 'normal',
     level: 'beginner',
-    tip: 'One ball always goes high and the other always goes across. Pass without looking down.',
+    tip: 'Each ball goes over high and comes back by hand, in opposite circles. Pass without looking down.',
   },
 ];

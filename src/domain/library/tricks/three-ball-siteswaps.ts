@@ -109,7 +109,7 @@ export const THREE_BALL_SITESWAPS: readonly Trick[] = [
     objectCount: 3,
     handStyle: 'mills-mess',
     level: 'advanced',
-    tip: 'Keep the arms of Mills Mess, and turn the under-arm throw into a short pass.',
+    tip: 'Keep the arms of Mills Mess, and turn the under-arm throw into a pass up to the top hand.',
   },
   {
     id: '531-mills-mess',
