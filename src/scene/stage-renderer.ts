@@ -2,7 +2,8 @@ import type { Simulation } from '@/domain/simulation';
 
 import type { Appearance } from './appearance';
 import { CameraControls } from './camera/camera-controls';
-import { fitShot, NO_INSETS, type CameraView, type Insets, type Size } from './camera/shot';
+import { applyInsets } from './camera/framing';
+import { NO_INSETS, type CameraView, type Insets, type Size } from './camera/shot';
 import { computeEasingRatio } from './easing';
 import { FrameReader } from './frame-reader';
 import { Stage } from './stage';
@@ -72,7 +73,7 @@ export function createStageRenderer(gl: GlContext, viewSize: Size): StageRendere
       }
 
       stage.easeLighting(appearance.lighting, 1);
-      stage.frameShot(fitShot(controls.targetShot, size, insets), size, appearance);
+      stage.frameShot(applyInsets(controls.targetShot, size, insets), size, appearance);
       stage.showBeat(simulation, appearance, beat);
       return frameReader.readPixels(renderer, stage, size);
     },

@@ -3,23 +3,20 @@ import { Scene } from 'three';
 import { computePose, createPose, type Simulation } from '@/domain/simulation';
 
 import type { Appearance } from './appearance';
+import { computeObjectScale } from './camera/object-scale';
 import type { Shot, Size } from './camera/shot';
 import { StageCamera } from './camera/stage-camera';
 import { easeValue } from './easing';
-import { createBackdropLayer, createReflectionLayer } from './layers/backdrop-layers';
+import { createBackdropLayer } from './layers/backdrop-layer';
 import { createFigureLayer } from './layers/figure-layer';
+import { createFloorSpotLayer } from './layers/floor-spot-layer';
+import { countHaloInstances, createHaloLayer, setHaloShape } from './layers/halo-layer';
 import { disposeLayer } from './layers/layer';
 import { createObjectLayer, setObjectModel } from './layers/object-layer';
-import {
-  countHaloInstances,
-  createFloorSpotLayer,
-  createHaloLayer,
-  setHaloShape,
-} from './layers/sprite-layers';
+import { createReflectionLayer } from './layers/reflection-layer';
 import { ThrowNumberLayer } from './layers/throw-number-layer';
 import { TraceLayer } from './layers/trace-layer';
 import {
-  computeObjectScale,
   StageUniforms,
   writeCameraUniforms,
   writeColorUniforms,
@@ -38,12 +35,12 @@ export class Stage {
   private readonly traces = new TraceLayer(this.uniforms);
   private readonly halos = createHaloLayer(this.uniforms);
   private readonly throwNumbers = new ThrowNumberLayer(this.uniforms);
-  /** In drawing order. */
+  /** In drawing order. Opaque layers go from front to back, so that hidden pixels are not shaded. */
   private readonly layers = [
-    createBackdropLayer(this.uniforms),
-    createReflectionLayer(this.uniforms),
     this.objects,
     createFigureLayer(this.uniforms),
+    createReflectionLayer(this.uniforms),
+    createBackdropLayer(this.uniforms),
     this.floorSpots,
     this.traces.layer,
     this.halos,

@@ -3,10 +3,9 @@ import { MathUtils } from 'three';
 import type { Simulation } from '@/domain/simulation';
 
 import { easeValue } from '../easing';
+import { applyInsets, chooseCrop } from './framing';
 import {
-  chooseCropHeight,
   createShot,
-  fitShot,
   SHOT_KEYS,
   VIEW_ORBITS,
   type CameraView,
@@ -41,16 +40,17 @@ export class CameraControls {
       minZ: min.z,
       maxZ: max.z,
     });
-    this.targetShot.cropHeight = chooseCropHeight(this.targetShot, this.viewSize);
+    this.updateCrop();
   }
 
   setInsets(insets: Insets): void {
-    Object.assign(this.targetShot, fitShot(this.targetShot, this.viewSize, insets));
+    Object.assign(this.targetShot, applyInsets(this.targetShot, this.viewSize, insets));
   }
 
   setView(view: CameraView): void {
     const { shot, targetShot } = this;
     Object.assign(targetShot, VIEW_ORBITS[view], { zoom: 1 });
+    this.updateCrop();
     // Removes whole turns, so that the camera takes the shorter way round.
     shot.azimuth -= FULL_TURN * Math.round((shot.azimuth - targetShot.azimuth) / FULL_TURN);
   }
@@ -81,6 +81,10 @@ export class CameraControls {
       isEasing ||= shot[key] !== targetShot[key];
     }
     return isEasing;
+  }
+
+  private updateCrop(): void {
+    Object.assign(this.targetShot, chooseCrop(this.targetShot, this.viewSize));
   }
 
   /** A gesture follows the finger without easing. */

@@ -16,8 +16,9 @@ export type CameraView = 'front' | 'three-quarter' | 'side' | 'juggler';
 
 /**
  * Everything that decides the picture, as numbers that ease independently: the orbit in radians,
- * the blend to the juggler's own view, the bounds of the pattern and the lowest height of the
- * figure to show in metres, and the insets as fractions of the view.
+ * the blend to the juggler's own view, the bounds of the pattern and the crop in metres, and the
+ * insets as fractions of the view. The picture reaches down to `cropHeight`, and up to `cropSlack`
+ * further when it has height to spare.
  */
 export const SHOT_KEYS = [
   'azimuth',
@@ -31,6 +32,7 @@ export const SHOT_KEYS = [
   'minZ',
   'maxZ',
   'cropHeight',
+  'cropSlack',
   'top',
   'right',
   'bottom',
@@ -49,10 +51,6 @@ export const VIEW_ORBITS: Record<
   juggler: { azimuth: Math.PI, elevation: 0.75, firstPersonRatio: 1 },
 };
 
-const CROP_HEIGHTS = { floor: -0.14, thighs: 0.72, hips: 0.9 };
-const COMPACT_HEIGHT_POINTS = 340;
-const HIGH_PATTERN_METERS = 2.7;
-
 export const NO_INSETS: Insets = { top: 0, right: 0, bottom: 0, left: 0 };
 
 /** From the front, clubs are foreshortened and rings are edge-on. */
@@ -62,23 +60,5 @@ export function getDefaultCameraView(objectType: ObjectType): CameraView {
 
 export function createShot(): Shot {
   const bounds = { minX: 0, maxX: 0, minY: 0, maxY: 0, minZ: 0, maxZ: 0 };
-  return { ...VIEW_ORBITS.front, ...bounds, ...NO_INSETS, zoom: 1, cropHeight: 0 };
-}
-
-/** Only a high pattern in a tall free area has room for the whole figure. */
-export function chooseCropHeight({ maxY, top, bottom }: Shot, viewSize: Size): number {
-  if (viewSize.height * (1 - top - bottom) < COMPACT_HEIGHT_POINTS) return CROP_HEIGHTS.hips;
-  return maxY > HIGH_PATTERN_METERS ? CROP_HEIGHTS.floor : CROP_HEIGHTS.thighs;
-}
-
-/** Returns `shot` for another free area. `viewSize` and `insets` are in points. */
-export function fitShot(shot: Shot, viewSize: Size, insets: Insets): Shot {
-  const insetShot = {
-    ...shot,
-    top: insets.top / viewSize.height,
-    right: insets.right / viewSize.width,
-    bottom: insets.bottom / viewSize.height,
-    left: insets.left / viewSize.width,
-  };
-  return { ...insetShot, cropHeight: chooseCropHeight(insetShot, viewSize) };
+  return { ...VIEW_ORBITS.front, ...bounds, ...NO_INSETS, zoom: 1, cropHeight: 0, cropSlack: 0 };
 }

@@ -1,12 +1,12 @@
 import { Box2, Vector2, Vector3 } from 'three';
 
 import { BALL, computePose } from '@/domain/simulation';
-import { listBeats, simulatePattern } from '@test/scene-fixtures';
+import { listBeats, simulatePattern } from '@test/motion-samples';
 
 import { CameraControls } from './camera-controls';
+import { computeObjectScale } from './object-scale';
 import { NO_INSETS } from './shot';
 import { StageCamera } from './stage-camera';
-import { computeObjectScale } from '../layers/uniforms';
 
 const LAYOUTS = {
   portrait: { width: 390, height: 844, ...NO_INSETS, top: 110, bottom: 260 },

@@ -1,7 +1,7 @@
 import { Box2, Camera, MathUtils, Vector2, Vector3 } from 'three';
 
 import type { Shot, Size } from './shot';
-import { FIGURE_EXTENT } from '../model/proportions';
+import { FIGURE_EXTENT, JOINT_HEIGHTS } from '../model/proportions';
 
 /** The distance from the subject is `base + perMeter * subjectHeight`, in metres. */
 const AUDIENCE_DISTANCE = { base: 2.4, perMeter: 1.3 };
@@ -12,9 +12,6 @@ const FIRST_PERSON_DISTANCE = { base: 0.6, perMeter: 0.72 };
 /** The fraction of the free area that the subject fills. */
 const FILL_RATIO = 0.95;
 const MIN_FREE_FRACTION = 0.1;
-
-/** The share of any spare height that goes above the subject. The rest shows more of the legs. */
-const HEADROOM_SHARE = 0.3;
 
 /** Android may give the depth buffer 16 bits, so the clip planes stay close to the subject. */
 const CLIP_RATIOS = { near: 0.4, firstPersonNear: 0.15, far: 3 };
@@ -51,11 +48,13 @@ export class StageCamera extends Camera {
       this.imageBounds.expandByPoint(
         this.projectPoint(
           MathUtils.lerp(x, corner & 1 ? halfWidth : -halfWidth, figureRatio),
-          MathUtils.lerp(y, corner & 2 ? height : shot.cropHeight, figureRatio),
+          MathUtils.lerp(y, corner & 2 ? height : JOINT_HEIGHTS.waist, figureRatio),
           MathUtils.lerp(z, corner & 4 ? halfDepth : -halfDepth, figureRatio),
         ),
       );
     }
+    const cropY = this.projectPoint(0, shot.cropHeight, 0).y;
+    this.imageBounds.min.y -= figureRatio * Math.max(this.imageBounds.min.y - cropY, 0);
     this.fitLens(shot, viewSize);
   }
 
@@ -95,9 +94,12 @@ export class StageCamera extends Camera {
     const { x: imageWidth, y: imageHeight } = imageBounds.getSize(this.imagePoint);
     const fittedFocalLength =
       FILL_RATIO * Math.min(freeWidth / imageWidth, freeHeight / imageHeight);
-    const spareHeight = (FILL_RATIO * freeHeight) / fittedFocalLength - imageHeight;
+    const margin = ((FILL_RATIO * freeHeight) / fittedFocalLength - imageHeight) / 2;
+    const lowestY = this.projectPoint(0, shot.cropHeight - shot.cropSlack, 0).y;
+    const maxBottomMargin = Math.max(imageBounds.min.y - lowestY, 0);
 
-    imageBounds.getCenter(imageCenter).y -= (0.5 - HEADROOM_SHARE) * spareHeight;
+    // The subject is centred until the margin below it uses up `cropSlack`; the rest goes above.
+    imageBounds.getCenter(imageCenter).y += Math.max(margin - maxBottomMargin, 0);
     const focusRatio = Math.max(0, 1 - 1 / shot.zoom ** 2);
     imageCenter.lerp(this.projectPoint(ZOOM_FOCUS.x, ZOOM_FOCUS.y, ZOOM_FOCUS.z), focusRatio);
 

@@ -1,13 +1,31 @@
 import { Triangle, Vector3 } from 'three';
 
-import { createEllipsoid, createTube } from './primitives';
 import { createLoft, createProfile } from './profile';
 import { mirrorShape } from './shape';
+import { createEllipsoid, createTube } from './solids';
 import { triangulateShapes } from './triangulate';
 
 const sphere = createEllipsoid([0, 0, 0], [1, 1, 1]);
 const capsule = createTube([-1, 1].map((y) => [0, y, 0, 0.5]));
 const spindle = createLoft(createProfile([-1, 0, 1].map((y) => [y, 1 - Math.abs(y)])), 8);
+
+test('a figure-eight ring is not mistaken for a pole', () => {
+  const outline = [
+    [0, 0],
+    [1, 1],
+    [2, 0],
+    [1, -1],
+    [0, 0],
+    [-1, -1],
+    [-2, 0],
+    [-1, 1],
+  ];
+  const shape = [0, 1].map((y) => outline.map(([x, z]) => new Vector3(x, y, z)));
+
+  const { normals } = triangulateShapes([shape]);
+
+  expect(new Vector3().fromArray(normals, 3 * 2).x).toBeCloseTo(1);
+});
 
 describe.each([
   ['an ellipsoid', sphere],

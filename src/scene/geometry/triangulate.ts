@@ -9,11 +9,11 @@ export interface TriangleMesh {
   indices: Uint16Array;
 }
 
-/** A ring whose opposite points are closer than this is a pole. */
+/** A ring whose points are all closer than this is a pole. */
 const POLE_DIAMETER = 1e-6;
 
 function isPole(ring: Vector3[]): boolean {
-  return ring[0].distanceTo(ring[Math.floor(ring.length / 2)]) < POLE_DIAMETER;
+  return ring.every((point) => point.distanceTo(ring[0]) < POLE_DIAMETER);
 }
 
 /** The unit vector about which `ring` runs counter-clockwise (Newell's method). */

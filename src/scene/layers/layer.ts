@@ -15,6 +15,7 @@ export type Layer = Mesh<InstancedBufferGeometry, RawShaderMaterial>;
 const SHADER_HEADER = /* glsl */ `
   precision highp float;
   precision highp int;
+  precision mediump sampler2D;
   ${UNIFORM_DECLARATIONS}
 
   float square(float value) {

@@ -41,7 +41,7 @@ export const OCCLUSION_SHADER = /* glsl */ `
     const vec2 torsoSize = vec2(0.4, 0.1);
     const vec2 upperArmSize = vec2(${BODY.upperArmLength}, 0.043);
     const vec2 forearmSize = vec2(${BODY.forearmLength - 0.06}, 0.03);
-    vec3 toKey = getKeyDirection();
+    vec3 toKey = aimLight(KEY_DIRECTION);
 
     vec2 visibility = occludeByNode(point, normal, toKey, HEAD, HEAD_CENTER, headSize);
     for (int side = 0; side < 2; side++) {

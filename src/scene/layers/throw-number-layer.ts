@@ -15,56 +15,75 @@ const ATLAS_CHARACTERS = '0123456789abcdefx';
 const CELL = { width: 13, height: 16, maxDistance: 2.6 };
 const TEXELS_PER_UNIT = 2;
 
-/** From the centre of an object to the left edge of its number, in metres. */
+/** From the centre of an object to the left edge of its badge, in metres. */
 const CLEARANCES: Record<ObjectType, number> = {
   ball: BALL.radius,
   club: 0.11,
   ring: 0.8 * RING.outerRadius,
 };
 
-const HELD_OPACITY = 0.6;
+const HELD_BRIGHTNESS = 0.72;
 
-// Each object has two instances: the value, and the x of a crossing synchronous throw.
+/** In glyph units, from the centre of the digit. */
+const BADGE_CONSTANTS = /* glsl */ `
+  const float BADGE_RADIUS = 9.0;
+  const float MARK_OFFSET = 8.5;
+`;
+
+// A dark badge holds the value and, for a crossing synchronous throw, the x.
 const vertexShader = /* glsl */ `
-  const vec2 CELL_SIZE = vec2(${CELL.width}, ${CELL.height});
-  const float CELL_COUNT = float(${ATLAS_CHARACTERS.length});
-  const float POINTS_PER_UNIT = 1.3;
-  uniform vec3 labels[${NOTATION_LIMITS.objectCount}]; // value, 1 for an x, opacity
+  ${BADGE_CONSTANTS}
+  const float POINTS_PER_UNIT = 1.1;
+  uniform vec3 labels[${NOTATION_LIMITS.objectCount}]; // value, 1 for an x, brightness
   uniform float clearance;
   in vec3 position;
-  out vec2 atlasPoint;
+  out vec2 badgePoint;
+  out vec3 label;
   out vec4 tint;
 
   void main() {
-    int objectIndex = gl_InstanceID / 2;
-    bool isMark = gl_InstanceID % 2 == 1;
-    vec3 label = labels[objectIndex];
-    vec4 color = objectColors[objectIndex];
-    vec2 cellPoint = 0.5 + vec2(0.5, -0.5) * position.xy;
-    atlasPoint = vec2((cellPoint.x + (isMark ? CELL_COUNT - 1.0 : label.x)) / CELL_COUNT, cellPoint.y);
-    tint.rgb = mix(encodeColor(color.rgb), vec3(1.0), 0.25);
-    tint.a = color.a * label.z * (isMark ? label.y : 1.0);
+    vec4 color = objectColors[gl_InstanceID];
+    label = labels[gl_InstanceID];
+    tint = vec4(label.z * mix(encodeColor(color.rgb), vec3(1.0), 0.5), color.a);
+    vec2 markExtent = vec2(0.5 * MARK_OFFSET * label.y, 0.0);
+    badgePoint = markExtent + (BADGE_RADIUS + markExtent) * position.xy;
 
-    vec2 offset = POINTS_PER_UNIT * (0.5 * CELL_SIZE * position.xy + vec2(isMark ? 15.5 : 6.5, 5.0));
-    offset += clearance * objectScale * pointsPerMeter * vec2(1.0, 0.5);
-    vec4 center = viewProjection * vec4(objectPositions[objectIndex], 1.0);
-    gl_Position = vec4(center.xy / center.w + 2.0 * offset / viewSize, 0.0, 1.0);
+    vec2 halfSize = POINTS_PER_UNIT * (BADGE_RADIUS + markExtent);
+    vec4 clip = viewProjection * vec4(objectPositions[gl_InstanceID], 1.0);
+    vec2 center = 0.5 * viewSize * clip.xy / clip.w + vec2(halfSize.x, 0.0);
+    center += clearance * objectScale * pointsPerMeter * vec2(1.0, 0.4);
+    center = clamp(center, halfSize - 0.5 * viewSize, 0.5 * viewSize - halfSize);
+    gl_Position = vec4(2.0 * (center + halfSize * position.xy) / viewSize, 0.0, 1.0);
   }
 `;
 
 const fragmentShader = /* glsl */ `
-  const float MAX_DISTANCE = ${CELL.maxDistance};
-  const float PEN_RADIUS = ${PEN_RADIUS};
-  const vec4 OUTLINE_COLOR = vec4(0.04, 0.035, 0.09, 0.8);
+  ${BADGE_CONSTANTS}
+  const vec4 BADGE_COLOR = vec4(0.04, 0.035, 0.09, 0.86);
+  const vec2 CELL_SIZE = vec2(${CELL.width}, ${CELL.height});
+  const float CELL_COUNT = float(${ATLAS_CHARACTERS.length});
   uniform sampler2D atlas;
-  in vec2 atlasPoint;
+  in vec2 badgePoint;
+  in vec3 label;
   in vec4 tint;
 
+  // Returns the signed distance from point to the edge of a glyph that is centred on the origin.
+  float sampleGlyph(float cellIndex, vec2 point) {
+    vec2 cellPoint = clamp(0.5 + vec2(1.0, -1.0) * point / CELL_SIZE, 0.0, 1.0);
+    float ratio = texture(atlas, vec2((cellIndex + cellPoint.x) / CELL_COUNT, cellPoint.y)).r;
+    return float(${CELL.maxDistance}) * ratio - float(${PEN_RADIUS});
+  }
+
+  float computeCoverage(float signedDistance) {
+    return clamp(0.5 - signedDistance / fwidth(badgePoint.x), 0.0, 1.0);
+  }
+
   void main() {
-    float gap = MAX_DISTANCE * texture(atlas, atlasPoint).r;
-    float fill = clamp((PEN_RADIUS - gap) / (fwidth(gap) + 1e-4) + 0.5, 0.0, 1.0);
-    float outline = 1.0 - smoothstep(1.5 * PEN_RADIUS, MAX_DISTANCE, gap);
-    outputColor = tint.a * mix(outline * OUTLINE_COLOR, vec4(tint.rgb, 1.0), fill);
+    float digit = computeCoverage(sampleGlyph(label.x, badgePoint));
+    float mark = computeCoverage(sampleGlyph(CELL_COUNT - 1.0, badgePoint - vec2(MARK_OFFSET, 0.0)));
+    vec2 axisPoint = vec2(clamp(badgePoint.x, 0.0, MARK_OFFSET * label.y), 0.0);
+    float badge = computeCoverage(distance(badgePoint, axisPoint) - BADGE_RADIUS + 0.5);
+    outputColor = tint.a * mix(badge * BADGE_COLOR, vec4(tint.rgb, 1.0), max(digit, label.y * mark));
   }
 `;
 
@@ -108,12 +127,12 @@ export class ThrowNumberLayer {
   updateLabels({ objects }: Pose, objectType: ObjectType): void {
     this.atlas.value ??= createAtlas();
     this.clearance.value = CLEARANCES[objectType];
-    this.layer.geometry.instanceCount = 2 * objects.length;
+    this.layer.geometry.instanceCount = objects.length;
     for (let index = 0; index < objects.length; index++) {
       const { throwValue, hasCrossingMark, isInFlight } = objects[index];
       this.labels.value[3 * index] = throwValue;
       this.labels.value[3 * index + 1] = hasCrossingMark ? 1 : 0;
-      this.labels.value[3 * index + 2] = isInFlight ? 1 : HELD_OPACITY;
+      this.labels.value[3 * index + 2] = isInFlight ? 1 : HELD_BRIGHTNESS;
     }
   }
 

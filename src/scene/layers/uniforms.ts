@@ -1,6 +1,6 @@
-import { Color, MathUtils, Matrix4, Uniform, Vector2, Vector3, type IUniform } from 'three';
+import { Color, Matrix4, Uniform, Vector2, Vector3, type IUniform } from 'three';
 
-import { BALL, CLUB, RING, type ObjectType, type Pose } from '@/domain/simulation';
+import type { Pose } from '@/domain/simulation';
 import { NOTATION_LIMITS } from '@/domain/siteswap';
 
 import type { Appearance } from '../appearance';
@@ -10,13 +10,6 @@ import { NODE_NAMES } from '../model/figure';
 import { updateWorldMatrix, type Skeleton } from '../rig/skeleton';
 
 const MAX_OBJECT_COUNT = NOTATION_LIMITS.objectCount;
-
-/** An object that would be drawn smaller than `minPoints` is enlarged, by `maxScale` at most. */
-const OBJECT_SIZES: Record<ObjectType, { meters: number; minPoints: number; maxScale: number }> = {
-  ball: { meters: 2 * BALL.radius, minPoints: 14, maxScale: 2.2 },
-  club: { meters: CLUB.length, minPoints: 52, maxScale: 1.35 },
-  ring: { meters: 2 * RING.outerRadius, minPoints: 34, maxScale: 1.35 },
-};
 
 /** The values that all layers share. Each shader uses some of them. */
 export const UNIFORM_DECLARATIONS = /* glsl */ `
@@ -71,11 +64,6 @@ export function writeCameraUniforms(
   uniforms.audienceDirection.value.set(Math.sin(shot.azimuth), Math.cos(shot.azimuth));
   uniforms.spotlight.value.set(0.85 * camera.subjectCenter.y, 0.5 + 0.42 * camera.subjectHeight);
   uniforms.firstPersonRatio.value = shot.firstPersonRatio;
-}
-
-export function computeObjectScale(objectType: ObjectType, pointsPerMeter: number): number {
-  const { meters, minPoints, maxScale } = OBJECT_SIZES[objectType];
-  return MathUtils.clamp(minPoints / (meters * pointsPerMeter), 1, maxScale);
 }
 
 export function writeColorUniforms(uniforms: StageUniforms, appearance: Appearance): void {

@@ -3,8 +3,8 @@ import { BODY } from '@/domain/simulation';
 import { MATERIALS } from './materials';
 import { createPart, type Part } from './part';
 import { HAND } from './proportions';
-import { createTube } from '../geometry/primitives';
 import { createLoft, createProfile } from '../geometry/profile';
+import { createTube } from '../geometry/solids';
 
 // Parts of the right arm. Each node has its joint at the origin and extends along +y.
 

@@ -1,7 +1,7 @@
 import { MATERIALS } from './materials';
 import { createPart, createSymmetricPart, type Part } from './part';
-import { createEllipsoid, createTube } from '../geometry/primitives';
 import { deformShape, placeShape, type Shape } from '../geometry/shape';
+import { createEllipsoid, createTube } from '../geometry/solids';
 
 // Features are modelled flat: x and y are relative to the centre of the face, z is above the skin.
 

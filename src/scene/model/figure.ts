@@ -7,10 +7,11 @@ import {
   createUpperArmParts,
 } from './arm';
 import { createEyeParts, createHeadParts } from './head';
-import { createFootParts, createShinParts, createThighParts } from './legs';
 import { transformParts, type Part } from './part';
 import { createPrimitives, type Primitive } from './primitive';
+import { createFootParts } from './shoes';
 import { createTorsoParts } from './torso';
+import { createShinParts, createThighParts } from './trousers';
 import { mirrorShape } from '../geometry/shape';
 
 /** Parents precede their children, and the figure shader relies on the arms being last. */

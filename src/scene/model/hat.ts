@@ -1,8 +1,8 @@
 import { MATERIALS } from './materials';
 import { createPart, type Part } from './part';
-import { createEllipsoid, createTube } from '../geometry/primitives';
 import { createLoft, createProfile } from '../geometry/profile';
 import { deformShape, placeShape, type Shape } from '../geometry/shape';
+import { createEllipsoid, createTube } from '../geometry/solids';
 
 const CROWN_RADIUS = 0.112;
 const COLUMN_COUNT = 36;

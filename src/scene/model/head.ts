@@ -5,7 +5,6 @@ import { createHatParts } from './hat';
 import { MATERIALS } from './materials';
 import { createPart, createSymmetricPart, transformParts, type Part } from './part';
 import { HEAD_CENTER } from './proportions';
-import { createEllipsoid, createTube } from '../geometry/primitives';
 import {
   computeSectionPoint,
   createLoft,
@@ -15,6 +14,7 @@ import {
   sampleRows,
 } from '../geometry/profile';
 import { createRing, FULL_TURN, placeShape, type Shape } from '../geometry/shape';
+import { createEllipsoid, createTube } from '../geometry/solids';
 
 // Coordinates in this file are relative to the centre of the skull.
 

@@ -3,9 +3,9 @@ import { BALL, CLUB, RING, type ObjectType } from '@/domain/simulation';
 import { MATERIALS } from './materials';
 import { createPart, transformParts, type Part } from './part';
 import { createPrimitives, type Primitive } from './primitive';
-import { createEllipsoid } from '../geometry/primitives';
 import { createLoft, createProfile, sampleRows, type Profile } from '../geometry/profile';
 import { placeShape, type Shape } from '../geometry/shape';
+import { createEllipsoid } from '../geometry/solids';
 
 const CLUB_COLUMN_COUNT = 20;
 const RING_HALF_THICKNESS = 0.005;

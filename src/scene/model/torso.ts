@@ -2,7 +2,6 @@ import { MATERIALS } from './materials';
 import { createPart, createSymmetricPart, transformParts, type Part } from './part';
 import { JOINT_HEIGHTS } from './proportions';
 import { createWaistcoatParts, TORSO_PROFILE } from './waistcoat';
-import { createEllipsoid, createTube } from '../geometry/primitives';
 import {
   computeSectionPoint,
   createLoft,
@@ -10,6 +9,7 @@ import {
   projectOntoProfile,
 } from '../geometry/profile';
 import { createRing, deformShape, listRatios, placeShape, type Shape } from '../geometry/shape';
+import { createEllipsoid, createTube } from '../geometry/solids';
 
 // Heights in this file are above the floor.
 

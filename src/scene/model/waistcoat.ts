@@ -2,7 +2,6 @@ import { MathUtils, type Vector3 } from 'three';
 
 import { MATERIALS } from './materials';
 import { createPart, createSymmetricPart, transformParts, type Part } from './part';
-import { createEllipsoid, createTube } from '../geometry/primitives';
 import {
   computeSectionPoint,
   createProfile,
@@ -11,6 +10,7 @@ import {
   sampleRows,
 } from '../geometry/profile';
 import { createRing, FULL_TURN, listRatios, type Shape } from '../geometry/shape';
+import { createEllipsoid, createTube } from '../geometry/solids';
 
 // Heights in this file are above the floor.
 

@@ -1,37 +1,11 @@
 import { BackSide } from 'three';
 
-import { createLayer, createQuadGeometry, type Layer } from './layer';
+import { createLayer, type Layer } from './layer';
 import { LIGHTING_SHADER } from './lighting-shader';
 import { MATERIAL_UNIFORMS, MERGED_INPUTS, mergePrimitives } from './merge-primitives';
 import { THEATER_SHADER } from './theater-shader';
 import type { StageUniforms } from './uniforms';
 import { getFigureModel } from '../model/figure';
-
-/** Fills the view, so every pixel is opaque although the context has an alpha channel. */
-export function createBackdropLayer(uniforms: StageUniforms): Layer {
-  return createLayer(createQuadGeometry(), {
-    uniforms,
-    depthWrite: false,
-    vertexShader: /* glsl */ `
-      in vec3 position;
-      out vec3 ray;
-
-      void main() {
-        vec4 point = inverseViewProjection * vec4(position, 1.0);
-        ray = point.xyz / point.w - eyePosition;
-        gl_Position = vec4(position, 1.0);
-      }
-    `,
-    fragmentShader: /* glsl */ `
-      ${THEATER_SHADER}
-      in vec3 ray;
-
-      void main() {
-        outputColor = vec4(encodeColor(shadeTheater(ray)) + computeDither(), 1.0);
-      }
-    `,
-  });
-}
 
 /** The legs mirrored in the floor. It repaints the floor, so overlapping parts never add up. */
 export function createReflectionLayer(uniforms: StageUniforms): Layer {

@@ -3,6 +3,7 @@ import { Uniform } from 'three';
 import { RING, type ObjectType } from '@/domain/simulation';
 
 import { createLayer, createQuadGeometry, OVERLAY_BLENDING, type Layer } from './layer';
+import { SPRITE_FRAGMENT_SHADER, SPRITE_VERTEX_DECLARATIONS } from './sprite-shader';
 import type { StageUniforms } from './uniforms';
 import { FULL_TURN } from '../geometry/shape';
 
@@ -25,53 +26,6 @@ const HALO_EMITTERS: Record<ObjectType, number[][]> = {
   }),
 };
 
-/** A soft disc of premultiplied `tint`. */
-const fragmentShader = /* glsl */ `
-  in vec2 corner;
-  in vec4 tint;
-  in float concentration;
-
-  void main() {
-    float radiusSquared = dot(corner, corner);
-    float falloff = square(max(1.0 - radiusSquared, 0.0)) / (1.0 + concentration * radiusSquared);
-    outputColor = tint * falloff;
-    outputColor.rgb += computeDither();
-  }
-`;
-
-const VERTEX_DECLARATIONS = /* glsl */ `
-  in vec3 position;
-  out vec2 corner;
-  out vec4 tint;
-  out float concentration;
-`;
-
-/** Under each object: a shadow in Stage lighting, a pool of its colour in Glow. */
-export function createFloorSpotLayer(uniforms: StageUniforms): Layer {
-  return createLayer(createQuadGeometry(), {
-    ...OVERLAY_BLENDING,
-    uniforms,
-    fragmentShader,
-    vertexShader: /* glsl */ `
-      ${VERTEX_DECLARATIONS}
-
-      void main() {
-        vec3 center = objectPositions[gl_InstanceID];
-        vec4 color = objectColors[gl_InstanceID];
-        float nearness = 1.0 / (1.0 + 0.5 * square(center.y));
-        float radius = mix(0.06 + 0.04 * center.y, 0.5 + 0.12 * center.y, glowRatio);
-        vec4 shadow = vec4(0.0, 0.0, 0.0, 0.55);
-        vec4 pool = vec4(0.5 * color.a * color.rgb, 0.0);
-        corner = position.xy;
-        tint = nearness * mix(shadow, pool, glowRatio);
-        concentration = 3.0 * glowRatio;
-        vec2 point = center.xz + radius * vec2(corner.x, -corner.y);
-        gl_Position = viewProjection * vec4(point.x, 0.002, point.y, 1.0);
-      }
-    `,
-  });
-}
-
 /** The light that a glowing object scatters in the air. */
 export function createHaloLayer(uniforms: StageUniforms): Layer {
   const emitters = new Uniform(new Float32Array(4 * MAX_EMITTER_COUNT));
@@ -79,9 +33,9 @@ export function createHaloLayer(uniforms: StageUniforms): Layer {
     ...OVERLAY_BLENDING,
     uniforms: { ...uniforms, emitters },
     depthTest: false,
-    fragmentShader,
+    fragmentShader: SPRITE_FRAGMENT_SHADER,
     vertexShader: /* glsl */ `
-      ${VERTEX_DECLARATIONS}
+      ${SPRITE_VERTEX_DECLARATIONS}
       uniform vec4 emitters[${MAX_EMITTER_COUNT}];
 
       void main() {
