@@ -10,17 +10,24 @@ const PHONE = { width: 390, height: 844 };
 const SCREENSHOT_SIZES = [
   { name: 'phone', viewport: PHONE },
   { name: 'small', viewport: { width: 320, height: 568 } },
+  { name: 'large-text', viewport: PHONE, fontScale: 2 },
   { name: 'tablet', viewport: { width: 820, height: 1180 }, tag: /@tablet/ },
   { name: 'landscape', viewport: { width: 844, height: 390 }, tag: /@landscape/ },
 ];
 
-const screenshotProjects: Project[] = SCREENSHOT_SIZES.flatMap(({ name, viewport, tag }) =>
-  (['dark', 'light'] as const).map((colorScheme) => ({
-    name: `${name}-${colorScheme}`,
-    testDir: 'test/screenshots',
-    grep: tag,
-    use: { viewport, colorScheme, deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE ?? 1) },
-  })),
+const screenshotProjects: Project[] = SCREENSHOT_SIZES.flatMap(
+  ({ name, viewport, tag, fontScale = 1 }) =>
+    (['dark', 'light'] as const).map((colorScheme) => ({
+      name: `${name}-${colorScheme}`,
+      testDir: 'test/screenshots',
+      grep: tag,
+      use: {
+        viewport,
+        colorScheme,
+        fontScale,
+        deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE ?? 1),
+      },
+    })),
 );
 
 export default defineConfig({

@@ -1,5 +1,7 @@
 import { test as base, expect } from '@playwright/test';
 
+import { emulateFontScale } from './large-text';
+
 /** WebGL 2 methods that expo-gl declares with `UNIMPL_NATIVE_METHOD`. */
 const UNIMPLEMENTED_GL_METHODS = `clientWaitSync compressedTexImage2D compressedTexImage3D
   compressedTexSubImage2D compressedTexSubImage3D deleteSync fenceSync
@@ -63,7 +65,8 @@ async function preparePage(page) {
 
 /** Fails a test on a page error, a logged error, a request that leaves localhost or a missing GL call. */
 export const test = base.extend({
-  page: async ({ page }, provideFixture) => {
+  fontScale: [1, { option: true }],
+  page: async ({ page, fontScale }, provideFixture) => {
     const faults = [];
     page.on('pageerror', (error) => faults.push(error.stack));
     page.on('console', (message) => message.type() === 'error' && faults.push(message.text()));
@@ -71,6 +74,7 @@ export const test = base.extend({
       if (/^https?:\/\/(?!localhost[:/])/.test(request.url())) faults.push(request.url());
     });
     await preparePage(page);
+    if (fontScale !== 1) await emulateFontScale(page, fontScale);
     await provideFixture(page);
     expect(faults).toEqual([]);
   },
