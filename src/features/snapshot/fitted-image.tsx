@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 
+import { COLORS } from '@/theme/colors';
 import { RADII } from '@/theme/metrics';
 
 interface FittedImageProps {
@@ -40,5 +41,10 @@ export function FittedImage({ uri, label }: FittedImageProps): ReactNode {
 
 const styles = StyleSheet.create({
   frame: { flexGrow: 1, minHeight: 160, alignItems: 'center', justifyContent: 'center' },
-  image: { position: 'absolute', borderRadius: RADII.card },
+  image: {
+    position: 'absolute',
+    borderRadius: RADII.card,
+    borderWidth: 1,
+    borderColor: COLORS.dark.border,
+  },
 });
