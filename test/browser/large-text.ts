@@ -1,5 +1,7 @@
 /** Runs in the page. Scales every text by `fontScale`, up to its `maxFontSizeMultiplier`. */
 function scaleAllText(fontScale) {
+  // A snapshot copies the page into a frame, whose elements React does not own.
+  if (window !== window.top) return;
   const scaledElements = new WeakSet();
 
   function getTextProps(element) {
