@@ -1,3 +1,5 @@
+import { BODY } from '@/domain/simulation';
+
 import { createLayer, type Layer } from './layer';
 import { LIGHTING_SHADER } from './lighting-shader';
 import { MATERIAL_UNIFORMS, MERGED_INPUTS, mergePrimitives } from './merge-primitives';
@@ -9,6 +11,8 @@ const vertexShader = /* glsl */ `
   ${MERGED_INPUTS}
   ${LIGHTING_SHADER}
   ${OCCLUSION_SHADER}
+  // Above this firstPersonRatio only the arms are drawn.
+  const float BODY_CUTOFF_RATIO = 0.85;
   out vec3 worldPosition;
   out vec3 worldNormal;
   out vec3 albedo;
@@ -34,16 +38,27 @@ const vertexShader = /* glsl */ `
     return color * mix(vec3(1.0), vec3(1.0, 0.68, 0.72), blush);
   }
 
-  // In the juggler's own view only the hands are lit, and the forearms fade towards the elbows.
+  // In the juggler's own view only the arms are lit, and they fade towards the shoulders.
   float computeFirstPersonLight(int node) {
-    if (node >= ${NODE_NAMES.indexOf('leftHand')}) return 1.0;
-    return node >= FIRST_FOREARM ? smoothstep(-0.04, 0.16, position.y) : 0.0;
+    if (node >= FIRST_FOREARM) return 1.0;
+    if (node < FIRST_UPPER_ARM) return 0.0;
+    return smoothstep(0.0, 0.28, position.y) * smoothstep(BODY_CUTOFF_RATIO, 1.0, firstPersonRatio);
+  }
+
+  // The true shoulders would hide the hands, so an upper arm rises from the bottom of the picture.
+  void placeFirstPersonUpperArm(int node) {
+    const mat3 rotation = mat3(1.0, 0.0, 0.0, 0.0, 0.6, 0.8, 0.0, -0.8, 0.6);
+    const vec3 elbow = vec3(0.0, ${BODY.upperArmLength}, 0.0);
+    worldPosition = (nodeMatrices[node] * vec4(elbow, 1.0)).xyz + rotation * (position - elbow);
+    worldNormal = rotation * normal;
   }
 
   void main() {
     int node = int(groupIndex);
     worldPosition = (nodeMatrices[node] * vec4(position, 1.0)).xyz;
     worldNormal = mat3(nodeMatrices[node]) * normal;
+    bool isFirstPerson = firstPersonRatio > BODY_CUTOFF_RATIO;
+    if (isFirstPerson && node >= FIRST_UPPER_ARM && node < FIRST_FOREARM) placeFirstPersonUpperArm(node);
     finish = materialFinishes[int(materialIndex)];
     albedo = materialColors[int(materialIndex)];
     if (node == HEAD) albedo = applyBlush(albedo);
@@ -52,8 +67,9 @@ const vertexShader = /* glsl */ `
     // The key light is aimed at the chest and falls off towards the floor.
     visibility.x *= mix(0.62, 1.0, smoothstep(0.2, 1.3, worldPosition.y));
     objectLight = glowRatio > 0.0 ? glowRatio * computeObjectLight() : vec3(0.0);
-    exposure = mix(1.0, computeFirstPersonLight(node), smoothstep(0.3, 0.85, firstPersonRatio));
-    bool isHidden = node < FIRST_FOREARM && firstPersonRatio > 0.85;
+    float fadeRatio = smoothstep(0.3, BODY_CUTOFF_RATIO, firstPersonRatio);
+    exposure = mix(1.0, computeFirstPersonLight(node), fadeRatio);
+    bool isHidden = isFirstPerson && node < FIRST_UPPER_ARM;
     gl_Position = isHidden ? vec4(0.0, 0.0, 2.0, 1.0) : viewProjection * vec4(worldPosition, 1.0);
   }
 `;
@@ -73,7 +89,8 @@ const fragmentShader = /* glsl */ `
     vec3 toEye = normalize(eyePosition - worldPosition);
     vec3 color = shadeSurface(albedo, finish, normalize(worldNormal), toEye, visibility);
     color = encodeColor(color + (albedo + 0.015) * objectLight);
-    outputColor = vec4(mix(UNLIT_COLOR, color, exposure) + computeDither(), 1.0);
+    vec3 unlitColor = UNLIT_COLOR * (1.0 - 0.5 * glowRatio);
+    outputColor = vec4(mix(unlitColor, color, exposure) + computeDither(), 1.0);
   }
 `;
 
