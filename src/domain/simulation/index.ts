@@ -1,4 +1,3 @@
-export type { Bounds } from './timeline/bounds';
 export { findClosedLoop } from './closed-loop';
 export type { ClosedLoop } from './closed-loop';
 export { computePose, createPose } from './compute-pose';

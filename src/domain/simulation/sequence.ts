@@ -25,7 +25,7 @@ const MOTION_HISTORY_BEATS = SETTING_RANGES.traceBeats.max + 1;
 /** Throws are kept as far back as `createClip` reads them. */
 const SCHEDULE_HISTORY_BEATS = 2 * MAX_THROW_VALUE + CURVE_MARGIN_BEATS;
 
-export interface AppendedPattern {
+interface AppendedPattern {
   readonly simulation: Simulation;
   /** The beat of the first transition throw. Equal to `startBeat` when none is needed. */
   readonly transitionBeat: number;

@@ -21,47 +21,32 @@ const MAX_POINT_DISTANCE = 0.59;
 const YAW_PER_METER = 0.7;
 
 export function computeCatchPlacement(parameters: MotionParameters, action: HandAction): Placement {
-  const {
-    style,
-    handling: { stances },
-  } = parameters;
-  const arrival = findLeadThrow(action.arrivals);
-  if (!arrival) {
-    return computeCarryPlacement(
-      parameters,
-      action.hand,
-      style.rest ?? getStyleStep(style, action).catch,
-    );
-  }
-  const stance = countTurns(arrival.scheduled.value) > 0 ? stances.catch : stances.carry;
-  const placement = convertPoint(parameters, action.hand, selectCatchPoint(style, arrival), stance);
-  applyLaneOffset(placement, parameters, arrival);
-  return clampToReach(placement, action.hand);
+  return computeContactPlacement(parameters, action, 'catch', findLeadThrow(action.arrivals));
 }
 
 export function computeReleasePlacement(
   parameters: MotionParameters,
   action: HandAction,
 ): Placement {
-  const {
-    style,
-    handling: { stances },
-  } = parameters;
-  const leadThrow = findLeadThrow(action.throws);
+  return computeContactPlacement(parameters, action, 'release', findLeadThrow(action.throws));
+}
+
+/** `leadThrow` is `null` when nothing lands or nothing is thrown. */
+function computeContactPlacement(
+  parameters: MotionParameters,
+  action: HandAction,
+  contactType: 'catch' | 'release',
+  leadThrow: LinkedThrow | null,
+): Placement {
+  const { style, handling } = parameters;
   if (!leadThrow) {
-    return computeCarryPlacement(
-      parameters,
-      action.hand,
-      style.rest ?? getStyleStep(style, action).release,
-    );
+    const restPoint = style.rest ?? getStyleStep(style, action)[contactType];
+    return computeCarryPlacement(parameters, action.hand, restPoint);
   }
-  const stance = countTurns(leadThrow.scheduled.value) > 0 ? stances.release : stances.carry;
-  const placement = convertPoint(
-    parameters,
-    action.hand,
-    selectReleasePoint(style, leadThrow),
-    stance,
-  );
+  const selectPoint = contactType === 'catch' ? selectCatchPoint : selectReleasePoint;
+  const stance =
+    handling.stances[countTurns(leadThrow.scheduled.value) > 0 ? contactType : 'carry'];
+  const placement = convertPoint(parameters, action.hand, selectPoint(style, leadThrow), stance);
   applyLaneOffset(placement, parameters, leadThrow);
   return clampToReach(placement, action.hand);
 }
