@@ -13,6 +13,8 @@ export function installViroNativeModules() {
     takeScreenshot: jest.fn(),
     cleanup: jest.fn(),
   };
+  // Viro logs a line when it is evaluated.
+  jest.spyOn(console, 'log').mockImplementation();
   const materialManager = { setJSMaterials: jest.fn() };
   Object.assign(NativeModules, {
     VRTARUtils: arModule,

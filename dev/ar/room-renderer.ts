@@ -28,7 +28,7 @@ interface Viewpoint {
   target: Vector3;
 }
 
-export interface RoomRenderer {
+interface RoomRenderer {
   attachContext(gl: GlContext): void;
   showModel(model: Object3D | null): void;
   /** Takes a point in clip space, and returns whether a highlighted surface is there. */

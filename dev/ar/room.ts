@@ -20,7 +20,7 @@ export const WALL_COLOR = '#E9E1D6';
 
 const PLANK_COLORS = ['#C49A6C', '#BD9264', '#C9A173', '#BA8F62', '#C69D6F'];
 const PLANK_WIDTH = 0.22;
-const PLANK_COUNT = 64;
+const PLANK_COUNT = 84;
 const WALL_Z = -2.2;
 const TABLE = { z: -0.7, height: 0.42, radius: 0.5 };
 

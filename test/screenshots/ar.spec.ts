@@ -57,7 +57,7 @@ test('obstacles and the free limit', async ({ page }) => {
 
   await setArConditions(page, { tracking: 'normal' });
   await pinchOut(page, 4);
-  await captureMessage(page, 'A bigger juggler needs Pro', 'ar-free-pinch');
+  await captureMessage(page, 'Resizing needs Pro', 'ar-free-pinch');
 
   await page.getByRole('radio', { name: 'Full size' }).click();
   await captureMessage(page, 'stays at figurine size', 'ar-free-unlock');

@@ -40,8 +40,8 @@ function computePlacement(position: Point, cameraPosition: Point): Placement {
 }
 
 /**
- * The scene's children never change, and each node gains children only at its end: on iOS, Viro
- * 3.0.1 crashes when a child is inserted before another.
+ * The scene's children never change, and each node gains children only at its end, because
+ * conditional children elsewhere can crash Viro 3.0.1 on iOS.
  */
 export function RoomScene(props: ArSceneProps): ReactNode {
   const { isPlaced, onTrackingChange, onSurfaceChange, onPlace, ...modelProps } = props;

@@ -31,7 +31,7 @@ export function useJugglerSize(): JugglerSize {
   const pinchGesture = useMemo(() => {
     function showLimitHint(): void {
       toasts.showToast({
-        message: 'A bigger juggler needs Pro',
+        message: 'Resizing needs Pro',
         tone: 'info',
         action: { label: 'Unlock', onPress: () => void requestHeight(HEIGHTS_METERS.fullSize) },
       });

@@ -138,6 +138,16 @@ describe('exportGlb', () => {
 
   afterEach(() => jest.restoreAllMocks());
 
+  test('is exported by the scene index without evaluating the exporter', () => {
+    const evaluateExporter = jest.fn();
+    jest.doMock('./build-glb', evaluateExporter);
+
+    jest.isolateModules(() => jest.requireActual('../index'));
+
+    jest.dontMock('./build-glb');
+    expect(evaluateExporter).not.toHaveBeenCalled();
+  });
+
   test('writes one named clip', async () => {
     const { animations } = await loadExport('3');
 
