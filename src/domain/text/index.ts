@@ -1,1 +1,2 @@
+export { countCharacters, truncateText } from './characters';
 export { formatCount } from './format-count';

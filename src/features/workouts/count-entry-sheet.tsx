@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { parseCount } from './parse-count';
-import { TextEntrySheet } from './text-entry-sheet';
+import { TextEntrySheet } from '@/ui/text-entry-sheet';
 
 interface CountEntrySheetProps {
   isOpen: boolean;

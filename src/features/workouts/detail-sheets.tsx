@@ -11,7 +11,7 @@ import { Sheet } from '@/ui/sheet';
 
 import { CountEntrySheet } from './count-entry-sheet';
 import { PatternChoice } from './pattern-choice';
-import { TextEntrySheet } from './text-entry-sheet';
+import { TextEntrySheet } from '@/ui/text-entry-sheet';
 
 export type DetailName = 'pattern' | 'bestRun' | 'notes';
 

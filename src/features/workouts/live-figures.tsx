@@ -16,7 +16,7 @@ import { Text } from '@/ui/text';
 import { createThemedStyles } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 
-import { Figure } from './figure';
+import { Figure } from '@/ui/figure';
 
 const MAX_TIMER_FONT_SIZE = 120;
 /** The timer's font size is at most this fraction of the window's height. */

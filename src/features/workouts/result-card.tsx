@@ -10,7 +10,7 @@ import type { Workout } from '@/domain/workout';
 import { SPACING } from '@/theme/metrics';
 import { Card } from '@/ui/card';
 
-import { Figure } from './figure';
+import { Figure } from '@/ui/figure';
 import { useToday } from './use-today';
 
 interface ResultCardProps {

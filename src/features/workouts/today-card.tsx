@@ -9,7 +9,7 @@ import { Card } from '@/ui/card';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 
-import { Figure } from './figure';
+import { Figure } from '@/ui/figure';
 import { StartButton } from './start-button';
 import { WeekChart } from './week-chart';
 

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { SPACING } from '@/theme/metrics';
-import { Text } from '@/ui/text';
+
+import { Text } from './text';
 
 interface FigureProps {
   label: string;
@@ -10,27 +11,29 @@ interface FigureProps {
   unit?: string;
   /** Replaces `value` and `unit` for screen readers. */
   spokenValue?: string;
-  variant?: 'title' | 'display';
+  variant?: 'figure' | 'title' | 'display';
+  style?: StyleProp<ViewStyle>;
 }
 
-/** A measured value under its label, read as one phrase. */
+/** A value under its label, which screen readers announce as one phrase. */
 export function Figure({
   label,
   value,
-  unit = '',
-  spokenValue = `${value} ${unit}`,
+  unit,
+  spokenValue = unit ? `${value} ${unit}` : value,
   variant = 'title',
+  style,
 }: FigureProps): ReactNode {
   return (
-    <View accessible aria-label={`${label}: ${spokenValue}`}>
+    <View accessible aria-label={`${label}: ${spokenValue}`} style={style}>
       <Text variant="caption" color="textSecondary">
         {label}
       </Text>
       <View style={styles.quantity}>
-        <Text variant={variant} isTabular>
+        <Text variant={variant} style={styles.value}>
           {value}
         </Text>
-        <Text color="textSecondary">{unit}</Text>
+        {unit ? <Text color="textSecondary">{unit}</Text> : null}
       </View>
     </View>
   );
@@ -43,4 +46,5 @@ const styles = StyleSheet.create({
     alignItems: 'baseline',
     columnGap: SPACING.xs,
   },
+  value: { flexShrink: 1 },
 });
