@@ -17,7 +17,7 @@ function buildPattern(notation, name?, changes = {}) {
 async function launchStore(patterns, storage = createFakeStorage()) {
   const store = createRecentsStore(createPersistence(storage), createFakeClock());
   await store.waitUntilIdle();
-  patterns.forEach(store.recordPattern);
+  for (const pattern of patterns) store.recordPattern(pattern);
   await store.waitUntilIdle();
   return store;
 }
@@ -26,28 +26,42 @@ function listNotations(store) {
   return store.getState().value.map(({ notation }) => notation);
 }
 
-test('a pattern that is recorded again moves to the top', async () => {
+test('a pattern that is recorded again moves to index 0', async () => {
   const store = await launchStore([buildPattern('3'), buildPattern('51'), buildPattern('3')]);
   expect(listNotations(store)).toEqual(['3', '51']);
 });
 
-test('the 31st pattern drops the oldest', async () => {
+test('the 31st pattern evicts the oldest', async () => {
   const notations = Array.from({ length: 31 }, (_, index) => `${'3'.repeat(index)}42`);
   const store = await launchStore(notations.map((notation) => buildPattern(notation)));
   expect(listNotations(store)).toEqual(notations.slice(1).reverse());
 });
 
-test('tricks with one notation and different names are separate entries', async () => {
-  const store = await launchStore([buildPattern('3', 'Tennis'), buildPattern('3', 'Mills Mess')]);
+test('two hand styles of one notation are separate entries', async () => {
+  const reverseCascade = buildPattern('3', 'Reverse cascade', { handStyle: 'reverse' });
+  const store = await launchStore([buildPattern('3'), reverseCascade]);
   expect(listNotations(store)).toEqual(['3', '3']);
 });
 
-test('a name that equals the notation counts as no name', async () => {
-  const store = await launchStore([buildPattern('441'), buildPattern('441', '441')]);
-  expect(listNotations(store)).toEqual(['441']);
+test('a renamed pattern replaces its entry', async () => {
+  const store = await launchStore([buildPattern('441'), buildPattern('441', 'Tower')]);
+  expect(store.getState().value).toMatchObject([{ name: 'Tower' }]);
 });
 
-test('the name and the latest settings survive a relaunch', async () => {
+test('recordPattern removes the entry of replacedPattern', async () => {
+  const store = await launchStore([buildPattern('4'), buildPattern('3')]);
+
+  store.recordPattern(buildPattern('51'), buildPattern('3'));
+
+  expect(listNotations(store)).toEqual(['51', '4']);
+});
+
+test('a name that equals the notation is not stored', async () => {
+  const store = await launchStore([buildPattern('441', '441')]);
+  expect(store.getState().value[0].name).toBeUndefined();
+});
+
+test('the name and the latest settings persist across a relaunch', async () => {
   const storage = createFakeStorage();
   const latestPattern = buildPattern('441', 'Tower', { bpm: 90 });
   await launchStore([buildPattern('441', 'Tower'), latestPattern], storage);
