@@ -20,6 +20,7 @@ it.each([
   ['5b cascade', 'Five-ball cascade'],
   ['mills mess 4 balls', 'Four-ball Mills Mess'],
   ['ｓｈｏｗｅｒ', 'Shower'],
+  ['cascadé', 'Cascade'],
 ])('ranks first for "%s": %s', (query, expectedName) => {
   expect(searchTricks(query)[0].name).toBe(expectedName);
 });
@@ -30,8 +31,19 @@ it('ranks every trick first for its own name', () => {
   );
 });
 
+it.each([3, 4, 5, 6, 7, 8, 9])(
+  'ranks the cascade or fountain first for "%i balls"',
+  (objectCount) => {
+    expect(searchTricks(`${objectCount} balls`)[0]).toMatchObject({
+      notation: String(objectCount),
+      handStyle: 'normal',
+    });
+  },
+);
+
 it.each(['5 ball', 'Five-ball'])('lists exactly the five-object tricks for "%s"', (query) => {
-  expect(searchTricks(query)).toEqual(TRICKS.filter(({ objectCount }) => objectCount === 5));
+  const expectedTricks = TRICKS.filter(({ objectCount }) => objectCount === 5);
+  expect(new Set(searchTricks(query))).toEqual(new Set(expectedTricks));
 });
 
 it.each(['', ' - ', '(', 'unicycle', '🤹'])('finds nothing for "%s"', (query) => {

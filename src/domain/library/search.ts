@@ -1,3 +1,5 @@
+import { foldText } from '@/domain/text';
+
 import { TRICKS } from './catalog';
 import type { Trick } from './types';
 
@@ -32,7 +34,7 @@ let searchEntries: readonly SearchEntry[] | undefined;
 
 /**
  * Returns the tricks that match every word of `query`: whole names first, then names that start
- * with it, each in library order. Case, punctuation and "5" for "five" make no difference.
+ * with it, each in library order. Case, accents, punctuation and "5" for "five" make no difference.
  */
 export function searchTricks(query: string): Trick[] {
   const words = query.length > MAX_QUERY_LENGTH ? [] : splitWords(query);
@@ -53,6 +55,10 @@ function createSearchEntry(trick: Trick): SearchEntry {
   const names = [trick.name, ...trick.aliases]
     .map(splitWords)
     .flatMap((words) => [words, [...countWords, ...words]]);
+  // "Five balls" alone names the cascade or fountain.
+  const isBasePattern =
+    trick.notation === String(trick.objectCount) && trick.handStyle === 'normal';
+  if (isBasePattern) names.push(countWords);
   return {
     trick,
     nameKeys: names.map(createNameKey),
@@ -68,12 +74,7 @@ function matchesWord({ numbers, suffixes }: SearchEntry, word: string): boolean 
 }
 
 function splitWords(text: string): string[] {
-  const words =
-    text
-      .normalize('NFKC')
-      .toLowerCase()
-      .replace(/['’‘`]/g, '')
-      .match(/[a-z]+|\d+/g) ?? [];
+  const words = foldText(text).match(/[a-z]+|\d+/g) ?? [];
   return words
     .filter((word) => word !== 'the')
     .map((word) => word.replace(OBJECT_WORD_PATTERN, 'ball'));

@@ -1,2 +1,5 @@
+export { foldText } from './fold-text';
 export { countCharacters, truncateText } from './characters';
+export { foldText } from './fold-text';
 export { formatCount } from './format-count';
+export { formatDay } from './format-day';
