@@ -2,7 +2,7 @@ import Heart from 'lucide-react-native/icons/heart';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { type FavoriteDraft, findFavorite } from '@/domain/favorites';
+import { type FavoriteDraft, findFavorite, findMatchingFavorite } from '@/domain/favorites';
 import { useStores } from '@/state/stores-context';
 import { IconButton } from '@/ui/icon-button';
 
@@ -10,7 +10,7 @@ import { useFavoriteToggle } from './use-favorite-toggle';
 
 interface FavoriteButtonProps {
   pattern: FavoriteDraft;
-  /** The favorite that is open, if any. When omitted, any favorite of the same notation counts. */
+  /** The favorite that is open, if any. When omitted, `findMatchingFavorite` decides. */
   favoriteId?: string | null;
   /** Called after a save. The ID outlives a removal, so that Undo restores the association. */
   onFavoriteIdChange?: (favoriteId: string) => void;
@@ -26,7 +26,7 @@ export function FavoriteButton({
   const { toggleFavorite } = useFavoriteToggle();
   const savedFavorite = useStore(favorites, ({ value }) =>
     favoriteId === undefined
-      ? value.find(({ notation }) => notation === pattern.notation)
+      ? findMatchingFavorite(value, pattern)
       : findFavorite(value, favoriteId),
   );
 

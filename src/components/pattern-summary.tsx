@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { describeObjects, type FavoriteDraft } from '@/domain/favorites';
-import { getCustomName } from '@/domain/sharing';
+import { describeObjects, type FavoriteDraft, getCustomName } from '@/domain/favorites';
 import { SPACING } from '@/theme/metrics';
 import { Text } from '@/ui/text';
 
@@ -16,10 +15,10 @@ interface PatternSummaryProps {
   children?: ReactNode;
 }
 
-/** Returns text such as `441 · 3 clubs`, without the notation when the name already is that. */
+/** Returns text such as `3 clubs · siteswap 441`, or `3 clubs` when the name is the notation. */
 export function describePattern(pattern: FavoriteDraft): string {
   const objects = describeObjects(pattern);
-  return getCustomName(pattern) === null ? objects : `${pattern.notation} · ${objects}`;
+  return getCustomName(pattern) === null ? objects : `${objects} · siteswap ${pattern.notation}`;
 }
 
 /** A still of a named pattern beside its name and description. */

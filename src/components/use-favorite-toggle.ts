@@ -17,14 +17,18 @@ export function useFavoriteToggle(): FavoriteToggle {
   const isDoubleTap = useDoubleTapGuard();
 
   return useMemo(() => {
+    /** A failed write gets no confirmation; the root layout reports it. */
+    async function confirmSave(favorite: Favorite): Promise<void> {
+      if (!(await favorites.waitUntilStored())) return;
+      toasts.showToast({
+        message: 'Saved to Favourites',
+        action: { label: 'Rename', onPress: () => renameSheet.openSheet(favorite) },
+      });
+    }
+
     async function saveFavorite(draft: FavoriteDraft): Promise<Favorite | null> {
       const favorite = await favorites.saveFavorite(draft);
-      if (favorite) {
-        toasts.showToast({
-          message: 'Saved to Favourites',
-          action: { label: 'Rename', onPress: () => renameSheet.openSheet(favorite) },
-        });
-      }
+      if (favorite) void confirmSave(favorite);
       return favorite;
     }
 
@@ -35,7 +39,7 @@ export function useFavoriteToggle(): FavoriteToggle {
         if (!savedFavorite) return saveFavorite(draft);
         const undoDeletion = favorites.deleteFavorite(savedFavorite);
         toasts.showToast({
-          message: 'Removed from Favourites',
+          message: `Removed “${savedFavorite.name}”`,
           tone: 'info',
           action: { label: 'Undo', onPress: undoDeletion },
         });

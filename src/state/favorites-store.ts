@@ -35,6 +35,8 @@ export interface FavoritesStore extends PersistedStore<readonly Favorite[]> {
   setWidgetFavorite(id: string | null): void;
   /** Returns a function that undoes the deletion. */
   deleteFavorite(favorite: Favorite): () => void;
+  /** Resolves with whether every change so far has reached storage. */
+  waitUntilStored(): Promise<boolean>;
 }
 
 export function createFavoritesStore(
@@ -98,5 +100,6 @@ export function createFavoritesStore(
       void store.updateValue((favorites) => removeFavorite(favorites, favorite.id));
       return () => addFavorite(favorite, index);
     },
+    waitUntilStored: () => store.updateValue((favorites) => favorites),
   };
 }

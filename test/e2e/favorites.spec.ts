@@ -55,5 +55,5 @@ test('a shared message is imported on an empty installation', async ({ page }) =
   await page.getByRole('button', { name: 'Close' }).click();
   await page.getByRole('tab', { name: 'Favourites' }).click();
 
-  await expect(getRows(page)).toHaveAccessibleName(`${name}, (4,2x)* · 3 clubs`);
+  await expect(getRows(page)).toHaveAccessibleName(`${name}, 3 clubs · siteswap (4,2x)*`);
 });

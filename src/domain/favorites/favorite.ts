@@ -2,24 +2,29 @@ import * as v from 'valibot';
 
 import { type PatternSettings, PatternSettingsSchema } from '@/domain/simulation';
 import { NotationSchema, requireSiteswap } from '@/domain/siteswap';
-import { formatCount } from '@/domain/text';
+import { formatCount, truncateText } from '@/domain/text';
 
-import { FavoriteNameSchema, MAX_NAME_LENGTH, normalizeFavoriteName, truncateName } from './name';
+import { FavoriteNameSchema, getDefaultName, MAX_NAME_LENGTH, normalizeFavoriteName } from './name';
 
 const COPY_SUFFIX = ' copy';
 
+/** An ID is part of the widget's URL, and `encodeURIComponent` throws on a lone surrogate. */
+const IdSchema = v.pipe(v.string(), v.regex(/^[^\ud800-\udfff]{1,100}$/u));
 const TimestampSchema = v.pipe(v.string(), v.isoTimestamp());
 
 /** The order of favorites is their order in the list; no field stores it. */
-export const FavoriteSchema = v.object({
-  id: v.pipe(v.string(), v.nonEmpty()),
-  name: FavoriteNameSchema,
-  notation: NotationSchema,
-  settings: PatternSettingsSchema,
-  isWidgetFavorite: v.boolean(),
-  createdAt: TimestampSchema,
-  updatedAt: TimestampSchema,
-});
+export const FavoriteSchema = v.pipe(
+  v.object({
+    id: IdSchema,
+    name: FavoriteNameSchema,
+    notation: NotationSchema,
+    settings: PatternSettingsSchema,
+    isWidgetFavorite: v.boolean(),
+    createdAt: TimestampSchema,
+    updatedAt: TimestampSchema,
+  }),
+  v.transform((favorite) => ({ ...favorite, name: getDraftName(favorite) })),
+);
 
 export type Favorite = v.InferOutput<typeof FavoriteSchema>;
 
@@ -32,6 +37,12 @@ export interface FavoriteDraft {
 
 export function getDraftName({ name = '', notation }: FavoriteDraft): string {
   return normalizeFavoriteName(name, notation);
+}
+
+/** Returns the name of `draft`, or `null` when it is only the notation. */
+export function getCustomName(draft: FavoriteDraft): string | null {
+  const name = getDraftName(draft);
+  return name === getDefaultName(draft.notation) ? null : name;
 }
 
 /** Returns text such as `3 clubs`. */
@@ -52,6 +63,6 @@ export function createFavorite(draft: FavoriteDraft, id: string, createdAt: stri
 }
 
 export function copyFavorite(favorite: Favorite, id: string, createdAt: string): Favorite {
-  const name = truncateName(favorite.name, MAX_NAME_LENGTH - COPY_SUFFIX.length) + COPY_SUFFIX;
+  const name = truncateText(favorite.name, MAX_NAME_LENGTH - COPY_SUFFIX.length) + COPY_SUFFIX;
   return createFavorite({ ...favorite, name }, id, createdAt);
 }

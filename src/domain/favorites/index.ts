@@ -3,6 +3,7 @@ export {
   createFavorite,
   describeObjects,
   FavoriteSchema,
+  getCustomName,
   getDraftName,
 } from './favorite';
 export type { Favorite, FavoriteDraft } from './favorite';
@@ -15,10 +16,6 @@ export {
   removeFavorite,
   updateFavorite,
 } from './list';
-export {
-  countCharacters,
-  FavoriteNameSchema,
-  MAX_NAME_LENGTH,
-  normalizeFavoriteName,
-} from './name';
-export { findEqualFavorite, searchFavorites } from './search';
+export { findEqualFavorite, findMatchingFavorite } from './match';
+export { FavoriteNameSchema, MAX_NAME_LENGTH, normalizeFavoriteName } from './name';
+export { searchFavorites } from './search';

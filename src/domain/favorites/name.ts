@@ -1,42 +1,34 @@
-import { splitGraphemes } from 'unicode-segmenter/grapheme';
 import * as v from 'valibot';
 
-/** In grapheme clusters, so a flag or a family emoji counts once. */
+import { truncateText } from '@/domain/text';
+
+/** In grapheme clusters. */
 export const MAX_NAME_LENGTH = 40;
 
-/** Bounds a cluster of stacked combining marks. The longest emoji has 15 code units. */
-const MAX_NAME_CODE_UNITS = MAX_NAME_LENGTH * 16;
+const SPACE_OR_CONTROL_PATTERN = /[\s\0-\x1f\x7f-\x9f]+/g;
+/** An unterminated embedding, override or isolate reorders the text that follows the name. */
+const BIDI_CONTROL_PATTERN = /[\u202a-\u202e\u2066-\u2069]/g;
+const VISIBLE_CHARACTER_PATTERN = /[^\s\u00ad\u200b-\u200f\u2060-\u2064]/;
 
-const SEPARATOR_PATTERN = /[\s\0-\x1f\x7f-\x9f]+/g;
-const INVISIBLE_TEXT_PATTERN = /^[\s\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069]*$/;
-
-export function countCharacters(text: string): number {
-  return Array.from(splitGraphemes(text)).length;
+function removeControlCharacters(text: string): string {
+  return text.replace(BIDI_CONTROL_PATTERN, '').replace(SPACE_OR_CONTROL_PATTERN, ' ').trim();
 }
 
-/** Returns the longest prefix of at most `maxLength` whole grapheme clusters. */
-export function truncateName(text: string, maxLength: number = MAX_NAME_LENGTH): string {
-  if (text.length <= maxLength) return text;
-  let prefix = '';
-  let characterCount = 0;
-  for (const character of splitGraphemes(text)) {
-    characterCount += 1;
-    if (characterCount > maxLength || prefix.length + character.length > MAX_NAME_CODE_UNITS) break;
-    prefix += character;
-  }
-  return prefix;
+export function getDefaultName(notation: string): string {
+  return truncateText(notation, MAX_NAME_LENGTH);
 }
 
 /** Returns `text` as one trimmed line within the length limit; blank text gives `notation`. */
 export function normalizeFavoriteName(text: string, notation: string): string {
-  const name = truncateName(text.replace(SEPARATOR_PATTERN, ' ').trim()).trim();
-  return INVISIBLE_TEXT_PATTERN.test(name) ? truncateName(notation) : name;
+  const name = truncateText(removeControlCharacters(text), MAX_NAME_LENGTH).trim();
+  return VISIBLE_CHARACTER_PATTERN.test(name) ? name : getDefaultName(notation);
 }
 
+/** Checks the length only. Pass an accepted name through `normalizeFavoriteName`. */
 export const FavoriteNameSchema = v.pipe(
   v.string(),
   v.check(
-    (name) => name !== '' && truncateName(name) === name,
+    (name) => name !== '' && truncateText(name, MAX_NAME_LENGTH) === name,
     `name must have between 1 and ${MAX_NAME_LENGTH} characters`,
   ),
 );

@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import {
   type FavoriteDraft,
   FavoriteNameSchema,
-  getDraftName,
+  getCustomName,
   normalizeFavoriteName,
 } from '@/domain/favorites';
 import {
@@ -41,12 +41,6 @@ export function encodePatternLink(pattern: FavoriteDraft): string {
     if (!defaultParameters.includes(parameter)) parameters.push(parameter);
   }
   return `jugglingpatterns://pattern?${parameters.join('&')}`;
-}
-
-/** Returns the name of `pattern`, or `null` when it is only the notation. */
-export function getCustomName(pattern: FavoriteDraft): string | null {
-  const name = getDraftName(pattern);
-  return name === normalizeFavoriteName('', pattern.notation) ? null : name;
 }
 
 /** `body` is what follows `jugglingpatterns://`. */

@@ -1,4 +1,4 @@
-export { encodePatternLink, getCustomName } from './app-link';
+export { encodePatternLink } from './app-link';
 export { decodePatternLink } from './decode';
 export { containsPatternLink } from './find-link';
 export { formatShareMessage } from './message';

@@ -1,7 +1,6 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
-import { describeObjects, type Favorite } from '@/domain/favorites';
-import { getCustomName } from '@/domain/sharing';
+import { describeObjects, type Favorite, getCustomName } from '@/domain/favorites';
 import { requireSiteswap } from '@/domain/siteswap';
 
 import type { WidgetCard, WidgetSource } from './card';

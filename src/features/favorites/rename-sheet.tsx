@@ -1,7 +1,8 @@
 import { type ReactNode, useRef, useState } from 'react';
 import { useStore } from 'zustand';
 
-import { countCharacters, type Favorite, MAX_NAME_LENGTH } from '@/domain/favorites';
+import { type Favorite, MAX_NAME_LENGTH } from '@/domain/favorites';
+import { countCharacters } from '@/domain/text';
 import { useStores } from '@/state/stores-context';
 import { Button } from '@/ui/button';
 import { ButtonRow } from '@/ui/button-row';

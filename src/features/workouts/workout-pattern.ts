@@ -1,8 +1,7 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
-import type { FavoriteDraft } from '@/domain/favorites';
-import { getCustomName } from '@/domain/sharing';
+import { type FavoriteDraft, getCustomName } from '@/domain/favorites';
 import { fitSettings, type PatternSettings } from '@/domain/simulation';
 import { parseSiteswap, type Siteswap } from '@/domain/siteswap';
 import type { WorkoutPattern } from '@/domain/workout';
