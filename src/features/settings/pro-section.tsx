@@ -4,9 +4,9 @@ import { type ReactNode, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { CheckoutNoticeBanner } from '@/components/checkout-notice-banner';
+import { CheckoutNoticeBanner } from '@/components/purchase/checkout-notice-banner';
 import { PatternThumbnail } from '@/components/pattern-thumbnail';
-import { RestorePurchasesButton } from '@/components/restore-purchases-button';
+import { RestorePurchasesButton } from '@/components/purchase/restore-purchases-button';
 import { useStores } from '@/state/stores-context';
 import { useIsPro } from '@/state/use-is-pro';
 import { SPACING } from '@/theme/metrics';

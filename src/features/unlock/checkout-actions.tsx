@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { RestorePurchasesButton } from '@/components/restore-purchases-button';
+import { RestorePurchasesButton } from '@/components/purchase/restore-purchases-button';
 import { useStores } from '@/state/stores-context';
 import { Button } from '@/ui/button';
 import { Text } from '@/ui/text';

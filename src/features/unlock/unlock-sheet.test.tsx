@@ -11,8 +11,8 @@ async function animateInFreeTier(notation, storeConditions = {}) {
 }
 
 test.each([
-  ['7', 'The free version goes up to 5 objects. You asked for 7.'],
-  ['a0', 'The free version throws up to 9. You asked for 10, written “a”.'],
+  ['7', 'The free version goes up to 5 objects. This needs 7.'],
+  ['a0', 'The free version throws up to 9. This needs 10, written “a”.'],
 ])('the sheet names the limit that %s exceeds', async (notation, expectedText) => {
   await animateInFreeTier(notation);
 

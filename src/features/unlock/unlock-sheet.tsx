@@ -2,7 +2,8 @@ import { type ReactNode, useEffect } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { CheckoutNoticeBanner } from '@/components/checkout-notice-banner';
+import { CheckoutNoticeBanner } from '@/components/purchase/checkout-notice-banner';
+import { describeLimit } from '@/components/purchase/limit-text';
 import { useStores } from '@/state/stores-context';
 import { SPACING } from '@/theme/metrics';
 import { Sheet } from '@/ui/sheet';
@@ -10,7 +11,6 @@ import { Text } from '@/ui/text';
 
 import { BenefitList } from './benefit-list';
 import { CheckoutActions } from './checkout-actions';
-import { describeLimit } from './limit-text';
 
 /** In a shorter window the list shrinks, and gives way to a notice, so that the buttons fit. */
 const MIN_REGULAR_WINDOW_HEIGHT = 700;

@@ -11,6 +11,7 @@ export function RestorePurchasesButton(): ReactNode {
     <Button
       label="Restore purchases"
       variant="text"
+      size="small"
       isBusy={operation === 'restore'}
       isDisabled={operation === 'purchase'}
       onPress={checkout.restorePurchases}

@@ -1,14 +1,14 @@
 import { type ExceededLimit, FREE_LIMITS } from '@/domain/entitlement';
 import { formatValue } from '@/domain/siteswap';
 
-/** Returns the sentence that tells the user which limit opened the unlock sheet. */
+/** Returns the text that tells the user which free limit was exceeded. */
 export function describeLimit({ name, requestedValue }: ExceededLimit): string {
   const freeValue = FREE_LIMITS[name];
   switch (name) {
     case 'objectCount':
-      return `The free version goes up to ${freeValue} objects. You asked for ${requestedValue}.`;
+      return `The free version goes up to ${freeValue} objects. This needs ${requestedValue}.`;
     case 'maxThrow':
-      return `The free version throws up to ${freeValue}. You asked for ${requestedValue}, written “${formatValue(requestedValue)}”.`;
+      return `The free version throws up to ${freeValue}. This needs ${requestedValue}, written “${formatValue(requestedValue)}”.`;
     case 'favoriteCount':
       return `The free version has room for ${freeValue} favourites.`;
     case 'arHeightMeters':
