@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
+import { emitSliderValue } from './move-slider';
 import { advanceTime, pressControl, renderApp } from './render-app';
 
 const FRAME_MS = 17;
@@ -56,7 +57,7 @@ export async function openAnimation(notation, options = {}) {
 }
 
 export async function moveSlider(name, value) {
-  fireEvent(screen.getByRole('slider', { name }), 'valueChange', value);
+  emitSliderValue(name, value);
   await waitForFrames();
 }
 

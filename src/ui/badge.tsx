@@ -6,16 +6,10 @@ import { RADII, SPACING } from '@/theme/metrics';
 import { Text } from './text';
 import { createThemedStyles } from './theme';
 
-interface BadgeProps {
-  label: string;
-  tone?: 'accent' | 'neutral';
-}
-
-export function Badge({ label, tone = 'accent' }: BadgeProps): ReactNode {
-  const styles = useStyles();
+export function Badge({ label }: { label: string }): ReactNode {
   return (
-    <View style={[styles.badge, styles[tone]]}>
-      <Text variant="micro" color={tone === 'accent' ? 'accentText' : 'textSecondary'}>
+    <View style={useStyles().badge}>
+      <Text variant="micro" color="accentText">
         {label}
       </Text>
     </View>
@@ -23,7 +17,10 @@ export function Badge({ label, tone = 'accent' }: BadgeProps): ReactNode {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  badge: { paddingHorizontal: SPACING.sm, paddingVertical: 3, borderRadius: RADII.pill },
-  accent: { backgroundColor: colors.accentSurface },
-  neutral: { backgroundColor: colors.surfaceRaised },
+  badge: {
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: 3,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.accentSurface,
+  },
 }));

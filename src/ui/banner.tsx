@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { type StyleProp, useWindowDimensions, View, type ViewStyle } from 'react-native';
 
 import { RADII, SPACING } from '@/theme/metrics';
 
@@ -8,6 +8,10 @@ import { Button } from './button';
 import { Icon } from './icon';
 import { Text } from './text';
 import { createThemedStyles } from './theme';
+import { useAnnouncement } from './use-announcement';
+
+/** At 100% text size. With less width for the labels, the action moves below them. */
+const MIN_LABELS_WIDTH = 120;
 
 interface BannerProps {
   icon: LucideIcon;
@@ -28,10 +32,16 @@ export function Banner({
   style,
 }: BannerProps): ReactNode {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  useAnnouncement(tone === 'error' ? `${title}. ${message}` : undefined);
   return (
     <View style={[styles.banner, styles[tone], style]}>
       <Icon icon={icon} color={tone === 'error' ? 'error' : 'accentText'} />
-      <View accessible role="alert" aria-live="polite" style={styles.labels}>
+      <View
+        accessible
+        role="alert"
+        style={[styles.labels, { flexBasis: MIN_LABELS_WIDTH * fontScale }]}
+      >
         <Text variant="bodyStrong">{title}</Text>
         <Text variant="caption" color="textSecondary">
           {message}
@@ -46,13 +56,14 @@ const useStyles = createThemedStyles((colors) => ({
   banner: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
+    flexWrap: 'wrap',
+    columnGap: SPACING.md,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
-    borderRadius: RADII.button,
+    borderRadius: RADII.card,
   },
   info: { backgroundColor: colors.surfaceRaised },
   error: { backgroundColor: colors.errorSurface },
-  labels: { flex: 1 },
-  action: { maxWidth: '35%' },
+  labels: { flexGrow: 1, flexShrink: 1 },
+  action: { marginLeft: 'auto' },
 }));

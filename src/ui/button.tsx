@@ -73,6 +73,7 @@ export function Button({
         styles.base,
         styles[size],
         background ? { backgroundColor: colors[background] } : styles.textOnly,
+        isDisabled && styles.disabled,
         style,
       ]}
     >
@@ -109,5 +110,6 @@ const styles = StyleSheet.create({
   regular: { minHeight: 52, borderRadius: RADII.button },
   small: { minHeight: MIN_TOUCH_SIZE, borderRadius: RADII.pill },
   textOnly: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, paddingHorizontal: 0 },
+  disabled: { opacity: 0.55 },
   label: { flexShrink: 1 },
 });

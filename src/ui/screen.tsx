@@ -21,6 +21,9 @@ export const CONTENT_COLUMN_STYLE = {
   paddingHorizontal: SPACING.lg,
 } as const satisfies ViewStyle;
 
+/** Turns off FlashList's `maintainVisibleContentPosition`, which would hide a new first row. */
+export const NO_SCROLL_ANCHORING = { disabled: true };
+
 interface ScreenProps {
   /** True inside a tab, where the tab bar covers the bottom safe-area inset. */
   isTab?: boolean;

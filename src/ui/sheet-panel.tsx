@@ -7,22 +7,23 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { STAGE_COLORS } from '@/theme/colors';
 import { MAX_CONTENT_WIDTH, RADII, SPACING } from '@/theme/metrics';
 
-import { SectionHeader } from './section-header';
+import { SheetHeader, type SheetHeaderProps } from './sheet-header';
+import { Text } from './text';
 import { createThemedStyles } from './theme';
 
 const HANDLE_HEIGHT = 20;
+const STICKY_HEADER_INDICES = [0];
 const BACKDROP_OPACITY = 0.6;
 const SPRING_CONFIG = { damping: 38, stiffness: 420, mass: 1, overshootClamping: true };
 /** A drag must be this far vertical before it is this far horizontal, which leaves sliders usable. */
 const DRAG_THRESHOLDS: [number, number] = [-8, 8];
 
-export interface SheetPanelProps {
+export interface SheetPanelProps extends SheetHeaderProps {
   isOpen: boolean;
   /** Called on a drag down, a tap outside or the back button. The sheet stays while `isOpen` does. */
   onClose: () => void;
-  title?: string;
-  /** A control opposite `title`. */
-  accessory?: ReactNode;
+  /** Explains `title`. */
+  message?: string;
   /** Taller content scrolls. Defaults to the height of the safe area. */
   maxHeight?: number;
   /** Turn off to leave the screen behind the sheet at full brightness. */
@@ -37,6 +38,7 @@ export function SheetPanel({
   onClose,
   title,
   accessory,
+  message,
   maxHeight,
   isBackdropDimmed = true,
   onHeightChange,
@@ -60,6 +62,10 @@ export function SheetPanel({
     else if (isOffscreen) sheetRef.current?.expand();
   }, [isOpen, isOffscreen]);
 
+  function reportHeight(_contentWidth: number, contentHeight: number): void {
+    onHeightChange?.(Math.min(contentHeight + HANDLE_HEIGHT, heightLimit));
+  }
+
   function handleIndexChange(index: number): void {
     setIsOffscreen(index === -1);
     if (index === -1 && isOpen) onClose();
@@ -68,6 +74,7 @@ export function SheetPanel({
   return (
     <View
       aria-hidden={!isOpen}
+      collapsable={false}
       onAccessibilityEscape={onClose}
       style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}
     >
@@ -96,14 +103,18 @@ export function SheetPanel({
         backgroundComponent={SheetBackground}
         containerStyle={{ marginHorizontal: Math.max(0, (width - MAX_CONTENT_WIDTH) / 2) }}
       >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <View
-            onLayout={({ nativeEvent }) =>
-              onHeightChange?.(Math.min(nativeEvent.layout.height + HANDLE_HEIGHT, heightLimit))
-            }
-            style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
-          >
-            {title ? <SectionHeader title={title} accessory={accessory} /> : null}
+        <BottomSheetScrollView
+          keyboardShouldPersistTaps="handled"
+          stickyHeaderIndices={STICKY_HEADER_INDICES}
+          onContentSizeChange={reportHeight}
+        >
+          <SheetHeader title={title} accessory={accessory} />
+          <View style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}>
+            {message ? (
+              <Text color="textSecondary" style={styles.message}>
+                {message}
+              </Text>
+            ) : null}
             {children}
           </View>
         </BottomSheetScrollView>
@@ -142,5 +153,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADII.pill,
     backgroundColor: colors.track,
   },
-  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
+  content: { gap: SPACING.md, paddingTop: SPACING.sm, paddingHorizontal: SPACING.lg },
+  message: { marginTop: -SPACING.sm, marginBottom: SPACING.sm },
 }));

@@ -1,5 +1,6 @@
-import { render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
+import { Linking } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
@@ -44,6 +45,14 @@ it('returns the screen to screen readers after a press outside', async () => {
   await pressControl('Close sheet');
 
   expect(screen.getByRole('button', { name: 'Open' })).toBeOnTheScreen();
+});
+
+it('closes when a link arrives', () => {
+  const [, handleUrl] = Linking.addEventListener.mock.lastCall;
+
+  act(() => handleUrl({ url: 'jugglingpatterns://workouts' }));
+
+  expect(screen.queryByText('Content')).toBeNull();
 });
 
 it('keeps its last content during the closing animation', async () => {

@@ -1,6 +1,6 @@
 import { Portal } from '@gorhom/portal';
 import { type ReactNode, useEffect, useId, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, Linking } from 'react-native';
 
 import { useSheetRegistration } from './sheet-host';
 import { SheetPanel, type SheetPanelProps } from './sheet-panel';
@@ -28,6 +28,13 @@ export function Sheet(props: SheetPanelProps): ReactNode {
 
   useBackHandler(isOpen, onClose);
   useSheetRegistration(isOpen);
+
+  useEffect(() => {
+    if (!isOpen) return undefined;
+    // The screen that a link or a widget opens would otherwise appear under this sheet.
+    const subscription = Linking.addEventListener('url', () => onClose());
+    return () => subscription.remove();
+  }, [isOpen, onClose]);
 
   useEffect(() => {
     if (isOpen || isClosing) Keyboard.dismiss();

@@ -1,11 +1,19 @@
 import NativeSlider from '@react-native-community/slider';
 import { type ReactNode, useState } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import {
+  type AccessibilityActionEvent,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
 
 import { MIN_TOUCH_SIZE, SPACING } from '@/theme/metrics';
 
 import { Text } from './text';
 import { useColors } from './theme';
+
+const ADJUSTMENT_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface SliderProps {
   label: string;
@@ -37,8 +45,23 @@ export function Slider({
   const colors = useColors();
   // Writing the value back during a drag would move the native thumb to an outdated position.
   const [dragStartValue, setDragStartValue] = useState<number | null>(null);
+
+  function adjustValue({ nativeEvent: { actionName } }: AccessibilityActionEvent): void {
+    const direction = actionName === 'increment' ? 1 : -1;
+    onChange(snapToRange(value + direction * range.step, range));
+  }
+
   return (
-    <View style={style}>
+    // VoiceOver cannot reach the native slider, and iOS maps only `adjustable` to its trait.
+    <View
+      accessible
+      accessibilityRole="adjustable"
+      aria-label={label}
+      aria-valuetext={valueText}
+      accessibilityActions={ADJUSTMENT_ACTIONS}
+      onAccessibilityAction={adjustValue}
+      style={style}
+    >
       <View style={styles.labels}>
         <Text
           variant={isCompact ? 'caption' : 'body'}
@@ -47,16 +70,14 @@ export function Slider({
         >
           {label}
         </Text>
-        <Text variant="figure" color={isCompact ? 'textPrimary' : 'textSecondary'} isTabular>
+        <Text variant="figure" color={isCompact ? 'textPrimary' : 'textSecondary'}>
           {valueText}
         </Text>
       </View>
       <NativeSlider
-        accessible
-        role="slider"
-        aria-label={label}
-        accessibilityLabel={label}
-        accessibilityValue={{ text: valueText }}
+        testID="native-slider"
+        aria-hidden
+        importantForAccessibility="no"
         value={dragStartValue ?? value}
         minimumValue={range.min}
         maximumValue={range.max}

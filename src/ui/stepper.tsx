@@ -40,7 +40,7 @@ export function Stepper({ label, value, min, max, onChange, style }: StepperProp
           onPress={() => changeValue(value - 1)}
           style={styles.button}
         />
-        <Text variant="title" isTabular aria-label={`${label}: ${value}`}>
+        <Text variant="title" aria-label={`${label}: ${value}`}>
           {value}
         </Text>
         <IconButton

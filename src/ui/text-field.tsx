@@ -13,6 +13,7 @@ import { getMaxFontScale, TEXT_STYLES } from '@/theme/typography';
 
 import { Text } from './text';
 import { createThemedStyles, useActiveColorScheme, useColors } from './theme';
+import { useAnnouncement } from './use-announcement';
 
 interface TextFieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
   label: string;
@@ -34,6 +35,7 @@ export function TextField({
   const colorScheme = useActiveColorScheme();
   const [isFocused, setIsFocused] = useState(false);
   const sheetKeyboardState = useBottomSheetInternal(true)?.animatedKeyboardState;
+  useAnnouncement(errorMessage);
 
   function handleFocus({ nativeEvent: { target } }: FocusEvent): void {
     setIsFocused(true);
@@ -75,7 +77,7 @@ export function TextField({
         {...inputProps}
       />
       {errorMessage ? (
-        <Text role="alert" aria-live="polite" variant="caption" color="error">
+        <Text role="alert" variant="caption" color="error">
           {errorMessage}
         </Text>
       ) : null}

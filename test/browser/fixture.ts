@@ -66,7 +66,9 @@ async function preparePage(page) {
 /** Fails a test on a page error, a logged error, a request that leaves localhost or a missing GL call. */
 export const test = base.extend({
   fontScale: [1, { option: true }],
-  page: async ({ page, fontScale }, provideFixture) => {
+  /** Matches the errors that a test causes on purpose. */
+  expectedError: [null, { option: true }],
+  page: async ({ page, fontScale, expectedError }, provideFixture) => {
     const faults = [];
     page.on('pageerror', (error) => faults.push(error.stack));
     page.on('console', (message) => message.type() === 'error' && faults.push(message.text()));
@@ -76,7 +78,7 @@ export const test = base.extend({
     await preparePage(page);
     if (fontScale !== 1) await emulateFontScale(page, fontScale);
     await provideFixture(page);
-    expect(faults).toEqual([]);
+    expect(faults.filter((fault) => !expectedError?.test(fault))).toEqual([]);
   },
 });
 

@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 import { type ActiveWorkout, getActiveSeconds, recordCheckpoint } from '@/domain/workout';
 import { useServices } from '@/services/services-context';
 import { useStores } from '@/state/stores-context';
-import { useIsInForeground } from '@/ui/use-is-in-foreground';
+import { useAppState } from '@/ui/use-app-state';
 
 export function useActiveWorkout(): ActiveWorkout | null {
   return useSelector(useStores().activeWorkout.actor, (snapshot) => snapshot.context.workout);
@@ -14,7 +14,7 @@ export function useActiveWorkout(): ActiveWorkout | null {
 export function useActiveSeconds(workout: ActiveWorkout): number {
   const { clock } = useServices();
   const { actor } = useStores().activeWorkout;
-  const isInForeground = useIsInForeground();
+  const isInForeground = useAppState() !== 'background';
   const [now, setNow] = useState(() => clock.getCurrentDate());
 
   useEffect(() => {

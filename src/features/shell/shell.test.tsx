@@ -38,6 +38,15 @@ describe('storage failure banner', () => {
     expect(screen.getByText('Saved data did not load')).toBeOnTheScreen();
   });
 
+  it('reports a failed write on a screen without the tab bar', async () => {
+    const { services } = await renderApp({ initialUrl: '/lessons/one-ball' });
+    services.storage.failingOperation = 'write';
+
+    await pressControl('Mark as learned');
+
+    expect(screen.getByText('Changes not saved yet')).toBeOnTheScreen();
+  });
+
   it('disappears when the automatic retry succeeds', async () => {
     const { services } = await renderWithFailingReads();
 
@@ -56,7 +65,7 @@ describe('storage failure banner', () => {
   it('disappears when damaged text is quarantined', async () => {
     await renderWithStoredText('{"vers');
 
-    await pressControl('Set aside');
+    await pressControl('Skip it');
 
     expect(screen.queryByText('Some saved data is damaged')).toBeNull();
   });

@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 
 import type { StorageFailure } from '@/state/persistence';
 import { useStores } from '@/state/stores-context';
+import { SPACING } from '@/theme/metrics';
 import { Banner } from '@/ui/banner';
 
 const FAILURE_TEXTS: Record<StorageFailure, { title: string; message: string }> = {
@@ -18,7 +19,7 @@ const FAILURE_TEXTS: Record<StorageFailure, { title: string; message: string }> 
   },
   damaged: {
     title: 'Some saved data is damaged',
-    message: 'Set the damaged part aside to start saving again. Nothing is deleted.',
+    message: 'Skip the damaged part to start saving again. Nothing is deleted.',
   },
   'newer-format': {
     title: 'Update the app',
@@ -27,16 +28,16 @@ const FAILURE_TEXTS: Record<StorageFailure, { title: string; message: string }> 
   },
 };
 
-export function StorageFailureBanner(): ReactNode {
+export function StorageFailureBanner({ bottomInset = 0 }: { bottomInset?: number }): ReactNode {
   const { persistence } = useStores();
   const failure = useStore(persistence, (state) => state.failure);
   if (!failure) return null;
 
-  const retryAction = { label: 'Retry', onPress: persistence.retryFailures };
+  const retryAction = { label: 'Try again', onPress: persistence.retryFailures };
   const actions = {
     'write-failed': retryAction,
     'read-failed': retryAction,
-    damaged: { label: 'Set aside', onPress: persistence.quarantineDamagedText },
+    damaged: { label: 'Skip it', onPress: persistence.quarantineDamagedText },
     'newer-format': undefined,
   };
   return (
@@ -44,7 +45,7 @@ export function StorageFailureBanner(): ReactNode {
       tone="error"
       icon={TriangleAlert}
       action={actions[failure]}
-      style={styles.banner}
+      style={[styles.banner, { paddingBottom: SPACING.md + bottomInset }]}
       {...FAILURE_TEXTS[failure]}
     />
   );

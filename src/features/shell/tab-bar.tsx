@@ -6,7 +6,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { ActiveWorkoutBar } from '@/components/workout/active-workout-bar';
 import { MAX_CONTENT_WIDTH, SPACING } from '@/theme/metrics';
@@ -26,6 +26,9 @@ export const TABS: Record<string, { label: string; icon: LucideIcon }> = {
   settings: { label: 'Settings', icon: Settings },
 };
 
+/** Each platform has a native trait for only one of these roles. */
+const TAB_BAR_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
 
@@ -40,7 +43,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
       <StorageFailureBanner />
       <ActiveWorkoutBar />
       <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
-        <View role="tablist" style={styles.tabs}>
+        <View accessibilityRole={TAB_BAR_ROLE} collapsable={false} style={styles.tabs}>
           {state.routes.map((route, index) => {
             const { label, icon } = TABS[route.name];
             const isSelected = index === state.index;

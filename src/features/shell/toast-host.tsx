@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, { FadeInUp, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -14,6 +14,7 @@ import { Button } from '@/ui/button';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { createThemedStyles } from '@/ui/theme';
+import { useAnnouncement } from '@/ui/use-announcement';
 
 const SHORT_DURATION_MS = 2500;
 const LONG_DURATION_MS = 6000;
@@ -43,11 +44,11 @@ function ToastView({ toast, onDismiss }: { toast: Toast; onDismiss: () => void }
   const { message, tone = 'success', action } = toast;
   const durationMs = action || tone !== 'success' ? LONG_DURATION_MS : SHORT_DURATION_MS;
 
+  useAnnouncement(message);
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
     const timeoutId = setTimeout(onDismiss, durationMs);
     return () => clearTimeout(timeoutId);
-  }, [message, durationMs, onDismiss]);
+  }, [durationMs, onDismiss]);
 
   function runAction(): void {
     onDismiss();
@@ -61,7 +62,7 @@ function ToastView({ toast, onDismiss }: { toast: Toast; onDismiss: () => void }
       style={[styles.toast, !action && styles.passive]}
     >
       <Icon {...TONE_ICONS[tone]} size={20} />
-      <Text role="alert" variant="label" style={styles.message}>
+      <Text role="alert" variant="bodyStrong" style={styles.message}>
         {message}
       </Text>
       {action && <Button variant="text" size="small" label={action.label} onPress={runAction} />}
@@ -84,8 +85,6 @@ const useStyles = createThemedStyles((colors) => ({
     gap: SPACING.md,
     paddingHorizontal: SPACING.lg,
     borderRadius: RADII.card,
-    borderWidth: 1,
-    borderColor: colors.track,
     backgroundColor: colors.surfaceRaised,
     boxShadow: '0 8px 24px rgba(0, 0, 0, 0.35)',
   },

@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { useServices } from '@/services/services-context';
 import type { Persistence } from '@/state/persistence';
 import { createStores, refreshStores, startStores, type Stores } from '@/state/stores';
-import { useIsInForeground } from '@/ui/use-is-in-foreground';
+import { useAppState } from '@/ui/use-app-state';
 
 const RETRY_INTERVAL_MS = 5000;
 
@@ -30,7 +30,7 @@ export function useLoadedStores(): Stores | null {
   const services = useServices();
   const [stores] = useState(() => createStores(services));
   const [isLoaded, setIsLoaded] = useState(false);
-  const isInForeground = useIsInForeground();
+  const isInForeground = useAppState() !== 'background';
 
   useEffect(() => {
     void stores.persistence.waitUntilIdle().finally(() => setIsLoaded(true));
