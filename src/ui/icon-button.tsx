@@ -13,6 +13,7 @@ interface IconButtonProps extends Omit<ComponentProps<typeof Touchable>, 'childr
   /** `'stage'` is translucent, for a button over the 3D scene or the camera. */
   variant?: 'raised' | 'stage' | 'plain';
   color?: ColorName;
+  iconSize?: number;
   isFilled?: boolean;
 }
 
@@ -20,6 +21,7 @@ export function IconButton({
   icon,
   variant = 'raised',
   color,
+  iconSize,
   isFilled,
   style,
   ...touchableProps
@@ -30,7 +32,7 @@ export function IconButton({
       style={[styles.base, styles[variant], touchableProps.disabled && styles.disabled, style]}
       {...touchableProps}
     >
-      <Icon icon={icon} color={color} isFilled={isFilled} />
+      <Icon icon={icon} color={color} size={iconSize} isFilled={isFilled} />
     </Touchable>
   );
 }

@@ -9,6 +9,8 @@ import { Icon } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
+export const ROW_THUMBNAIL_SIZE = 48;
+
 interface ListRowProps extends Pick<
   PressableProps,
   'onPress' | 'onLongPress' | 'accessibilityHint' | 'accessibilityActions' | 'onAccessibilityAction'
@@ -17,6 +19,7 @@ interface ListRowProps extends Pick<
   titleVariant?: TextVariant;
   maxTitleLineCount?: number;
   subtitle?: string;
+  maxSubtitleLineCount?: number;
   leading?: ReactNode;
   /** Passive content at the end of the row. A pressable row without `action` defaults to a chevron. */
   trailing?: ReactNode;
@@ -29,6 +32,7 @@ export function ListRow({
   titleVariant = 'bodyStrong',
   maxTitleLineCount = 2,
   subtitle,
+  maxSubtitleLineCount,
   leading,
   trailing,
   action,
@@ -44,7 +48,7 @@ export function ListRow({
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" color="textSecondary">
+          <Text variant="caption" color="textSecondary" numberOfLines={maxSubtitleLineCount}>
             {subtitle}
           </Text>
         ) : null}

@@ -142,6 +142,7 @@ const useStyles = createThemedStyles((colors) => ({
   background: {
     position: 'absolute',
     inset: 0,
+    boxShadow: `0 -1px 0 ${colors.border}`,
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
     backgroundColor: colors.surface,

@@ -10,8 +10,12 @@ import { IconTile } from '@/ui/icon-tile';
 import { Screen, ScreenFooter, ScreenScrollView } from '@/ui/screen';
 import { Text } from '@/ui/text';
 
+import { useDisplayFont } from './use-display-font';
+
 export function ErrorScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
+  const isFontReady = useDisplayFont();
   useEffect(() => hideSplashScreen(), []);
+  if (!isFontReady) return null;
   return (
     <Screen>
       <ScreenScrollView>

@@ -1,30 +1,33 @@
-import { SpaceGrotesk_700Bold } from '@expo-google-fonts/space-grotesk/700Bold';
-import { useFonts } from 'expo-font';
+import { usePathname } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { applyOrientationLock } from '@/components/player/screen-orientation';
 import { StoresContext } from '@/state/stores-context';
-import { DISPLAY_FONT_FAMILY } from '@/theme/typography';
 import { SheetHost } from '@/ui/sheet-host';
-import { ColorSchemeContext } from '@/ui/theme';
+import { ColorSchemeContext, useActiveColorScheme } from '@/ui/theme';
+import { useOrientationLock } from '@/ui/use-orientation-lock';
 
 import { RootStack } from './root-stack';
 import { ToastHost } from './toast-host';
+import { useDisplayFont } from './use-display-font';
 import { useLoadedStores } from './use-loaded-stores';
-import { useRouteColorScheme } from './use-route-color-scheme';
+
+/** Screens that are always dark and that rotate on a phone. */
+const STAGE_PATHS = ['/animation', '/autoplay', '/ar', '/snapshot'];
 
 /** `children` are the sheets that any screen can open. */
 export function RootLayout({ children }: { children: ReactNode }): ReactNode {
-  const routeColorScheme = useRouteColorScheme();
+  const isStagePath = STAGE_PATHS.includes(usePathname());
+  const systemScheme = useActiveColorScheme();
+  const routeColorScheme = isStagePath ? 'dark' : systemScheme;
   const contrastingScheme = routeColorScheme === 'dark' ? 'light' : 'dark';
   const stores = useLoadedStores();
-  const [isFontLoaded, fontError] = useFonts({ [DISPLAY_FONT_FAMILY]: SpaceGrotesk_700Bold });
-  const isReady = stores !== null && (isFontLoaded || fontError !== null);
+  const isFontReady = useDisplayFont();
+  const isReady = stores !== null && isFontReady;
 
-  useEffect(() => applyOrientationLock(), []);
+  useOrientationLock(isStagePath);
   useEffect(() => {
     if (isReady) hideSplashScreen();
   }, [isReady]);
