@@ -1,9 +1,7 @@
-import { daysInWeek } from 'date-fns/constants';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
-import { formatCount } from '@/domain/text';
+import { formatCount, formatDay } from '@/domain/text';
 import type { ActiveWorkout, Workout, WorkoutPattern } from '@/domain/workout';
 
 export const WORKOUT_STATE_LABELS: Record<ActiveWorkout['state'], string> = {
@@ -33,14 +31,6 @@ export function formatSpokenDuration(totalSeconds: number): string {
 
 export function formatCatches(catchCount: number): string {
   return formatCount(catchCount, 'catch', 'catches');
-}
-
-function formatDay(day: Date, today: Date): string {
-  const ageDays = differenceInCalendarDays(today, day);
-  if (ageDays === 0) return 'Today';
-  if (ageDays === 1) return 'Yesterday';
-  if (ageDays > 1 && ageDays < daysInWeek) return format(day, 'EEEE');
-  return format(day, day.getFullYear() === today.getFullYear() ? 'd MMM' : 'd MMM yyyy');
 }
 
 /** Returns text such as `Yesterday, 18:20`. */

@@ -11,7 +11,7 @@ import { SPACING } from '@/theme/metrics';
 import { Card } from '@/ui/card';
 
 import { Figure } from '@/ui/figure';
-import { useToday } from './use-today';
+import { useToday } from '@/components/use-today';
 
 interface ResultCardProps {
   workout: Workout;

@@ -15,7 +15,7 @@ import { SectionHeader } from '@/ui/section-header';
 import { HealthBanner } from './health-banner';
 import { HistoryFooter } from './history-footer';
 import { TodayCard } from './today-card';
-import { useToday } from './use-today';
+import { useToday } from '@/components/use-today';
 import { WorkoutRow } from './workout-row';
 
 /** FlashList would otherwise scroll a newly saved workout out of view. */
