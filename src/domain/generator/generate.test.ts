@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { findCanonicalRotation, formatValue, isPrime, requireSiteswap } from '@/domain/siteswap';
+import { formatCanonicalNotation, isPrime, requireSiteswap } from '@/domain/siteswap';
 import { createQuery, listResults, queryArbitrary, SMALL_QUERY } from '@test/generator-fixtures';
 
 import { generateBatches, generateSiteswaps } from './generate';
@@ -49,7 +49,7 @@ function listByBruteForce({ objectCount, maxThrow, periodMax: period }) {
     const values = [...notation].map((digit) => parseInt(digit, 16));
     if (values.reduce((sum, value) => sum + value) !== objectCount * period) continue;
     if (new Set(values.map((value, beat) => (beat + value) % period)).size < period) continue;
-    if (findCanonicalRotation(values).map(formatValue).join('') !== notation) continue;
+    if (formatCanonicalNotation(requireSiteswap(notation)) !== notation) continue;
     if (new Set(listRotations(notation)).size === period) notations.push(notation);
   }
   return notations;

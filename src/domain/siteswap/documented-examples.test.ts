@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 
-import { parseSiteswap, requireSiteswap } from './parse';
-import { listPracticeSteps } from './practice';
+import { parseSiteswap, requireSiteswap } from './parsing/parse';
+import { listPracticeSteps } from './analysis/practice';
 import { formatCanonicalNotation } from './rotation';
 import { suggestSiteswaps } from './suggestions/suggest';
 
@@ -39,7 +39,10 @@ test.each(readTableRows('Rotations'))('%s is listed as %s', (text, expectedNotat
   expect(formatCanonicalNotation(requireSiteswap(text))).toBe(expectedNotation);
 });
 
-test.each(readTableRows('Practice steps'))('%s is built up by %s', (text, expectedSteps) => {
-  const steps = listPracticeSteps(requireSiteswap(text));
-  expect(steps.map(({ notation }) => notation).join(' ')).toBe(expectedSteps);
-});
+test.each(readTableRows('Practice steps'))(
+  '%s has the practice steps %s',
+  (text, expectedSteps) => {
+    const steps = listPracticeSteps(requireSiteswap(text));
+    expect(steps.map(({ notation }) => notation).join(' ')).toBe(expectedSteps);
+  },
+);

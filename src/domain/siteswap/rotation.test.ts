@@ -1,32 +1,24 @@
-import { requireSiteswap } from './parse';
-import { findCanonicalRotation, formatCanonicalNotation } from './rotation';
+import { requireSiteswap } from './parsing/parse';
+import { computeRotationKey, formatCanonicalNotation } from './rotation';
 
 test.each([
-  [
-    [1, 5],
-    [5, 1],
-  ],
-  [
-    [1, 4, 4],
-    [4, 4, 1],
-  ],
-  [
-    [5, 0, 4],
-    [4, 5, 0],
-  ],
-  [
-    [3, 4, 2],
-    [4, 2, 3],
-  ],
-])('the canonical rotation of %j is %j', (values, expectedValues) => {
-  expect(findCanonicalRotation(values)).toEqual(expectedValues);
-});
-
-test.each([
+  ['15', '51'],
+  ['144', '441'],
+  ['504', '450'],
+  ['342', '423'],
   ['153153', '531'],
   ['24[54]', '[54]24'],
   ['(4,2x)(2x,4)', '(4,2x)*'],
   ['(4,4)*', '(4,4)'],
 ])('%s is written canonically as %s', (text, expectedNotation) => {
   expect(formatCanonicalNotation(requireSiteswap(text))).toBe(expectedNotation);
+});
+
+test.each([
+  ['531', '153153', true],
+  ['(4,2x)*', '(2x,4)(4,2x)', true],
+  ['423', '42T3', false],
+])('equality of the rotation keys of %s and %s is %s', (first, second, expectedIsEqual) => {
+  const [firstKey, secondKey] = [first, second].map(requireSiteswap).map(computeRotationKey);
+  expect(firstKey === secondKey).toBe(expectedIsEqual);
 });

@@ -1,16 +1,11 @@
-import { formatNotation, getSlotKey } from './format';
+import { formatNotation, formatTokens, getSlotKey } from './format';
 import { getSlotsPerToken } from './slots';
 import type { SlotSequence } from './types';
 
 /**
- * Returns the rotation in which the generator lists a vanilla pattern: the one whose running sum
- * of `value - average` is never negative and, among several, the lexically greatest.
+ * Writes one repetition of a valid pattern in its canonical rotation: the one in which the running
+ * sum of `token value - average` is never negative and, among several, the lexically greatest.
  */
-export function findCanonicalRotation(values: readonly number[]): number[] {
-  return rotateItems(values, findCanonicalStart(values));
-}
-
-/** Writes one repetition of a valid pattern, rotated by the total value of each of its tokens. */
 export function formatCanonicalNotation(sequence: SlotSequence): string {
   const { rhythm, slots } = removeRepetitions(sequence);
   const slotsPerToken = getSlotsPerToken(rhythm);
@@ -20,6 +15,13 @@ export function formatCanonicalNotation(sequence: SlotSequence): string {
   });
   const startIndex = findCanonicalStart(tokenSums) * slotsPerToken;
   return formatNotation({ rhythm, slots: rotateItems(slots, startIndex) });
+}
+
+/** Returns a key that is equal for all rotations and repetitions of a pattern: `531`, `153153`. */
+export function computeRotationKey(sequence: SlotSequence): string {
+  const tokens = formatTokens(removeRepetitions(sequence));
+  const [smallestRotation] = tokens.map((_, index) => rotateItems(tokens, index).join('')).sort();
+  return smallestRotation;
 }
 
 /** Returns the shortest sequence of which `sequence` is a repetition: `531` for `531531`. */
@@ -64,6 +66,6 @@ function compareRotations(
   return 0;
 }
 
-function rotateItems<Item>(items: readonly Item[], startIndex: number): Item[] {
+export function rotateItems<Item>(items: readonly Item[], startIndex: number): Item[] {
   return items.slice(startIndex).concat(items.slice(0, startIndex));
 }

@@ -10,10 +10,14 @@ import type { SlotSequence } from './types';
 const STATE_BASE = 8;
 const SLOT_WEIGHTS = Array.from({ length: MAX_THROW_VALUE + 1 }, (_, index) => STATE_BASE ** index);
 
-/** For each slot from the first, returns how many objects are due in it as a valid pattern starts. */
+/** Returns the state before the first throw of a valid pattern. */
 export function computeStartState(sequence: SlotSequence): number[] {
-  const code = computeStartCode(sequence);
-  return SLOT_WEIGHTS.map((weight) => Math.floor(code / weight) % STATE_BASE);
+  return decodeState(computeStartCode(sequence));
+}
+
+/** Returns the state before each throw, multiplex or pair of a valid pattern. */
+export function listStates(sequence: SlotSequence): number[][] {
+  return listStateCodes(sequence).map(decodeState);
 }
 
 /** True when some rotation of a valid pattern starts with one object in each of the earliest slots. */
@@ -32,6 +36,10 @@ export function isPrime(sequence: SlotSequence): boolean {
   return codes.every((code, index) => codes.indexOf(code) === index);
 }
 
+function decodeState(code: number): number[] {
+  return SLOT_WEIGHTS.map((weight) => Math.floor(code / weight) % STATE_BASE);
+}
+
 function computeStartCode({ rhythm, slots }: SlotSequence): number {
   let code = 0;
   for (let slotIndex = 0; slotIndex < slots.length; slotIndex++) {
@@ -46,7 +54,6 @@ function computeStartCode({ rhythm, slots }: SlotSequence): number {
   return code;
 }
 
-/** Returns the code of the state before each throw, multiplex or pair. */
 function listStateCodes(sequence: SlotSequence): number[] {
   const { rhythm, slots } = sequence;
   const slotsPerToken = getSlotsPerToken(rhythm);

@@ -28,9 +28,10 @@ export function listEdits(
   { hasIntegerAverage }: { hasIntegerAverage: boolean },
 ): string[] {
   const period = sequence.slots.length;
-  if (period > MAX_SHORT_PERIOD)
+  if (period > MAX_SHORT_PERIOD) {
     return rankEdits(listValueEdits(sequence, RANKED_EDIT_COUNTS.long), period);
-  // A whole average shows that the number of throws is right.
+  }
+  // An integer average suggests that the number of throws is correct.
   const lengthEdits = isVanilla(sequence) && !hasIntegerAverage ? listLengthEdits(sequence) : [];
   return rankEdits([...listValueEdits(sequence, RANKED_EDIT_COUNTS.short), ...lengthEdits], period);
 }
@@ -93,8 +94,9 @@ function listReplacements(
   const minOffset = (landingIndex - slotIndex + slots.length) % slots.length;
   for (let offset = minOffset; offset <= MAX_THROW_VALUE; offset += slots.length) {
     const newThrow = createThrow(rhythm, slotIndex, offset);
-    if (isThrowable(newThrow))
+    if (isThrowable(newThrow)) {
       replacements.push({ position, newThrow, cost: Math.abs(offset - typedOffset) });
+    }
   }
   return replacements.sort((first, second) => first.cost - second.cost);
 }

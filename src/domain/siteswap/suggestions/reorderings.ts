@@ -42,8 +42,9 @@ function searchPermutations({ rhythm, slots }: SlotSequence): SlotSequence[] {
     const choices = prefix.length === 0 ? unusedSlots.slice(0, 1) : unusedSlots;
     const triedValues: number[] = [];
     for (const slot of choices) {
-      if (++stepCount > MAX_SEARCH_STEP_COUNT || permutations.length === MAX_PERMUTATION_COUNT)
+      if (++stepCount > MAX_SEARCH_STEP_COUNT || permutations.length === MAX_PERMUTATION_COUNT) {
         return;
+      }
       const { value } = slot[0];
       const landingIndex = (prefix.length + value) % slots.length;
       if (isLandingUsed[landingIndex] || triedValues.includes(value)) continue;

@@ -1,12 +1,12 @@
-import type { SiteswapError } from '../errors';
+import type { SiteswapError } from '../parsing/errors';
 import { MAX_THROW_VALUE } from '../limits';
-import { normalizeText } from '../normalize';
-import { isSymbol, tokenizeNotation } from '../tokenize';
+import { normalizeText } from '../parsing/normalize';
+import { isSymbol, tokenizeNotation } from '../parsing/tokenize';
 
 /** Captures a group of digits unless it is a repeat count or already in braces. */
 const DIGIT_GROUP = /[{^] *\d+|(\d+)/g;
 
-/** Reads each group of digits as one throw, so that `10 8 6` is `a86`. Returns no text or one. */
+/** Reads each group of digits as one throw, so that `10 8 6` is `a86`. Returns at most one text. */
 export function rewriteAsNumbers(text: string, options: { minGroupCount: number }): string[] {
   const values: number[] = [];
   const rewrittenText = normalizeText(text).text.replace(DIGIT_GROUP, (match, digits?: string) => {
@@ -43,7 +43,7 @@ export function listSyntaxRepairs(text: string, error: SiteswapError): string[] 
   }
 }
 
-/** Reads the throws two at a time, so that `4 2x*` is `(4,2x)*`. Returns no text or one. */
+/** Reads the throws two at a time, so that `4 2x*` is `(4,2x)*`. Returns at most one text. */
 function rewriteAsPairs(text: string): string[] {
   const tokens = tokenizeNotation(text);
   if (tokens.some((token) => isSymbol(token, '[') || token.kind === 'word')) return [];

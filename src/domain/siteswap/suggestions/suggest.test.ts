@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { parseSiteswap } from '../parse';
+import { parseSiteswap } from '../parsing/parse';
 import { suggestSiteswaps } from './suggest';
 
 test('a reordering comes before the smallest edits', () => {

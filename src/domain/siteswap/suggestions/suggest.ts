@@ -1,8 +1,8 @@
 import { formatTokens } from '../format';
-import { parseSiteswap, readSequence } from '../parse';
+import { parseSiteswap, readSequence } from '../parsing/parse';
 import { formatCanonicalNotation } from '../rotation';
 import type { SlotSequence } from '../types';
-import { convertToken, validateSequence } from '../validate';
+import { convertToken, validateSequence } from '../parsing/validate';
 import { listEdits } from './edits';
 import { generateReorderings } from './reorderings';
 import { listSyntaxRepairs, rewriteAsNumbers } from './rewrites';
@@ -36,7 +36,7 @@ function* generateCandidates(text: string): Generator<string> {
   const error = result.ok ? validateSequence(result.sequence) : result.error;
   if (error?.code === 'too-large' && error.limitName === 'characterCount') return;
 
-  // Nobody who types the valid `13` means one throw of thirteen.
+  // A single valid group such as `13` is unambiguous, so valid text needs two groups.
   yield* rewriteAsNumbers(text, { minGroupCount: error ? 1 : 2 });
   if (!error) return;
   yield* listSyntaxRepairs(text, error);
@@ -51,8 +51,9 @@ function* generateCandidates(text: string): Generator<string> {
   const hasIntegerAverage = error.code === 'collision';
   if (hasIntegerAverage) {
     if (rhythm === 'sync' && !result.isMirrored) yield `${formatTokens(sequence).join('')}*`;
-    for (const reordering of generateReorderings(sequence))
+    for (const reordering of generateReorderings(sequence)) {
       yield formatCanonicalNotation(reordering);
+    }
   }
   yield* listEdits(sequence, { hasIntegerAverage });
 }

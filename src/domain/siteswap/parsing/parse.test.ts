@@ -14,7 +14,7 @@ describe('valid notation', () => {
     ['([4x4],2)*', { objectCount: 5, rhythm: 'sync', hasMultiplex: true }],
     ['3^256', { period: 256 }],
     ['[33333]', { objectCount: 15 }],
-  ])('derives the figures of %s', (text, expected) => {
+  ])('derives the properties of %s', (text, expected) => {
     expect(requireSiteswap(text)).toMatchObject(expected);
   });
 
@@ -81,7 +81,7 @@ describe('ground state', () => {
 });
 
 describe('schedule', () => {
-  test('an odd period runs twice, from the right hand', () => {
+  test('an odd period is scheduled twice, starting with the right hand', () => {
     const three = { value: 3, isCrossing: true, isHold: false };
     expect(requireSiteswap('3').schedule).toEqual([
       { left: null, right: [three], tokenIndex: 0 },

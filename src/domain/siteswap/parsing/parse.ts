@@ -1,10 +1,10 @@
 import { createLimitError, type SiteswapError } from './errors';
-import { formatTokens, joinTokens } from './format';
+import { formatTokens, joinTokens } from '../format';
 import { isPair, parseExpression, type Expression } from './grammar';
-import { NOTATION_LIMITS } from './limits';
-import { visitsGroundState } from './states';
+import { NOTATION_LIMITS } from '../limits';
+import { visitsGroundState } from '../states';
 import { tokenizeNotation } from './tokenize';
-import type { ScheduledBeat, Siteswap, SlotSequence } from './types';
+import type { ScheduledBeat, Siteswap, SlotSequence } from '../types';
 import { findUnsupportedTerms, findUnsupportedTokens } from './unsupported';
 import { convertToken, validateSequence, type TypedSequence } from './validate';
 
@@ -42,7 +42,7 @@ export function requireSiteswap(notation: string): Siteswap {
   );
 }
 
-/** Reads the throws of `text` without testing whether they can be juggled. */
+/** Reads the throws of `text` without validating them. */
 export function readSequence(text: string): ReadResult {
   if (exceedsCharacterLimit(text)) {
     const isBlank = text.trim() === '';

@@ -1,10 +1,10 @@
-import { formatNotation, formatValue } from './format';
-import { NOTATION_LIMITS } from './limits';
+import { formatNotation, formatValue } from '../format';
+import { NOTATION_LIMITS } from '../limits';
 import { listOrbits, type Orbit } from './orbits';
-import { parseSiteswap, requireSiteswap } from './parse';
-import { formatCanonicalNotation } from './rotation';
-import { getSlotOffset, getThrow } from './slots';
-import type { Siteswap, SlotSequence, Throw } from './types';
+import { parseSiteswap, requireSiteswap } from '../parsing/parse';
+import { formatCanonicalNotation } from '../rotation';
+import { getSlotOffset, getThrow } from '../slots';
+import type { Siteswap, SlotSequence, Throw } from '../types';
 
 /** Some or all of the objects of one orbit. */
 interface OrbitSelection {
@@ -20,19 +20,15 @@ export function listPracticeSteps(siteswap: Siteswap): Siteswap[] {
   const orbits = listOrbits(siteswap).sort(
     (first, second) => findHighestThrow(siteswap, second) - findHighestThrow(siteswap, first),
   );
-  // An object that is only held is nothing to practise.
+  // Orbits of holds are left out of the subsets, so their objects are added last.
   const subsets = findSubsetsBySize(
     orbits.filter((orbit) => findHighestThrow(siteswap, orbit) > 0),
   );
   const steps: Siteswap[] = [];
   for (let objectCount = 1; objectCount < siteswap.objectCount; objectCount++) {
-    const step = createStep(
-      siteswap,
-      selectObjects(subsets.get(objectCount) ?? orbits, objectCount),
-    );
+    const selections = selectObjects(subsets.get(objectCount) ?? orbits, objectCount);
+    const step = createStep(siteswap, selections) ?? createFlash(siteswap.maxThrow, objectCount);
     if (step) steps.push(step);
-    else if (objectCount <= siteswap.maxThrow)
-      steps.push(createFlash(siteswap.maxThrow, objectCount));
   }
   return [...steps, siteswap];
 }
@@ -79,7 +75,7 @@ function createStep(siteswap: Siteswap, selections: readonly OrbitSelection[]): 
   return result.ok ? result.siteswap : null;
 }
 
-/** One object takes as many periods to go round its orbit as the orbit has objects. */
+/** One object takes as many periods to traverse its orbit as the orbit has objects. */
 function countRepetitions(selections: readonly OrbitSelection[]): number {
   const { orbit, objectCount } = selections[selections.length - 1];
   return objectCount < orbit.objectCount ? orbit.objectCount : 1;
@@ -119,8 +115,9 @@ function listStartRepetitions(
   return indices.slice(0, objectCount);
 }
 
-/** Replaces a step that is too long to write with the highest throw alone, such as `7700000`. */
-function createFlash(value: number, objectCount: number): Siteswap {
+/** Returns a pattern of `value` and 0s, such as `7700000`, or `null` if `objectCount > value`. */
+function createFlash(value: number, objectCount: number): Siteswap | null {
+  if (objectCount > value) return null;
   const flash = requireSiteswap(formatValue(value).repeat(objectCount).padEnd(value, '0'));
   return requireSiteswap(formatCanonicalNotation(flash));
 }

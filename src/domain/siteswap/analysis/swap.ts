@@ -1,7 +1,7 @@
-import { formatNotation } from './format';
-import { removeRepetitions } from './rotation';
-import { createThrow, getSlotOffset, isThrowable } from './slots';
-import type { Siteswap, Throw, ThrowPosition } from './types';
+import { formatNotation } from '../format';
+import { removeRepetitions } from '../rotation';
+import { createThrow, getSlotOffset, isThrowable } from '../slots';
+import type { Siteswap, Throw, ThrowPosition } from '../types';
 
 /**
  * True when exchanging the landings of two throws changes the pattern, and each is still at most

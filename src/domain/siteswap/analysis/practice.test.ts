@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { siteswapArbitrary } from '@test/arbitraries/siteswap';
 
-import { requireSiteswap } from './parse';
+import { requireSiteswap } from '../parsing/parse';
 import { listPracticeSteps } from './practice';
 
 function listStepNotations(text) {
@@ -20,7 +20,7 @@ test.each([
   expect(listStepNotations(text)).toEqual(expectedNotations);
 });
 
-test('a step that is too long to write is a flash of the highest throw', () => {
+test('a step past the period limit is a flash of the highest throw', () => {
   expect(listStepNotations('3^200 441').slice(0, 2)).toEqual(['4000', '4400']);
 });
 

@@ -1,4 +1,4 @@
-import type { NotationLimitName } from './limits';
+import type { NotationLimitName } from '../limits';
 
 /** UTF-16 offsets into the text as it was typed; `end` is exclusive. */
 export interface TextRange {

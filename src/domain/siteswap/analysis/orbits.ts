@@ -1,5 +1,5 @@
-import { getThrow, groupArrivals, listThrowPositions } from './slots';
-import type { Siteswap, Throw, ThrowPosition } from './types';
+import { getThrow, groupArrivals, listThrowPositions } from '../slots';
+import type { Siteswap, Throw, ThrowPosition } from '../types';
 
 /** The throws that one group of objects makes, and no other object does. */
 export interface Orbit {

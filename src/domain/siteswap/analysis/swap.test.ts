@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { siteswapArbitrary } from '@test/arbitraries/siteswap';
 
-import { requireSiteswap } from './parse';
+import { requireSiteswap } from '../parsing/parse';
 import { canSwapLandings, swapLandings } from './swap';
 
 function createPosition(slotIndex, throwIndex = 0) {
@@ -33,7 +33,7 @@ test.each([
   ['a throw past f', 'f', 0, 1],
   ['a crossing 0', '(2,2)', 0, 3],
   ['no change', '[54]24', 0, 0],
-])('a swap that gives %s is refused', (_, text, firstIndex, secondIndex) => {
+])('a swap that gives %s is rejected', (_, text, firstIndex, secondIndex) => {
   expect(
     canSwapLandings(requireSiteswap(text), createPosition(firstIndex), createPosition(secondIndex)),
   ).toBe(false);

@@ -12,10 +12,10 @@ export function findUnsupportedTokens(tokens: readonly Token[]): SiteswapError |
   const hasPair = tokens.some((token) => isSymbol(token, ','));
   const unpairedTokens = hasPair ? [] : tokens;
   return (
-    reportFeature('passing', passingTokens) ??
-    reportFeature('short-beat', filterSymbol(tokens, '!')) ??
-    reportFeature('crossing-without-pair', unpairedTokens.filter(hasCrossingMark)) ??
-    reportFeature('mirror-without-pair', filterSymbol(unpairedTokens, '*'))
+    createFeatureError('passing', passingTokens) ??
+    createFeatureError('short-beat', filterSymbol(tokens, '!')) ??
+    createFeatureError('crossing-without-pair', unpairedTokens.filter(hasCrossingMark)) ??
+    createFeatureError('mirror-without-pair', filterSymbol(unpairedTokens, '*'))
   );
 }
 
@@ -27,11 +27,13 @@ export function findUnsupportedTerms(terms: readonly Term[]): SiteswapError | nu
     .flatMap((pair) => pair.slots.flat())
     .filter(({ value }) => value % 2 === 1);
   return (
-    reportFeature('mixed-rhythm', unpairedTerms) ?? reportFeature('odd-value-in-pair', oddThrows)
+    createFeatureError('mixed-rhythm', unpairedTerms) ??
+    createFeatureError('odd-value-in-pair', oddThrows)
   );
 }
 
-function reportFeature(
+/** Returns `null` when `occurrences` is empty. */
+function createFeatureError(
   feature: UnsupportedFeature,
   occurrences: readonly { range: TextRange }[],
 ): SiteswapError | null {

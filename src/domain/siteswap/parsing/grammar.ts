@@ -6,7 +6,7 @@ import {
   type SyntaxCause,
   type TextRange,
 } from './errors';
-import { NOTATION_LIMITS } from './limits';
+import { NOTATION_LIMITS } from '../limits';
 import {
   isSymbol,
   type RepeatToken,
@@ -89,8 +89,9 @@ function readToken(scopes: Scope[], token: Token, nextToken?: Token): SiteswapEr
 
 function readThrow(scope: Scope, token: ThrowToken): SiteswapError | null {
   const { value, modifiers, range } = token;
-  if (value !== 2 && modifiers.includes('t'))
+  if (value !== 2 && modifiers.includes('t')) {
     return createSyntaxError('misplaced-thrown-two', range);
+  }
   if (value === 0 && modifiers.includes('x')) return createSyntaxError('misplaced-crossing', range);
   appendOperand(scope, [{ slots: [[token]], range }]);
   return null;
@@ -112,15 +113,17 @@ function readRepeat(scope: Scope, token: RepeatToken, nextToken?: Token): Sitesw
 
 function readComma(scope: Scope, token: SymbolToken): SiteswapError | null {
   if (isMultiplexScope(scope)) return createSyntaxError('malformed-multiplex', token.range);
-  if (scope.hasComma || scope.terms.length !== 1)
+  if (scope.hasComma || scope.terms.length !== 1) {
     return createSyntaxError('malformed-pair', token.range);
+  }
   scope.hasComma = true;
   return null;
 }
 
 function openScope(scopes: Scope[], opener: SymbolToken): SiteswapError | null {
-  if (scopes.length > NOTATION_LIMITS.nestingDepth)
+  if (scopes.length > NOTATION_LIMITS.nestingDepth) {
     return createLimitError('nestingDepth', opener.range);
+  }
   if (isMultiplexScope(getInnermostScope(scopes))) {
     return createSyntaxError('malformed-multiplex', opener.range);
   }
@@ -149,15 +152,17 @@ function closeScope(scopes: Scope[], closer: SymbolToken, nextToken?: Token): Si
 }
 
 function appendMultiplex(scope: Scope, members: Term[], range: TextRange): SiteswapError | null {
-  if (members.length > NOTATION_LIMITS.multiplexSize)
+  if (members.length > NOTATION_LIMITS.multiplexSize) {
     return createLimitError('multiplexSize', range);
+  }
   appendOperand(scope, [{ slots: [members.flatMap((member) => member.slots[0])], range }]);
   return null;
 }
 
 function appendPair(scope: Scope, members: Term[], range: TextRange): SiteswapError | null {
-  if (members.length !== 2 || members.some(isPair))
+  if (members.length !== 2 || members.some(isPair)) {
     return createSyntaxError('malformed-pair', range);
+  }
   appendOperand(scope, [{ slots: members.map((member) => member.slots[0]), range }]);
   return null;
 }

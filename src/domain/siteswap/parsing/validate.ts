@@ -1,9 +1,9 @@
 import { createLimitError, type SiteswapError } from './errors';
-import { formatThrow } from './format';
-import { MAX_THROW_VALUE, NOTATION_LIMITS } from './limits';
-import { getSlotOffset, getSlotsPerToken } from './slots';
+import { formatThrow } from '../format';
+import { MAX_THROW_VALUE, NOTATION_LIMITS } from '../limits';
+import { getSlotOffset, getSlotsPerToken } from '../slots';
 import type { ThrowToken } from './tokenize';
-import type { Rhythm, Throw } from './types';
+import type { Rhythm, Throw } from '../types';
 
 /** A `SlotSequence` as typed, in which a 0 is a token like any other value. */
 export interface TypedSequence {
@@ -11,7 +11,7 @@ export interface TypedSequence {
   readonly slots: readonly (readonly ThrowToken[])[];
 }
 
-/** Returns the first rule of juggling that `sequence` breaks, or `null` when it is valid. */
+/** Returns the first error of `sequence`, or `null` when it is valid. */
 export function validateSequence(sequence: TypedSequence): SiteswapError | null {
   const tokens = sequence.slots.flat();
   const highTokens = tokens.filter(({ value }) => value > MAX_THROW_VALUE);

@@ -20,7 +20,7 @@ test.each([
   ['period', '(4,4)^65*'],
   ['objectCount', '[88]'],
   ['multiplexSize', '[111111]'],
-])('the %s limit refuses case %#', (limitName, text) => {
+])('the %s limit rejects case %#', (limitName, text) => {
   expect(parseSiteswap(text).error).toMatchObject({ code: 'too-large', limitName });
 });
 
