@@ -15,6 +15,10 @@ import { decodePatternLink } from './decode';
 import { formatShareMessage } from './message';
 
 const LINK = 'jugglingpatterns://pattern?v=1&notation=531';
+const MESSAGE_SUFFIXES = [
+  ...['.', '!!', '?', ', try it', ').', ']', '>', '"', '”', '*', '_', '。好', '🤹'],
+  ...[';-)', ':D', '.Enjoy', '/', '-', '||', '|label>', ',3 balls'],
+];
 
 function createPattern(notation, name = notation, changes = {}) {
   return {
@@ -56,7 +60,7 @@ const patternArbitrary = siteswapArbitrary.chain((siteswap) =>
 );
 
 describe('encoding', () => {
-  test('leaves out defaults', () => {
+  test('omits defaults', () => {
     expect(encodePatternLink(createPattern('531'))).toBe(LINK);
   });
 
@@ -90,26 +94,12 @@ describe('round trip', () => {
   });
 
   test('holds for a message followed by punctuation', () => {
-    const suffixArbitrary = fc.constantFrom(
-      '.',
-      '!!',
-      '?',
-      ', try it',
-      ').',
-      ']',
-      '>',
-      '"',
-      '”',
-      '*',
-      '_',
-      '。好',
-      '🤹',
-    );
+    const suffixArbitrary = fc.constantFrom(...MESSAGE_SUFFIXES);
     fc.assert(
       fc.property(patternArbitrary, suffixArbitrary, (pattern, suffix) => {
         expect(decodePatternLink(formatShareMessage(pattern) + suffix).pattern).toEqual(pattern);
       }),
-      { seed: 2, numRuns: 200 },
+      { seed: 2, numRuns: 300 },
     );
   });
 
@@ -129,10 +119,19 @@ describe('decoding', () => {
     ['unknown parameters', `${LINK}&utm_source=chat&__proto__=1`],
     ['a capitalized scheme', 'Jugglingpatterns://pattern?v=1&notation=531'],
     ['extra slashes', 'jugglingpatterns:///pattern/?v=1&notation=531'],
+    ['commas between throws', 'jugglingpatterns://pattern?v=1&notation=5,3,1'],
     ['a fragment', `${LINK}#top`],
     ['Markdown', `[Tower](${LINK})`],
   ])('ignores %s', (_, text) => {
     expect(decodePatternLink(text).pattern).toEqual(createPattern('531'));
+  });
+
+  test.each(MESSAGE_SUFFIXES)('ignores "%s" after the notation', (suffix) => {
+    expect(decodePatternLink(LINK + suffix).pattern.notation).toBe('531');
+  });
+
+  test.each(MESSAGE_SUFFIXES)('ignores "%s" after the name', (suffix) => {
+    expect(decodePatternLink(`${LINK}&name=Tower${suffix}`).pattern.name).toBe('Tower');
   });
 
   test('keeps the brackets of an unescaped notation', () => {
@@ -170,7 +169,7 @@ describe('decoding', () => {
     expect(decodePatternLink(text).error.code).toBe(expectedCode);
   });
 
-  test('a damaged link gives an error or a valid pattern', () => {
+  test('a corrupted link gives an error or a valid pattern', () => {
     fc.assert(
       fc.property(
         patternArbitrary,

@@ -52,8 +52,9 @@ export function decodeAppLink(body: string): LinkResult {
   }
 
   const result = parseSiteswap(parameters.get('notation') ?? '');
-  if (!result.ok)
+  if (!result.ok) {
     return { ok: false, error: { code: 'invalid-notation', siteswapError: result.error } };
+  }
 
   const name = parameters.get('name') ?? '';
   const settings = decodeSettings(parameters, result.siteswap);

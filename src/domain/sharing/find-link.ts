@@ -10,13 +10,24 @@ const JUGGLING_LAB_LINK_START = /jugglinglab\.org\/anim\/?\?/i;
 /** Whitespace, quotes, and the punctuation of scripts that put no space after it. */
 const LINK_TERMINATOR = /[\s"«»\u2010-\u2027\u3001-\u301f\uff01-\uff0f\uff1a-\uff1f]/;
 
+/**
+ * Punctuation that `encodePatternLink` never writes. It excludes a decimal point, a dash between
+ * colors, and the commas of an unescaped `(4,2x)` or `5,3,1`.
+ */
+const APP_VALUE_TERMINATOR = /[|;:!?\\/]|\.(?!\d)|-(?!\w)|(?<!(?:^|,)\w),(?![\w%[\]]*(?:\)|%29))/;
+
+/** One throw, multiplex or pair. */
+const TERM = /[\da-f]|\[[\da-f]+\]|\([\w[\]]+, ?[\w[\]]+\)\*?/.source;
+/** Matches `5 3 1`, but not `531 3`, whose last digit belongs to the message. */
+const SPACED_NOTATION = new RegExp(`(?:^|=)(?:${TERM})(?: (?:${TERM}))*$`);
+
 /** Sentence punctuation, chat formatting, invisible marks, symbols and emoji. */
 const TRAILING_CHARACTER = /[\s.,;:!?'_~`\u060c\u061f\u0964\u200b-\u2bff\ud800-\udfff\ufe0f]/;
 
 const OPENING_BRACKETS = '([{<';
 const CLOSING_BRACKETS = ')]}>';
 
-/** True when `text` holds something that starts like a pattern link, readable or not. */
+/** True when `text` contains the prefix of a pattern link, even if the link is invalid. */
 export function containsPatternLink(text: string): boolean {
   return APP_LINK_START.test(text) || JUGGLING_LAB_LINK_START.test(text);
 }
@@ -25,7 +36,7 @@ export function containsPatternLink(text: string): boolean {
 export function findLink(text: string): FoundLink | null {
   const appRemainder = sliceAfterLastMatch(text, APP_LINK_START);
   if (appRemainder !== null) {
-    return { source: 'app', body: trimLinkEnd(appRemainder.split(LINK_TERMINATOR, 1)[0], [')']) };
+    return { source: 'app', body: trimLinkEnd(sliceAppLinkBody(appRemainder), [')']) };
   }
   const labRemainder = sliceAfterLastMatch(text, JUGGLING_LAB_LINK_START);
   if (labRemainder === null) return null;
@@ -40,17 +51,23 @@ function sliceAfterLastMatch(text: string, pattern: RegExp): string | null {
   return lastMatch ? text.slice(lastMatch.index + lastMatch[0].length) : null;
 }
 
-/** These links are often written by hand, with unescaped spaces in the title or the pattern. */
+/** Only the last value can run into the text of the message. */
+function sliceAppLinkBody(remainder: string): string {
+  const [body] = remainder.split(LINK_TERMINATOR, 1);
+  const valueIndex = body.lastIndexOf('=') + 1;
+  const [lastValue] = body.slice(valueIndex).split(APP_VALUE_TERMINATOR, 1);
+  return body.slice(0, valueIndex) + lastValue;
+}
+
+/** Juggling Lab links are often typed, with unescaped spaces in the title or the pattern. */
 function sliceJugglingLabQuery(remainder: string): string {
   const [line] = remainder.split('\n', 1);
   const [head] = line.split(LINK_TERMINATOR, 1);
   const tail = line.slice(head.length);
   const endsInTitle = /^title=/i.test(head.slice(head.lastIndexOf(';') + 1));
   const hasMoreParameters = /; *\w+ *=/.test(head.slice(-1) + tail);
-  const hasMoreNotation = /^[\d\s,x()[\]*]+$/.test(tail);
-  return tail.startsWith(' ') && (endsInTitle || hasMoreParameters || hasMoreNotation)
-    ? line
-    : head;
+  const hasSpaces = endsInTitle || hasMoreParameters || SPACED_NOTATION.test(line.trimEnd());
+  return hasSpaces && tail.startsWith(' ') ? line : head;
 }
 
 /**
@@ -70,8 +87,8 @@ function trimLinkEnd(link: string, pairEndings: readonly string[]): string {
       if (surplusCounts[bracketIndex] <= 0) break;
       surplusCounts[bracketIndex]--;
     } else if (character === '*') {
-      if (surplusCounts[0] <= 0 && pairEndings.some((ending) => link.endsWith(ending, end - 1)))
-        break;
+      const followsPair = pairEndings.some((ending) => link.endsWith(ending, end - 1));
+      if (followsPair && surplusCounts[CLOSING_BRACKETS.indexOf(')')] <= 0) break;
     } else if (!TRAILING_CHARACTER.test(character)) {
       break;
     }

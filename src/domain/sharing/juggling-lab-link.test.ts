@@ -15,6 +15,12 @@ test.each([
   ['pattern=42T3', '42T3'],
   ['pattern=b1', 'b1'],
   ['5 3 1', '531'],
+  ['pattern=[54] [22] 2', '[54][22]2'],
+  ['(4, 2x)*', '(4,2x)*'],
+  ['531 3', '531'],
+  ['3 (3)', '3'],
+  ['531&fbclid=abc', '531'],
+  ['pattern=531&fbclid=abc', '531'],
   ['531, which I like', '531'],
   ['(4,4)).', '(4,4)'],
 ])('the query %s is the pattern %s', (query, expectedNotation) => {
@@ -31,6 +37,7 @@ test.each([
   ['pattern=3;title=2+1%20flash', '2+1 flash'],
   ['pattern=3;title=100%2525', '100%25'],
   ['pattern=3;title=Mills Mess', 'Mills Mess'],
+  ['pattern=3;title=R&B', 'R&B'],
   ['title=Mills Mess;pattern=3', 'Mills Mess'],
   [`pattern=3;title=${'a'.repeat(50)}`, 'a'.repeat(40)],
 ])('the name of %s is %s', (query, expectedName) => {
@@ -41,6 +48,7 @@ test.each([
   ['bps=2.5;dwell=0.5;prop=Ring', { bpm: 150, dwellRatio: 0.5, objectType: 'ring' }],
   ['bps=9;dwell=1.3', { bpm: 240, dwellRatio: 0.8 }],
   ['bps=0.1;dwell=0', { bpm: 60, dwellRatio: 0.2 }],
+  ['prop=ring&utm_source=news', { objectType: 'ring' }],
   ['prop=image', { objectType: 'ball' }],
 ])('%s gives the settings %j', (parameters, expectedSettings) => {
   expect(decodeQuery(`pattern=3;${parameters}`).pattern.settings).toMatchObject(expectedSettings);

@@ -12,10 +12,12 @@ import type { DeclinedFeature, LinkResult, OmittedKey } from './types';
 
 const OMITTED_KEYS: readonly OmittedKey[] = ['hands', 'body'];
 const SECONDS_PER_MINUTE = 60;
+/** Sites and newsletters append tracking parameters such as `&fbclid=`. */
+const APPENDED_PARAMETER_SEPARATOR = /&(?=\w+=)/g;
 
 /** `query` is what follows the `?`: bare notation, or `key=value` parameters between semicolons. */
 export function decodeJugglingLabLink(query: string): LinkResult {
-  const decodedQuery = decodeText(query);
+  const decodedQuery = decodeText(query.replace(APPENDED_PARAMETER_SEPARATOR, ';'));
   if (decodedQuery === null) return { ok: false, error: { code: 'malformed' } };
   const parameters = splitParameters(decodedQuery);
 
@@ -23,8 +25,9 @@ export function decodeJugglingLabLink(query: string): LinkResult {
   if (feature) return { ok: false, error: { code: 'declined', feature } };
 
   const result = parseSiteswap(parameters.get('pattern') ?? '');
-  if (!result.ok)
+  if (!result.ok) {
     return { ok: false, error: { code: 'invalid-notation', siteswapError: result.error } };
+  }
 
   const settings = convertSettings(parameters, result.siteswap);
   if (!settings) return { ok: false, error: { code: 'invalid-parameter' } };

@@ -11,7 +11,7 @@ export function encodeText(text: string): string {
   );
 }
 
-/** Returns `null` for a damaged escape, which `URLSearchParams` would accept. */
+/** Returns `null` for a malformed escape, which `URLSearchParams` would accept. */
 export function decodeText(text: string): string | null {
   try {
     return decodeURIComponent(text);
