@@ -11,7 +11,7 @@ interface TouchableProps extends Omit<PressableProps, 'style'> {
   /** Read by screen readers. */
   label: string;
   /** `'scale'` suits buttons; `'opacity'` suits rows, whose edges must stay aligned. */
-  pressEffect?: 'scale' | 'opacity';
+  pressEffect?: keyof typeof pressedStyles;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -35,4 +35,5 @@ export function Touchable({
 const pressedStyles = StyleSheet.create({
   scale: { opacity: 0.8, transform: [{ scale: 0.97 }] },
   opacity: { opacity: 0.6 },
+  none: {},
 });
