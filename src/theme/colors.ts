@@ -25,11 +25,11 @@ const DARK_COLORS = {
   infoAction: '#2F66C8',
   favorite: '#FF5D5D',
   thumb: '#FFFFFF',
-};
+} as const;
 
 export type ColorName = keyof typeof DARK_COLORS;
 
-export type Colors = Readonly<Record<ColorName, string>>;
+export type Colors = Readonly<Record<ColorName, `#${string}`>>;
 
 const LIGHT_COLORS: Colors = {
   ...DARK_COLORS,
@@ -61,4 +61,4 @@ export const STAGE_COLORS = {
   /** Background of a control that is drawn over the scene. */
   control: '#34304FCC',
   scrim: '#05040D',
-};
+} as const;
