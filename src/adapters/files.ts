@@ -25,11 +25,10 @@ export function createFiles(): Files {
       deleteIgnoringErrors(new Directory(Paths.cache, TEMPORARY_DIRECTORY_NAME));
     },
     async pickDocument() {
-      // A copy to the cache would read the whole file before the caller can check its size.
+      // Android would copy the whole file before the caller can check its size. iOS always copies
+      // it, to a directory that the system purges.
       const result = await getDocumentAsync({ copyToCacheDirectory: false });
-      if (result.canceled) {
-        return null;
-      }
+      if (result.canceled) return null;
       const file = new File(result.assets[0].uri);
       return { sizeBytes: file.size, readText: () => file.text() };
     },

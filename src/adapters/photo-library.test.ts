@@ -1,4 +1,5 @@
 import { Asset, PermissionStatus, requestPermissionsAsync } from 'expo-media-library';
+import { Platform } from 'react-native';
 
 import { createPhotoLibrary } from './photo-library';
 
@@ -19,7 +20,12 @@ function stubPermission(status: PermissionStatus, canAskAgain = true) {
   });
 }
 
+function stubPlatformVersion(version: number) {
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(version);
+}
+
 beforeEach(() => {
+  stubPlatformVersion(29);
   jest.mocked(Asset.create).mockReset();
   stubPermission(PermissionStatus.GRANTED);
 });
@@ -40,6 +46,14 @@ test.each([true, false])('saves nothing when denied with canAskAgain %s', async 
 
   await expect(createPhotoLibrary().saveImage(FILE_URI)).resolves.toBe('denied');
   expect(Asset.create).not.toHaveBeenCalled();
+});
+
+test('needs no permission from Android API level 30, unlike iOS', async () => {
+  stubPlatformVersion(30);
+  stubPermission(PermissionStatus.DENIED);
+
+  const expectedResult = Platform.select({ android: 'saved', ios: 'denied' });
+  await expect(createPhotoLibrary().saveImage(FILE_URI)).resolves.toBe(expectedResult);
 });
 
 test('rejects when the permission request fails', async () => {

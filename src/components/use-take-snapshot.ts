@@ -1,16 +1,15 @@
 import { router } from 'expo-router';
-import { type RefObject, useCallback, useRef } from 'react';
-import type { View } from 'react-native';
+import { useRef } from 'react';
 
 import { useServices } from '@/services/services-context';
 import { createSnapshotFileName, type Snapshot } from '@/state/snapshot-store';
 import { useStores } from '@/state/stores-context';
 
 /**
- * Returns a function that opens Snapshot Preview with the result of `captureImage`, taking over its
- * file. The function never rejects.
+ * Returns a function that opens Snapshot Preview with the result of `captureImage` and takes
+ * ownership of its file. The function never rejects.
  */
-export function useSnapshotCapture(
+export function useTakeSnapshot(
   captureImage: () => Promise<Snapshot>,
   notation: string,
 ): () => Promise<void> {
@@ -18,7 +17,7 @@ export function useSnapshotCapture(
   const { snapshots, toasts } = useStores();
   const isCapturingRef = useRef(false);
 
-  return useCallback(async () => {
+  return async function takeSnapshot() {
     if (isCapturingRef.current) return;
     isCapturingRef.current = true;
     try {
@@ -32,21 +31,5 @@ export function useSnapshotCapture(
     } finally {
       isCapturingRef.current = false;
     }
-  }, [captureImage, files, notation, snapshots, toasts]);
-}
-
-/** `useSnapshotCapture` for a view. */
-export function useTakeSnapshot(
-  viewRef: RefObject<View | null>,
-  notation: string,
-): () => Promise<void> {
-  const { viewCapture } = useServices();
-  const captureImage = useCallback(
-    async (): Promise<Snapshot> => ({
-      fileUri: await viewCapture.captureView(viewRef),
-      format: 'png',
-    }),
-    [viewCapture, viewRef],
-  );
-  return useSnapshotCapture(captureImage, notation);
+  };
 }

@@ -10,6 +10,8 @@ export interface SceneRecording extends Pick<StageRenderer, 'readFramePixels'> {
 export interface SharedScene {
   /** Playback speed, which a GIF keeps. */
   readonly speed: number;
+  /** The displayed object colors, which differ from the settings when coloring by orbit. */
+  readonly colors: readonly string[];
   takeSnapshot(): void;
   /** `colors` replaces the object colors until the recording stops. */
   startRecording(colors: readonly string[]): SceneRecording;

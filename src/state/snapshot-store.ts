@@ -16,8 +16,10 @@ export interface Snapshot {
  * then name any file to share or delete.
  */
 export interface SnapshotStore extends ReadonlyStore<{ snapshot: Snapshot | null }> {
-  /** Takes over the temporary file of `snapshot`, and deletes that of the previous one. */
+  /** Takes ownership of the temporary file of `snapshot`, and deletes the previous snapshot's. */
   replaceSnapshot(snapshot: Snapshot | null): void;
+  /** Postpones the deletion of `fileUri` until the next launch. */
+  retainFile(fileUri: string): void;
 }
 
 /** Returns a name that is valid in every file system and URI, such as `juggling-4-2x.gif`. */
@@ -29,13 +31,17 @@ export function createSnapshotFileName(notation: string, format: Snapshot['forma
 /** Also deletes the temporary files of earlier launches. */
 export function createSnapshotStore(files: Files): SnapshotStore {
   const store = createStore<{ snapshot: Snapshot | null }>(() => ({ snapshot: null }));
+  const retainedUris = new Set<string>();
   files.clearTemporaryFiles();
   return {
     ...store,
     replaceSnapshot(snapshot) {
-      const previousSnapshot = store.getState().snapshot;
+      const previousUri = store.getState().snapshot?.fileUri;
       store.setState({ snapshot });
-      if (previousSnapshot) files.deleteTemporaryFile(previousSnapshot.fileUri);
+      if (previousUri && !retainedUris.has(previousUri)) files.deleteTemporaryFile(previousUri);
+    },
+    retainFile(fileUri) {
+      retainedUris.add(fileUri);
     },
   };
 }

@@ -2,8 +2,20 @@ import { captureScreenshot, expect, openApp, test } from '../browser/fixture';
 import { waitForSheetButton } from '../browser/gestures';
 import { buildFavorite } from '../build-favorite';
 
+const GIF_TIMEOUT_MS = 90_000;
+
 async function pressButton(page, name) {
   await page.getByRole('button', { name, exact: true }).click();
+}
+
+/** For the browser's own services, which have no `isFailing`. */
+async function stubRejection(page, serviceName, methodName) {
+  await page.evaluate(
+    ([service, method]) => {
+      globalThis.devServices[service][method] = () => Promise.reject(new Error(`${method} failed`));
+    },
+    [serviceName, methodName],
+  );
 }
 
 async function openShareSheet(page, favorite) {
@@ -44,6 +56,19 @@ test('snapshot', { tag: ['@tablet', '@landscape'] }, async ({ page }) => {
   );
   await pressButton(page, 'Save to Photos');
   await captureScreenshot(page, 'share-snapshot-denied');
+
+  await pressButton(page, 'Share');
+  await captureScreenshot(page, 'share-snapshot-shared');
+
+  await stubRejection(page, 'systemShare', 'shareFile');
+  await pressButton(page, 'Share');
+  await captureScreenshot(page, 'share-snapshot-share-failed');
+
+  await page.evaluate(() =>
+    Object.assign(globalThis.devServices.photoLibrary, { permission: 'granted', isFailing: false }),
+  );
+  await pressButton(page, 'Save to Photos');
+  await captureScreenshot(page, 'share-snapshot-saved');
 });
 
 test('GIF', async ({ page }) => {
@@ -56,12 +81,23 @@ test('GIF', async ({ page }) => {
   await expect(page.getByText(/^\d\d%$/)).toBeVisible();
   await captureScreenshot(page, 'share-gif-progress');
 
-  await expect(page.getByRole('heading', { name: 'Looping GIF' })).toBeVisible({ timeout: 90_000 });
+  await expect(page.getByRole('heading', { name: 'Looping GIF' })).toBeVisible({
+    timeout: GIF_TIMEOUT_MS,
+  });
   await captureScreenshot(page, 'share-gif');
 
   const pendingDownload = page.waitForEvent('download');
   await pressButton(page, 'Share');
   await (await pendingDownload).saveAs('screenshots/loop.gif');
+});
+
+test('failed export', async ({ page }) => {
+  await openShareSheet(page, buildFavorite('Pass', { notation: '1', settings: { bpm: 240 } }));
+  await stubRejection(page, 'files', 'writeTemporaryFile');
+
+  await pressButton(page, 'Make GIF');
+  await expect(page.getByText('Could not make the GIF')).toBeVisible({ timeout: GIF_TIMEOUT_MS });
+  await captureScreenshot(page, 'share-gif-failed');
 });
 
 test('long pattern', async ({ page }) => {

@@ -63,7 +63,7 @@ function listBlockMeans(pixels: Uint8Array) {
   return means;
 }
 
-test('loops for ever', () => {
+test('loops indefinitely', () => {
   expect(reader.loopCount()).toBe(0);
 });
 

@@ -38,7 +38,7 @@ function* buildPalette(source: GifSource): Generator<number, Palette> {
 }
 
 /**
- * Encodes a GIF that loops for ever. It yields the progress, from 0 to 1, between steps, so that
+ * Encodes a GIF that loops indefinitely. It yields the progress, from 0 to 1, between steps, so that
  * the caller can stay responsive or cancel.
  */
 export function* encodeGif(source: GifSource): Generator<number, Uint8Array> {

@@ -8,7 +8,7 @@ import { renderGif } from './render-gif';
 const CASCADE = buildFavorite('Cascade', { notation: '3', settings: { bpm: 240 } });
 const OPAQUE_BLACK = 0xff000000;
 
-function createScene(speed = 1) {
+function createScene({ speed = 1, colors = CASCADE.settings.colors } = {}) {
   const recording = {
     readFramePixels: jest.fn(
       (_beat, { width, height }) =>
@@ -16,11 +16,17 @@ function createScene(speed = 1) {
     ),
     stop: jest.fn(),
   };
-  return { speed, recording, startRecording: jest.fn((_colors) => recording) };
+  return { speed, colors, recording, startRecording: jest.fn((_colors) => recording) };
+}
+
+function getRecordedColors(pattern, displayedColors = pattern.settings.colors) {
+  const scene = createScene({ colors: displayedColors });
+  renderGif(pattern, scene).next();
+  return scene.startRecording.mock.lastCall[0];
 }
 
 describe('a complete export at double speed', () => {
-  const scene = createScene(2);
+  const scene = createScene({ speed: 2 });
   let reader;
 
   beforeAll(() => {
@@ -55,21 +61,24 @@ describe('a complete export at double speed', () => {
   });
 });
 
-test('keeps the chosen colors when their cycle is short', () => {
-  const scene = createScene();
+test('records the displayed colors, not those of the settings', () => {
+  const displayedColors = ['#5B9DFF', '#5B9DFF', '#5B9DFF'];
 
-  renderGif(CASCADE, scene).next();
-
-  expect(scene.startRecording).toHaveBeenCalledWith(CASCADE.settings.colors);
+  expect(getRecordedColors(CASCADE, displayedColors)).toEqual(displayedColors);
 });
 
-test('colors by orbit when the color cycle is long', () => {
-  const scene = createScene();
-
+test('keeps the colors when their cycle is within 64 beats', () => {
   // Five objects in one orbit return to their hands after 50 beats.
-  renderGif(buildFavorite('Long', { notation: '66661' }), scene).next();
+  const pattern = buildFavorite('66661', { notation: '66661' });
 
-  expect(new Set(scene.startRecording.mock.lastCall[0]).size).toBe(1);
+  expect(getRecordedColors(pattern)).toEqual(pattern.settings.colors);
+});
+
+test('colors by orbit when the color cycle exceeds 64 beats', () => {
+  // Seven objects in one orbit return to their hands after 98 beats.
+  const pattern = buildFavorite('8888881', { notation: '8888881' });
+
+  expect(new Set(getRecordedColors(pattern)).size).toBe(1);
 });
 
 test('refuses a loop of more than 64 beats without recording', () => {

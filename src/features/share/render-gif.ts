@@ -1,3 +1,5 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
 import type { FavoriteDraft } from '@/domain/favorites';
 import { computeGifTiming, encodeGif, MAX_GIF_BEAT_COUNT } from '@/domain/gif';
 import { findClosedLoop } from '@/domain/simulation';
@@ -6,7 +8,7 @@ import { drawText } from '@/scene';
 import type { SharedScene } from '@/state/share-request';
 import { COLORS } from '@/theme/colors';
 
-const GIF_SIZE = { width: 400, height: 500 };
+export const GIF_SIZE = { width: 400, height: 500 };
 const SCENE_INSETS = { top: 60, right: 0, bottom: 0, left: 0 };
 const CAPTION_STYLE = {
   centerX: GIF_SIZE.width / 2,
@@ -16,21 +18,19 @@ const CAPTION_STYLE = {
   color: COLORS.dark.textPrimary,
 };
 
-/** When the colors take longer to return to their places, objects are colored by orbit. */
-const MAX_COLOR_CYCLE_BEAT_COUNT = 36;
-const MS_PER_MINUTE = 60_000;
-
 /**
  * Records one closed loop of `scene`, yielding the progress from 0 to 1 between steps. Returns
  * `null` when the shortest loop exceeds `MAX_GIF_BEAT_COUNT`.
  */
 export function* renderGif(
   { notation, settings }: FavoriteDraft,
-  scene: Pick<SharedScene, 'speed' | 'startRecording'>,
+  scene: Omit<SharedScene, 'takeSnapshot'>,
 ): Generator<number, Uint8Array | null> {
-  const loop = findClosedLoop(requireSiteswap(notation), settings, MAX_COLOR_CYCLE_BEAT_COUNT);
+  const displayedSettings = { ...settings, colors: [...scene.colors] };
+  const loop = findClosedLoop(requireSiteswap(notation), displayedSettings, MAX_GIF_BEAT_COUNT);
   if (loop.beatCount > MAX_GIF_BEAT_COUNT) return null;
-  const timing = computeGifTiming((loop.beatCount * MS_PER_MINUTE) / (settings.bpm * scene.speed));
+  const beatDurationMs = millisecondsInMinute / (settings.bpm * scene.speed);
+  const timing = computeGifTiming(loop.beatCount * beatDurationMs);
   const recording = scene.startRecording(loop.colors);
 
   function readFrame(frameIndex: number): Uint8Array {

@@ -14,10 +14,16 @@ import { ButtonRow } from '@/ui/button-row';
 import { useDoubleTapGuard } from '@/ui/use-double-tap-guard';
 
 interface ShareButtonsProps extends ShareRequest {
+  canMakeGif: boolean;
   onMakeGif: (scene: SharedScene) => void;
 }
 
-export function ShareButtons({ pattern, scene, onMakeGif }: ShareButtonsProps): ReactNode {
+export function ShareButtons({
+  pattern,
+  scene,
+  canMakeGif,
+  onMakeGif,
+}: ShareButtonsProps): ReactNode {
   const { systemShare } = useServices();
   const { shareSheet, toasts } = useStores();
   const isDoubleTap = useDoubleTapGuard();
@@ -44,6 +50,7 @@ export function ShareButtons({ pattern, scene, onMakeGif }: ShareButtonsProps): 
             variant="secondary"
             icon={Film}
             label="Make GIF"
+            isDisabled={!canMakeGif}
             onPress={() => onMakeGif(scene)}
           />
         </ButtonRow>
@@ -52,4 +59,4 @@ export function ShareButtons({ pattern, scene, onMakeGif }: ShareButtonsProps): 
   );
 }
 
-const styles = StyleSheet.create({ buttons: { gap: SPACING.sm } });
+const styles = StyleSheet.create({ buttons: { gap: SPACING.sm, marginTop: SPACING.sm } });

@@ -49,10 +49,10 @@ describe('opened from Favourites', () => {
 describe('opened from Animation', () => {
   const EXPORT_DURATION_MS = 100;
 
-  async function openShareSheet() {
-    // A two-beat loop keeps the export short.
+  /** The default is a two-beat loop, which keeps the export short. */
+  async function openShareSheet(notation = '1') {
     const app = await launchWithFavorites([
-      buildFavorite('Pass', { notation: '1', settings: { bpm: 240 } }),
+      buildFavorite('Pass', { notation, settings: { bpm: 240 } }),
     ]);
     await pressControl(/^Pass,/);
     await layOutScene();
@@ -113,7 +113,7 @@ describe('opened from Animation', () => {
     expect(glContexts.at(-1).frameCount).toBeGreaterThan(frameCount);
   });
 
-  test('reports a GIF that the background interrupted', async () => {
+  test('reports a failed GIF when the app enters the background', async () => {
     await openShareSheet();
     await pressControl('Make GIF');
 
@@ -121,6 +121,15 @@ describe('opened from Animation', () => {
     await advanceTime(EXPORT_DURATION_MS);
 
     expect(screen.getByText('Could not make the GIF')).toBeOnTheScreen();
+  });
+
+  test('disables Make GIF once the loop proves too long', async () => {
+    await openShareSheet(`${'3'.repeat(64)}42`);
+
+    await pressControl('Make GIF');
+
+    expect(screen.getByText('Too long for a GIF')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Make GIF' })).toBeDisabled();
   });
 
   test('reports a GIF that cannot be written', async () => {

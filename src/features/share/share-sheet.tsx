@@ -24,7 +24,7 @@ const GIF_FAILURES = {
   },
   'too-long': {
     title: 'Too long for a GIF',
-    message: 'This pattern takes too many beats to repeat.',
+    message: 'It takes too many beats to repeat. Take a snapshot or send the link.',
   },
 };
 
@@ -60,7 +60,12 @@ function ShareOptions({ pattern, scene }: ShareRequest): ReactNode {
         {gifState.status === 'running' ? (
           <Button variant="secondary" label="Cancel" onPress={cancelExport} />
         ) : (
-          <ShareButtons pattern={pattern} scene={scene} onMakeGif={startExport} />
+          <ShareButtons
+            pattern={pattern}
+            scene={scene}
+            canMakeGif={gifState.status !== 'too-long'}
+            onMakeGif={startExport}
+          />
         )}
       </View>
     </View>

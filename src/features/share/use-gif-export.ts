@@ -7,7 +7,7 @@ import type { SharedScene } from '@/state/share-request';
 import { createSnapshotFileName } from '@/state/snapshot-store';
 import { useStores } from '@/state/stores-context';
 
-export type GifExportState =
+type GifExportState =
   | { readonly status: 'idle' | 'failed' | 'too-long' }
   | { readonly status: 'running'; readonly progress: number };
 
@@ -23,12 +23,14 @@ async function runSteps(
   signal: AbortSignal,
   onProgress: (progress: number) => void,
 ): Promise<Uint8Array | null> {
-  for (;;) {
-    const step = signal.aborted ? steps.throw(new Error('GIF export aborted')) : steps.next();
-    if (step.done) return step.value;
+  let step = steps.next();
+  while (!step.done) {
     onProgress(step.value);
     await new Promise((resolve) => setTimeout(resolve, 0));
+    // Throwing inside the generator runs its `finally` block, which stops the recording.
+    step = signal.aborted ? steps.throw(new Error('GIF export aborted')) : steps.next();
   }
+  return step.value;
 }
 
 /** Exports a GIF while the share sheet is open, then shows it in Snapshot Preview. */

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 
 import { COLORS } from '@/theme/colors';
-import { RADII } from '@/theme/metrics';
+import { RADII, SPACING } from '@/theme/metrics';
 
 interface FittedImageProps {
   uri: string;
@@ -31,7 +31,7 @@ export function FittedImage({ uri, label }: FittedImageProps): ReactNode {
         role="img"
         aria-label={label}
         source={{ uri }}
-        resizeMode="contain"
+        resizeMode={aspectRatio ? 'cover' : 'contain'}
         onLoad={() => Image.getSize(uri, (width, height) => setAspectRatio(width / height))}
         style={[styles.image, size]}
       />
@@ -40,7 +40,13 @@ export function FittedImage({ uri, label }: FittedImageProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  frame: { flexGrow: 1, minHeight: 160, alignItems: 'center', justifyContent: 'center' },
+  frame: {
+    flexGrow: 1,
+    minHeight: 160,
+    marginBottom: SPACING.xs,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   image: {
     position: 'absolute',
     borderRadius: RADII.card,

@@ -23,10 +23,11 @@ export function SnapshotNotice({ status }: { status: SnapshotStatus }): ReactNod
     case 'access-denied':
       return (
         <Banner
+          tone="error"
           icon={ImageOff}
           title="Photos access is off"
           message="You can still share this picture."
-          action={{ label: 'Settings', onPress: openSettings }}
+          action={{ label: 'Turn on', onPress: openSettings }}
         />
       );
     case 'save-failed':

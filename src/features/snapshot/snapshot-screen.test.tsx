@@ -6,6 +6,7 @@ import { launchWithFavorites } from '@test/favorites-flows';
 import { advanceTime, pressControl, renderApp } from '@test/render-app';
 
 const FILE_URI = 'file:///temporary/1/juggling-4-2x.png';
+const CAPTURE_DURATION_MS = 200;
 
 async function openAnimation() {
   const app = await launchWithFavorites([buildFavorite('Box', { notation: '(4,2x)*' })]);
@@ -15,7 +16,7 @@ async function openAnimation() {
 
 async function takeSnapshot() {
   fireEvent(screen.getByRole('button', { name: 'Maximise' }), 'longPress');
-  await advanceTime(200);
+  await advanceTime(CAPTURE_DURATION_MS);
 }
 
 async function openPreview() {
@@ -23,6 +24,16 @@ async function openPreview() {
   await takeSnapshot();
   return app;
 }
+
+test('shows the notation as a caption only during the capture', async () => {
+  await openAnimation();
+
+  fireEvent(screen.getByRole('button', { name: 'Maximise' }), 'longPress');
+  expect(screen.getByTestId('snapshot-caption')).toHaveTextContent('(4,2x)*');
+
+  await advanceTime(CAPTURE_DURATION_MS);
+  expect(screen.queryByTestId('snapshot-caption', { includeHiddenElements: true })).toBeNull();
+});
 
 test('saves once on a double tap', async () => {
   const { services } = await openPreview();
@@ -63,6 +74,15 @@ test('shares the file as a PNG', async () => {
   expect(services.systemShare.sharedFiles).toEqual([{ fileUri: FILE_URI, mimeType: 'image/png' }]);
 });
 
+test('keeps a shared file for the receiving app after the preview closes', async () => {
+  const { services } = await openPreview();
+
+  await pressControl('Share');
+  await pressControl('Done');
+
+  expect(services.files.temporaryFiles.has(FILE_URI)).toBe(true);
+});
+
 test.each([
   ['Save to Photos', 'Could not save to Photos'],
   ['Share', 'Could not share this picture'],
@@ -82,7 +102,7 @@ test('saves after permission is granted in the system settings', async () => {
   services.photoLibrary.permission = 'denied';
   await pressControl('Save to Photos');
 
-  await pressControl('Settings');
+  await pressControl('Turn on');
   await pressControl('Save to Photos');
 
   expect(services.photoLibrary.savedUris).toEqual([FILE_URI]);

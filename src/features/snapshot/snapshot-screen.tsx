@@ -28,7 +28,7 @@ export function SnapshotScreen(): ReactNode {
   const { snapshots } = useStores();
   const snapshot = useStore(snapshots, (state) => state.snapshot);
 
-  // Every exit deletes the file, including the back gesture.
+  // Every exit releases the file, including the back gesture.
   useEffect(() => () => snapshots.replaceSnapshot(null), [snapshots]);
 
   if (!snapshot) return <Redirect href="/" />;

@@ -24,7 +24,7 @@ interface SnapshotActions {
 
 export function useSnapshotActions({ fileUri, format }: Snapshot): SnapshotActions {
   const { photoLibrary, systemShare } = useServices();
-  const { toasts } = useStores();
+  const { snapshots, toasts } = useStores();
   const navigation = useNavigation();
   const [status, setStatus] = useState<SnapshotStatus>('idle');
   const isBusyRef = useRef(false);
@@ -50,6 +50,8 @@ export function useSnapshotActions({ fileUri, format }: Snapshot): SnapshotActio
 
   /** The preview stays open, because the user may have cancelled the system sheet. */
   async function shareFile(): Promise<SnapshotStatus> {
+    // On Android the receiving app may read the file after the preview has closed.
+    snapshots.retainFile(fileUri);
     await systemShare.shareFile(fileUri, `image/${format}`);
     return 'shared';
   }
