@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { Favorite } from '@/domain/favorites';
 
@@ -24,4 +24,10 @@ export function listVisibleNames() {
 export async function selectMenuAction(favoriteName: string, actionLabel: string) {
   await pressControl(MENU_LABEL_PREFIX + favoriteName);
   await pressControl(actionLabel);
+}
+
+/** Types `name` in the open rename sheet and confirms it. */
+export async function enterFavoriteName(name: string) {
+  fireEvent.changeText(screen.getByLabelText('Name'), name);
+  await pressControl('Done');
 }

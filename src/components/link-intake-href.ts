@@ -1,7 +1,7 @@
 /*
  * The router percent-decodes a parameter up to four times between a link and a screen, which
- * corrupts `&`, `+`, `%` and `#`. The text therefore travels in an alphabet that percent-decoding
- * leaves alone: every code unit but a letter or digit is `_` and four hexadecimal digits.
+ * corrupts `&`, `+`, `%` and `#`. The text is therefore escaped without `%`: every code unit except
+ * a letter or digit becomes `_` and four hexadecimal digits.
  */
 
 /** Returns the route that previews the link in `text`, which may be a whole message. */

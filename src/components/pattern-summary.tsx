@@ -21,7 +21,7 @@ export function describePattern(pattern: FavoriteDraft): string {
   return getCustomName(pattern) === null ? objects : `${objects} · siteswap ${pattern.notation}`;
 }
 
-/** A still of a named pattern beside its name and description. */
+/** The thumbnail of a pattern beside its name and description. */
 export function PatternSummary({ pattern, children }: PatternSummaryProps): ReactNode {
   const name = getCustomName(pattern);
   return (

@@ -7,12 +7,7 @@ import { createStores } from './stores';
 const { settings } = buildFavorite('Tower');
 const DRAFT = { notation: '441', settings };
 
-async function loadStores(names: string[] = [], services = createFakeServices()) {
-  if (names.length > 0)
-    await seedFavorites(
-      services,
-      names.map((name) => buildFavorite(name)),
-    );
+async function loadStores(services) {
   const stores = createStores(services);
   await stores.persistence.waitUntilIdle();
   const getFavorites = () => stores.favorites.getState().value;
@@ -20,11 +15,18 @@ async function loadStores(names: string[] = [], services = createFakeServices())
   return { ...stores, services, getFavorites, getNames };
 }
 
+async function loadWithFavorites(names: string[]) {
+  const services = createFakeServices();
+  const favorites = names.map((name) => buildFavorite(name));
+  await seedFavorites(services, favorites);
+  return loadStores(services);
+}
+
 beforeEach(() => jest.useFakeTimers());
 
 describe('saveFavorite', () => {
   test('adds the favorite at the top, named after its notation', async () => {
-    const { favorites, getNames } = await loadStores(['a']);
+    const { favorites, getNames } = await loadWithFavorites(['a']);
 
     await favorites.saveFavorite(DRAFT);
 
@@ -32,7 +34,7 @@ describe('saveFavorite', () => {
   });
 
   test('saves once when called twice at the same time', async () => {
-    const { favorites, getNames } = await loadStores();
+    const { favorites, getNames } = await loadWithFavorites([]);
 
     await Promise.all([favorites.saveFavorite(DRAFT), favorites.saveFavorite(DRAFT)]);
 
@@ -40,7 +42,7 @@ describe('saveFavorite', () => {
   });
 
   test('saves the same notation again with other settings', async () => {
-    const { favorites, getNames } = await loadStores(['441']);
+    const { favorites, getNames } = await loadWithFavorites(['441']);
 
     await favorites.saveFavorite({ ...DRAFT, settings: { ...settings, objectType: 'club' } });
 
@@ -48,7 +50,7 @@ describe('saveFavorite', () => {
   });
 
   test('does not exceed the free limit through concurrent saves', async () => {
-    const { favorites, getFavorites } = await loadStores([...'abcd']);
+    const { favorites, getFavorites } = await loadWithFavorites([...'abcd']);
 
     void favorites.saveFavorite({ ...DRAFT, name: 'e' });
     void favorites.saveFavorite({ ...DRAFT, name: 'f' });
@@ -58,7 +60,7 @@ describe('saveFavorite', () => {
   });
 
   test('resolves null when the unlock sheet is dismissed', async () => {
-    const { favorites, unlock } = await loadStores([...'abcde']);
+    const { favorites, unlock } = await loadWithFavorites([...'abcde']);
 
     const pendingSave = favorites.saveFavorite(DRAFT);
     unlock.closeSheet();
@@ -67,7 +69,7 @@ describe('saveFavorite', () => {
   });
 
   test('continues after a purchase', async () => {
-    const { checkout, favorites, services, getFavorites } = await loadStores([...'abcde']);
+    const { checkout, favorites, services, getFavorites } = await loadWithFavorites([...'abcde']);
     checkout.startMonitoring();
 
     const pendingSave = favorites.saveFavorite(DRAFT);
@@ -80,7 +82,7 @@ describe('saveFavorite', () => {
 
 describe('duplicateFavorite', () => {
   test('adds the copy below the original', async () => {
-    const { favorites, getFavorites, getNames } = await loadStores(['a', 'b']);
+    const { favorites, getFavorites, getNames } = await loadWithFavorites(['a', 'b']);
 
     await favorites.duplicateFavorite(getFavorites()[0]);
 
@@ -88,7 +90,7 @@ describe('duplicateFavorite', () => {
   });
 
   test('shortens a long name to fit the suffix', async () => {
-    const { favorites, getFavorites } = await loadStores(['🤹'.repeat(40)]);
+    const { favorites, getFavorites } = await loadWithFavorites(['🤹'.repeat(40)]);
 
     const copy = await favorites.duplicateFavorite(getFavorites()[0]);
 
@@ -96,7 +98,7 @@ describe('duplicateFavorite', () => {
   });
 
   test('opens the unlock sheet at the free limit', async () => {
-    const { favorites, unlock, getFavorites } = await loadStores([...'abcde']);
+    const { favorites, unlock, getFavorites } = await loadWithFavorites([...'abcde']);
 
     void favorites.duplicateFavorite(getFavorites()[0]);
 
@@ -105,7 +107,7 @@ describe('duplicateFavorite', () => {
 });
 
 test('an empty name reverts to the notation', async () => {
-  const { favorites, getNames } = await loadStores(['Tower']);
+  const { favorites, getNames } = await loadWithFavorites(['Tower']);
 
   favorites.renameFavorite('Tower', ' ');
 
@@ -113,17 +115,17 @@ test('an empty name reverts to the notation', async () => {
 });
 
 test('changed settings survive a relaunch', async () => {
-  const { favorites, persistence, services } = await loadStores(['Tower']);
+  const { favorites, persistence, services } = await loadWithFavorites(['Tower']);
 
   favorites.updateSettings('Tower', { ...settings, bpm: 90 });
   await persistence.waitUntilIdle();
 
-  const { getFavorites } = await loadStores([], services);
+  const { getFavorites } = await loadStores(services);
   expect(getFavorites()[0].settings.bpm).toBe(90);
 });
 
-test('undoing a deletion restores the position', async () => {
-  const { favorites, getFavorites, getNames } = await loadStores([...'abc']);
+test('undoing a deletion restores the index', async () => {
+  const { favorites, getFavorites, getNames } = await loadWithFavorites([...'abc']);
 
   const undoDeletion = favorites.deleteFavorite(getFavorites()[1]);
   undoDeletion();

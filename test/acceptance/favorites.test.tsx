@@ -1,14 +1,24 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildFavorite } from '../build-favorite';
-import { launchWithFavorites, listVisibleNames, selectMenuAction } from '../favorites-flows';
+import {
+  enterFavoriteName,
+  launchWithFavorites,
+  listVisibleNames,
+  selectMenuAction,
+} from '../favorites-flows';
+import { animatePattern } from '../patterns-flows';
 import { advanceTime, pressControl, renderApp } from '../render-app';
 
 const EMPTY_HINT = 'Save a pattern from the animation or generator';
+const FIVE_NAMES = ['a', 'b', 'c', 'd', 'e'];
 
-async function animatePattern(notation: string) {
-  fireEvent.changeText(screen.getByLabelText('Siteswap'), notation);
-  await pressControl('Animate');
+async function saveSixthFavorite() {
+  const favorites = FIVE_NAMES.map((name) => buildFavorite(name));
+  const app = await launchWithFavorites(favorites, '/');
+  await animatePattern('531');
+  await pressControl('Save to Favourites');
+  return app;
 }
 
 test('acceptance 1: a fresh install shows the empty hint in Favourites', async () => {
@@ -25,8 +35,7 @@ test('acceptance 7: a saved and renamed favorite survives a relaunch', async () 
 
   await pressControl('Save to Favourites');
   await pressControl('Rename');
-  fireEvent.changeText(screen.getByLabelText('Name'), 'Tower');
-  await pressControl('Save');
+  await enterFavoriteName('Tower');
   await relaunchApp({ initialUrl: '/favorites' });
 
   expect(listVisibleNames()).toEqual(['Tower']);
@@ -42,13 +51,17 @@ test('acceptance 7: deleting the only favorite empties the list', async () => {
 });
 
 test('acceptance 8: a sixth favorite in the free tier opens the unlock sheet', async () => {
-  const favorites = [...'abcde'].map((name) => buildFavorite(name));
-  await launchWithFavorites(favorites, '/');
-  await animatePattern('531');
-
-  await pressControl('Save to Favourites');
+  await saveSixthFavorite();
 
   expect(screen.getByRole('heading', { name: 'Unlock all features' })).toBeOnTheScreen();
+});
+
+test('acceptance 8: a sixth favorite in the free tier is not stored', async () => {
+  const { relaunchApp } = await saveSixthFavorite();
+
+  await relaunchApp({ initialUrl: '/favorites' });
+
+  expect(listVisibleNames()).toEqual(FIVE_NAMES);
 });
 
 test('acceptance 9: a snapshot is kept when photo permission is denied', async () => {

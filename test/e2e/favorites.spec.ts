@@ -3,7 +3,7 @@ import { dragWithoutRelease } from '../browser/gestures';
 import { buildFavorite } from '../build-favorite';
 
 function getRows(page) {
-  return page.getByRole('button', { name: /\d (balls|clubs)$/ });
+  return page.getByRole('button', { name: /, \d (balls|clubs)( · siteswap \S+)?$/ });
 }
 
 test('a saved pattern is renamed with a swipe and survives a reload', async ({ page }) => {
@@ -25,11 +25,11 @@ test('a saved pattern is renamed with a swipe and survives a reload', async ({ p
   await expect(getRows(page)).toHaveText([/^Tower/]);
 });
 
-test('dragging the handle reorders the list', async ({ page }) => {
+test('dragging after a long press reorders the list', async ({ page }) => {
   const favorites = ['First', 'Second', 'Third'].map((name) => buildFavorite(name));
   await openApp(page, { path: '/favorites', storedRecords: { favorites } });
 
-  await dragWithoutRelease(page.getByLabel('Reorder First'), { deltaY: 180, holdMs: 300 });
+  await dragWithoutRelease(getRows(page).first(), { deltaY: 180, holdMs: 700 });
   await page.mouse.up();
 
   await expect(getRows(page)).toHaveText([/^Second/, /^Third/, /^First/]);

@@ -28,6 +28,17 @@ test('empty', async ({ page }) => {
   await captureScreenshot(page, 'favorites-empty');
 });
 
+test('failed read', async ({ page }) => {
+  await openApp(page, {
+    path: '/favorites',
+    configureServices: (services) => {
+      services.storage.failingOperation = 'read';
+    },
+  });
+  await expect(page.getByText('Favourites did not load')).toBeVisible();
+  await captureScreenshot(page, 'favorites-not-loaded');
+});
+
 test('list and its sheets', { tag: ['@tablet'] }, async ({ page }) => {
   await openApp(page, { path: '/favorites', storedRecords: { favorites: FAVORITES } });
   await expect(page.getByText('4 of 5')).toBeVisible();
@@ -41,7 +52,7 @@ test('list and its sheets', { tag: ['@tablet'] }, async ({ page }) => {
   await waitForSheetButton(page, 'Delete');
   await captureScreenshot(page, 'favorites-menu');
   await page.getByRole('button', { name: 'Rename' }).click();
-  await waitForSheetButton(page, 'Save');
+  await waitForSheetButton(page, 'Done');
   await captureScreenshot(page, 'favorites-rename');
   await page
     .getByRole('textbox', { name: 'Name' })
@@ -53,6 +64,21 @@ test('list and its sheets', { tag: ['@tablet'] }, async ({ page }) => {
   await page.getByRole('button', { name: 'Delete' }).click();
   await waitForSheetButton(page, 'Cancel');
   await captureScreenshot(page, 'favorites-delete');
+  await page.getByRole('button', { name: 'Delete favourite' }).click();
+  await captureScreenshot(page, 'favorites-deleted');
+});
+
+test('free limit and Pro', async ({ page }) => {
+  const favorites = [...FAVORITES, buildFavorite('Snake', { notation: '50505' })];
+  await openApp(page, { path: '/favorites', storedRecords: { favorites } });
+  await page.getByRole('button', { name: 'More actions for Tower' }).click();
+  await page.getByRole('button', { name: 'Duplicate' }).click();
+  await expect(page.getByRole('heading', { name: 'Unlock all features' })).toBeInViewport();
+  await captureScreenshot(page, 'favorites-limit');
+
+  await page.evaluate(() => globalThis.devServices.purchase.emitOwnership('owned'));
+  await expect(page.getByRole('button', { name: /^Tower copy/ })).toBeVisible();
+  await captureScreenshot(page, 'favorites-pro');
 });
 
 test('long list and search', async ({ page }) => {

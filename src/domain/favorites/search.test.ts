@@ -6,6 +6,7 @@ const FAVORITES = [
   buildFavorite('Tower'),
   buildFavorite('Café finale', { notation: '531', settings: { objectType: 'club' } }),
   buildFavorite('Burke’s box', { notation: '(4,2x)*' }),
+  buildFavorite('5 ball drill', { notation: '552' }),
 ];
 
 test.each([
@@ -15,8 +16,16 @@ test.each([
   ['words in any order', 'finale  café ', ['Café finale']],
   ['a notation', '531', ['Café finale']],
   ['a notation in full-width digits', '４４１', ['Tower']],
-  ['a notation with regular expression syntax', '(4,2x)*', ['Burke’s box']],
+  ['a notation with dashes', '5-3-1', ['Café finale']],
+  ['a notation with commas', '5,3,1', ['Café finale']],
+  ['a notation with a multiplication sign', '(4,2×)*', ['Burke’s box']],
+  ['part of a notation with regular expression syntax', '(4,2', ['Burke’s box']],
   ['an object type', 'clubs', ['Café finale']],
+  ['a notation and an object type', '531 clubs', ['Café finale']],
+  ['an object count, not its digit in a notation', '4 balls', ['5 ball drill']],
+  ['an object count of one type', '3 balls', ['Tower', 'Burke’s box']],
+  ['an object count and a word', '3-ball box', ['Burke’s box']],
+  ['an object count that is part of a name', '5 ball', ['5 ball drill']],
   ['nothing when one word is missing', 'tower clubs', []],
 ])('finds %s', (_, query, expectedNames) => {
   expect(searchFavorites(FAVORITES, query).map(({ name }) => name)).toEqual(expectedNames);

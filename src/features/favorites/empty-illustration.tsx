@@ -7,11 +7,11 @@ import { RADII, SPACING } from '@/theme/metrics';
 import { Icon } from '@/ui/icon';
 import { createThemedStyles } from '@/ui/theme';
 
-/** A fan of three pattern stills with a heart on the front one. */
+/** Three overlapping thumbnails with a heart on the front one. */
 export function EmptyIllustration(): ReactNode {
   const styles = useStyles();
   return (
-    <View style={styles.fan}>
+    <View style={styles.container}>
       <View style={[styles.backTile, styles.leftTile]}>
         <PatternThumbnail notation="51" size={72} />
       </View>
@@ -29,7 +29,7 @@ export function EmptyIllustration(): ReactNode {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  fan: { width: 220, height: 120, alignItems: 'center' },
+  container: { width: 220, height: 120, alignItems: 'center' },
   backTile: { position: 'absolute', top: 22 },
   leftTile: { left: 0, transform: [{ rotate: '-10deg' }] },
   rightTile: { right: 0, transform: [{ rotate: '10deg' }] },

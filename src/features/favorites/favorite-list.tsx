@@ -1,20 +1,17 @@
-import { type ComponentProps, type ReactNode, useCallback, useMemo, useRef } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { memo, type ReactNode, useCallback, useMemo, useRef } from 'react';
+import { StyleSheet } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { LinearTransition } from 'react-native-reanimated';
-import ReorderableList, { useIsActive } from 'react-native-reorderable-list';
+import ReorderableList from 'react-native-reorderable-list';
 
 import type { Favorite } from '@/domain/favorites';
-import { COLORS, STAGE_COLORS } from '@/theme/colors';
-import { RADII, SPACING } from '@/theme/metrics';
-import { CardSegment } from '@/ui/card';
+import { SPACING } from '@/theme/metrics';
 import { CONTENT_COLUMN_STYLE } from '@/ui/screen';
+import { Text } from '@/ui/text';
 
+import { FavoriteCell } from './favorite-cell';
 import { FavoriteRow, type FavoriteRowHandlers } from './favorite-row';
-
-/** Below this width, in points at 100% text size, names need the space; a long press still drags. */
-const MIN_WIDTH_FOR_DRAG_HANDLE = 350;
 
 /** The list's pan starts only on a vertical movement, which leaves horizontal ones to the rows. */
 const DRAG_THRESHOLDS: [number, number] = [-8, 8];
@@ -24,17 +21,20 @@ const CELL_ANIMATIONS = { opacity: 1 };
 
 interface FavoriteListProps extends FavoriteRowHandlers {
   favorites: readonly Favorite[];
+  /** The favorite whose deletion awaits confirmation. */
+  favoriteToDelete: Favorite | null;
   isReorderable: boolean;
   onMove: (id: string, targetIndex: number) => void;
 }
 
-export function FavoriteList({
+export const FavoriteList = memo(function FavoriteList({
   favorites,
+  favoriteToDelete,
   isReorderable,
   onMove,
   ...rowHandlers
 }: FavoriteListProps): ReactNode {
-  const { width, fontScale } = useWindowDimensions();
+  // The library's `data` prop does not accept a readonly array.
   const data = useMemo(() => [...favorites], [favorites]);
   const panGesture = useMemo(() => Gesture.Pan().activeOffsetY(DRAG_THRESHOLDS), []);
   const openSwipeableRef = useRef<SwipeableMethods | null>(null);
@@ -60,42 +60,36 @@ export function FavoriteList({
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
+      ListFooterComponent={isReorderable && data.length > 1 ? GestureHint : null}
       renderItem={({ item, index }) => (
-        <LiftableSegment isFirst={index === 0} isLast={index === lastIndex}>
+        <FavoriteCell
+          createdAt={item.createdAt}
+          isDeletionPending={item.id === favoriteToDelete?.id}
+          isFirst={index === 0}
+          isLast={index === lastIndex}
+        >
           <FavoriteRow
             favorite={item}
             canMoveUp={isReorderable && index > 0}
             canMoveDown={isReorderable && index < lastIndex}
-            hasDragHandle={width / fontScale >= MIN_WIDTH_FOR_DRAG_HANDLE}
             replaceOpenSwipeable={replaceOpenSwipeable}
             {...rowHandlers}
           />
-        </LiftableSegment>
+        </FavoriteCell>
       )}
     />
   );
-}
+});
 
-/** A part of the list's card that becomes a card of its own while it is dragged. */
-function LiftableSegment({
-  isFirst,
-  isLast,
-  children,
-}: ComponentProps<typeof CardSegment>): ReactNode {
-  const isDragged = useIsActive();
+function GestureHint(): ReactNode {
   return (
-    <View collapsable={false} style={isDragged && styles.dragged}>
-      <CardSegment isFirst={isFirst || isDragged} isLast={isLast || isDragged}>
-        {children}
-      </CardSegment>
-    </View>
+    <Text variant="caption" color="textSecondary" align="center" style={styles.hint}>
+      Hold a favourite to move it. Swipe left for more.
+    </Text>
   );
 }
 
 const styles = StyleSheet.create({
-  dragged: {
-    borderRadius: RADII.card,
-    boxShadow: `0 0 0 1.5px ${COLORS.dark.accent}, 0 8px 24px ${STAGE_COLORS.scrim}55`,
-  },
   content: { ...CONTENT_COLUMN_STYLE, paddingBottom: SPACING.xl },
+  hint: { paddingTop: SPACING.md },
 });

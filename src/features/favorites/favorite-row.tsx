@@ -1,18 +1,15 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import { memo, type ReactNode, useRef } from 'react';
-import { type AccessibilityActionEvent, Pressable, StyleSheet } from 'react-native';
+import { type AccessibilityActionEvent, StyleSheet } from 'react-native';
 import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { useReorderableDrag } from 'react-native-reorderable-list';
+import { useIsActive, useReorderableDrag } from 'react-native-reorderable-list';
 
 import { describePattern, PatternSummary } from '@/components/pattern-summary';
-import { findExceededLimit } from '@/domain/entitlement';
 import type { Favorite } from '@/domain/favorites';
 import { requireSiteswap } from '@/domain/siteswap';
-import { useIsPro } from '@/state/use-is-pro';
-import { MIN_TOUCH_SIZE, SPACING } from '@/theme/metrics';
+import { useIsLocked } from '@/state/use-is-locked';
+import { SPACING } from '@/theme/metrics';
 import { Badge } from '@/ui/badge';
-import { Icon } from '@/ui/icon';
 import { IconButton } from '@/ui/icon-button';
 import { Touchable } from '@/ui/touchable';
 
@@ -24,6 +21,8 @@ import {
 } from './favorite-actions';
 import { SwipeableRow } from './swipeable-row';
 import type { PerformAction } from './use-favorite-action';
+
+const LONG_PRESS_DELAY_MS = 300;
 
 export interface FavoriteMenu {
   readonly favorite: Favorite;
@@ -39,13 +38,12 @@ export interface FavoriteRowHandlers {
 
 interface FavoriteRowProps extends AllowedMoves, FavoriteRowHandlers {
   favorite: Favorite;
-  hasDragHandle: boolean;
   /** Closes the row that is swiped open, unless it is `swipeable`. */
   replaceOpenSwipeable: (swipeable: SwipeableMethods | null) => void;
 }
 
-function listBadgeLabels(favorite: Favorite, isPro: boolean): string[] {
-  const isLocked = findExceededLimit(requireSiteswap(favorite.notation), isPro) !== null;
+function useBadgeLabels(favorite: Favorite): string[] {
+  const isLocked = useIsLocked(requireSiteswap(favorite.notation));
   return [...(favorite.isWidgetFavorite ? ['Widget'] : []), ...(isLocked ? ['Pro'] : [])];
 }
 
@@ -53,17 +51,17 @@ export const FavoriteRow = memo(function FavoriteRow({
   favorite,
   canMoveUp,
   canMoveDown,
-  hasDragHandle,
   onOpen,
   onOpenMenu,
   onAction,
   replaceOpenSwipeable,
 }: FavoriteRowProps): ReactNode {
   const startDrag = useReorderableDrag();
+  const isDragged = useIsActive();
+  // The release that ends a swipe or closes the swiped row also fires `onPress`.
   const isSwipedRef = useRef(false);
-  const badgeLabels = listBadgeLabels(favorite, useIsPro());
+  const badgeLabels = useBadgeLabels(favorite);
   const actionNames = listActionNames(favorite, { canMoveUp, canMoveDown });
-  const isMovable = canMoveUp || canMoveDown;
 
   function handleSwipeStart(swipeable: SwipeableMethods | null): void {
     isSwipedRef.current = true;
@@ -98,14 +96,15 @@ export const FavoriteRow = memo(function FavoriteRow({
     >
       <Touchable
         label={[favorite.name, describePattern(favorite), ...badgeLabels].join(', ')}
-        pressEffect="opacity"
+        pressEffect={isDragged ? 'none' : 'opacity'}
         accessibilityActions={actionNames.map((name) => ({
           name,
           label: FAVORITE_ACTIONS[name].label,
         }))}
         onAccessibilityAction={handleAccessibilityAction}
         onPress={openFavorite}
-        onLongPress={isMovable ? startDrag : openMenu}
+        delayLongPress={LONG_PRESS_DELAY_MS}
+        onLongPress={canMoveUp || canMoveDown ? startDrag : openMenu}
         style={styles.content}
       >
         <PatternSummary pattern={favorite}>
@@ -120,30 +119,13 @@ export const FavoriteRow = memo(function FavoriteRow({
         color="textSecondary"
         label={`More actions for ${favorite.name}`}
         onPress={openMenu}
+        style={styles.menuButton}
       />
-      {hasDragHandle && isMovable && (
-        // Unlike `onPressIn`, a long press cannot fire after the release and leave the row lifted.
-        <Pressable
-          aria-hidden
-          aria-label={`Reorder ${favorite.name}`}
-          focusable={false}
-          delayLongPress={0}
-          onLongPress={startDrag}
-          style={styles.dragHandle}
-        >
-          <Icon icon={GripVertical} color="textSecondary" size={20} />
-        </Pressable>
-      )}
     </SwipeableRow>
   );
 });
 
 const styles = StyleSheet.create({
   content: { flex: 1, paddingVertical: SPACING.md, paddingLeft: SPACING.lg },
-  dragHandle: {
-    width: MIN_TOUCH_SIZE,
-    alignSelf: 'stretch',
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  menuButton: { marginRight: SPACING.sm },
 });

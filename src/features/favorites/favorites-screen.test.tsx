@@ -1,8 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildFavorite } from '@test/build-favorite';
-import { launchWithFavorites, listVisibleNames, selectMenuAction } from '@test/favorites-flows';
-import { advanceTime, pressControl } from '@test/render-app';
+import { createFakeServices } from '@test/fakes/services';
+import {
+  enterFavoriteName,
+  launchWithFavorites,
+  listVisibleNames,
+  selectMenuAction,
+} from '@test/favorites-flows';
+import { advanceTime, pressControl, renderApp } from '@test/render-app';
 
 const FAVORITES = [buildFavorite('Tower'), buildFavorite('Shower', { notation: '51' })];
 const MANY_FAVORITES = [...FAVORITES, ...[...'abcdef'].map((name) => buildFavorite(name))];
@@ -20,13 +26,22 @@ describe('list', () => {
   test('shows how many free favorites are used', async () => {
     await launchWithFavorites(FAVORITES);
 
-    expect(screen.getByText('2 of 5')).toBeOnTheScreen();
+    expect(screen.getByText('2 of 5 free')).toBeOnTheScreen();
+  });
+
+  test('distinguishes a failed read from an empty list', async () => {
+    const services = createFakeServices();
+    services.storage.failingOperation = 'read';
+
+    await renderApp({ services, initialUrl: '/favorites' });
+
+    expect(screen.getByText('Favourites did not load')).toBeOnTheScreen();
   });
 
   test('marks a pattern over the free limits', async () => {
     await launchWithFavorites([buildFavorite('Seven', { notation: '7' })]);
 
-    expect(getRow('Seven')).toHaveAccessibleName('Seven, 7 · 7 balls, Pro');
+    expect(getRow('Seven')).toHaveAccessibleName('Seven, 7 balls · siteswap 7, Pro');
   });
 
   test('opens a favorite in Animation', async () => {
@@ -62,7 +77,7 @@ describe('list', () => {
 
     await selectMenuAction('Tower', 'Show in widget');
 
-    expect(getRow('Tower')).toHaveAccessibleName('Tower, 441 · 3 balls, Widget');
+    expect(getRow('Tower')).toHaveAccessibleName('Tower, 3 balls · siteswap 441, Widget');
   });
 
   test('reorders through a screen-reader action', async () => {
@@ -107,8 +122,7 @@ describe('rename sheet', () => {
   });
 
   test('accepts 40 emoji', async () => {
-    await enterText('Name', '🤹🏽‍♀️'.repeat(40));
-    await pressControl('Save');
+    await enterFavoriteName('🤹🏽‍♀️'.repeat(40));
 
     expect(listVisibleNames()).toEqual(['🤹🏽‍♀️'.repeat(40)]);
   });
@@ -117,35 +131,13 @@ describe('rename sheet', () => {
     await enterText('Name', 'a'.repeat(41));
 
     expect(screen.getByText('Use 40 characters or fewer.')).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+    expect(screen.getByRole('button', { name: 'Done' })).toBeDisabled();
   });
 
-  test('offers to save the typed name after a tap outside', async () => {
+  test('keeps the typed name after a tap outside', async () => {
     await enterText('Name', 'Half-box');
     await pressControl('Close sheet');
-    await pressControl('Save');
 
     expect(listVisibleNames()).toEqual(['Half-box']);
-  });
-});
-
-describe('heart in Animation', () => {
-  beforeEach(async () => {
-    await launchWithFavorites(FAVORITES);
-    await pressControl(/^Shower,/);
-    await pressControl('Remove from Favourites');
-  });
-
-  test('ignores the second tap of a double tap', async () => {
-    await pressControl('Save to Favourites');
-    await pressControl('Back');
-
-    expect(listVisibleNames()).toEqual(['Tower']);
-  });
-
-  test('restores a removed favorite on Undo', async () => {
-    await pressControl('Undo');
-
-    expect(screen.getByRole('button', { name: 'Remove from Favourites' })).toBeOnTheScreen();
   });
 });

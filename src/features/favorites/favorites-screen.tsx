@@ -1,6 +1,3 @@
-import { router } from 'expo-router';
-import SearchX from 'lucide-react-native/icons/search-x';
-import Sparkles from 'lucide-react-native/icons/sparkles';
 import { type ReactNode, useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -9,22 +6,19 @@ import { useOpenPattern } from '@/components/player/use-open-pattern';
 import { type Favorite, searchFavorites } from '@/domain/favorites';
 import { useStores } from '@/state/stores-context';
 import { SPACING } from '@/theme/metrics';
-import { Button } from '@/ui/button';
-import { EmptyState } from '@/ui/empty-state';
-import { IconTile } from '@/ui/icon-tile';
 import { CONTENT_COLUMN_STYLE, Screen, ScreenScrollView } from '@/ui/screen';
 import { SectionHeader } from '@/ui/section-header';
 
 import { DeletionSheet } from './deletion-sheet';
-import { EmptyIllustration } from './empty-illustration';
-import { FavoriteCountBadge } from './favorite-count-badge';
+import { EmptyList } from './empty-list';
 import { FavoriteList } from './favorite-list';
 import { FavoriteMenuSheet } from './favorite-menu-sheet';
 import type { FavoriteMenu } from './favorite-row';
+import { FreeLimitChip } from './free-limit-chip';
 import { SearchField } from './search-field';
 import { useFavoriteAction } from './use-favorite-action';
 
-/** The first count whose rows do not fit on a typical phone. */
+/** The smallest count whose rows do not fit on a typical phone. */
 const MIN_SEARCHABLE_COUNT = 8;
 
 export function FavoritesScreen(): ReactNode {
@@ -44,8 +38,7 @@ export function FavoritesScreen(): ReactNode {
   const isFiltered = deferredQuery.trim() !== '';
 
   const openFavorite = useCallback(
-    ({ id, name, notation, settings }: Favorite) =>
-      void openPattern({ favoriteId: id, name, notation, settings }),
+    (favorite: Favorite) => void openPattern({ ...favorite, favoriteId: favorite.id }),
     [openPattern],
   );
 
@@ -55,7 +48,7 @@ export function FavoritesScreen(): ReactNode {
         <SectionHeader
           variant="largeTitle"
           title="Favourites"
-          accessory={<FavoriteCountBadge favoriteCount={allFavorites.length} />}
+          accessory={<FreeLimitChip favoriteCount={allFavorites.length} />}
         />
         {(allFavorites.length >= MIN_SEARCHABLE_COUNT || query !== '') && (
           <SearchField query={query} onChange={setQuery} />
@@ -64,6 +57,7 @@ export function FavoritesScreen(): ReactNode {
       {matches.length > 0 ? (
         <FavoriteList
           favorites={matches}
+          favoriteToDelete={favoriteToDelete}
           isReorderable={!isFiltered}
           onMove={favorites.moveFavorite}
           onOpen={openFavorite}
@@ -71,37 +65,13 @@ export function FavoritesScreen(): ReactNode {
           onAction={performAction}
         />
       ) : (
-        <ScreenScrollView>{isFiltered ? <NoMatches /> : <NoFavorites />}</ScreenScrollView>
+        <ScreenScrollView>
+          <EmptyList isFiltered={isFiltered} />
+        </ScreenScrollView>
       )}
       <FavoriteMenuSheet menu={menu} onAction={performAction} onClose={() => setMenu(null)} />
       <DeletionSheet favorite={favoriteToDelete} onClose={() => setFavoriteToDelete(null)} />
     </Screen>
-  );
-}
-
-function NoFavorites(): ReactNode {
-  return (
-    <EmptyState
-      illustration={<EmptyIllustration />}
-      title="No favourites yet"
-      message="Save a pattern from the animation or generator"
-    >
-      <Button
-        icon={Sparkles}
-        label="Find a pattern"
-        onPress={() => router.navigate('/generator')}
-      />
-    </EmptyState>
-  );
-}
-
-function NoMatches(): ReactNode {
-  return (
-    <EmptyState
-      illustration={<IconTile icon={SearchX} size={88} />}
-      title="No matches"
-      message="Try part of a name, a siteswap such as 531, or a prop such as clubs."
-    />
   );
 }
 

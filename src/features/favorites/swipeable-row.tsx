@@ -16,8 +16,8 @@ import { createThemedStyles } from '@/ui/theme';
 import type { FavoriteActionName } from './favorite-actions';
 import { SwipeActions } from './swipe-actions';
 
-/** The content stops once its thumbnail has left, so that the name stays beside the actions. */
-const MAX_CONTENT_TRAVEL = SPACING.lg + SUMMARY_THUMBNAIL_SIZE;
+/** The content moves only until its thumbnail is hidden, so the name stays beside the actions. */
+const MAX_CONTENT_OFFSET = SPACING.lg + SUMMARY_THUMBNAIL_SIZE;
 
 interface SwipeableRowProps {
   onSelect: (actionName: FavoriteActionName) => void;
@@ -36,7 +36,7 @@ export function SwipeableRow({
   const swipeableRef = useRef<SwipeableMethods>(null);
   const rowTranslation = useSharedValue(0);
   const contentStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: Math.max(0, -rowTranslation.get() - MAX_CONTENT_TRAVEL) }],
+    transform: [{ translateX: Math.max(0, -rowTranslation.get() - MAX_CONTENT_OFFSET) }],
   }));
 
   function handleSelect(actionName: FavoriteActionName): void {

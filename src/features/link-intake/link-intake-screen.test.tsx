@@ -79,16 +79,27 @@ test('closes to Patterns after a cold start', async () => {
   expect(getPathname()).toBe('/');
 });
 
-test.each([
+describe.each([
   ['damaged', 'v=1&notation=441&name=%E0%A4'],
   ['out-of-range', 'v=1&notation=441&bpm=999'],
   ['oversized', `v=1&notation=${'3'.repeat(20_000)}`],
   ['unknown-version', 'v=2&notation=441'],
-])('rejects the %s link', async (_, query) => {
-  await launchFromLink(`jugglingpatterns://pattern?${query}`);
+])('%s link', (_, query) => {
+  const link = `jugglingpatterns://pattern?${query}`;
 
-  expect(screen.getByText('This pattern could not be read')).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Add to Favourites' })).toBeNull();
+  test('is rejected', async () => {
+    await launchFromLink(link);
+
+    expect(screen.getByText('This pattern could not be read')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Add to Favourites' })).toBeNull();
+  });
+
+  test('stores no pattern', async () => {
+    const { services } = await launchFromLink(link);
+
+    // Every launch writes the result of the purchase check.
+    expect(await services.storage.getAllKeys()).toEqual(['entitlement']);
+  });
 });
 
 test('says which movements of a Juggling Lab link were left out', async () => {

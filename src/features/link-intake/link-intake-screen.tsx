@@ -45,7 +45,7 @@ function UnreadableLink({ error }: { error: LinkError }): ReactNode {
         />
       </ScreenScrollView>
       <ScreenFooter>
-        <Button variant="secondary" label="Go back" onPress={navigateBack} />
+        <Button label="Go back" onPress={navigateBack} />
       </ScreenFooter>
     </>
   );

@@ -11,20 +11,22 @@ const DECLINED_FEATURE_MESSAGES: Record<DeclinedFeature, string> = {
 
 const OMITTED_MOVEMENT_NAMES: Record<OmittedKey, string> = { hands: 'hand', body: 'body' };
 
+const RESEND_ADVICE = 'Ask the sender to share it again.';
+
 export function describeLinkError(error: LinkError): string {
   switch (error.code) {
     case 'no-link':
     case 'malformed':
-      return 'The link is damaged or incomplete. Ask the sender to share it again.';
+      return `The link is damaged or incomplete. ${RESEND_ADVICE}`;
     case 'too-large':
       return 'The text is too long to be a pattern link. Paste the link on its own.';
     case 'unknown-version':
       return 'The link comes from a newer version of the app. Update the app and open it again.';
     case 'invalid-parameter':
-      return 'Its name or one of its settings is not valid. Ask the sender to share it again.';
+      return `Its name or one of its settings is not valid. ${RESEND_ADVICE}`;
     case 'invalid-notation':
       if (error.siteswapError.code === 'empty') return describeLinkError({ code: 'malformed' });
-      return `The siteswap in the link is not valid. ${describeSiteswapError(error.siteswapError).title}.`;
+      return `Its siteswap is not valid. ${describeSiteswapError(error.siteswapError).title}. ${RESEND_ADVICE}`;
     case 'declined':
       return DECLINED_FEATURE_MESSAGES[error.feature];
   }

@@ -4,20 +4,20 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { describeObjects } from '@/domain/favorites';
 import type { SharedPattern } from '@/domain/sharing';
 import { getHandStyle } from '@/domain/simulation';
-import { formatCount } from '@/domain/text';
+import { formatCount, formatDwellRatio, formatHeightFactor, formatTempo } from '@/domain/text';
 import { SPACING } from '@/theme/metrics';
-import { Text } from '@/ui/text';
+import { Figure } from '@/ui/figure';
 
 const MAX_THREE_COLUMN_FONT_SCALE = 1.2;
 
 function describeSettings(pattern: SharedPattern): Record<string, string> {
   const { bpm, heightFactor, dwellRatio, handStyle, traceOn, traceBeats } = pattern.settings;
   return {
-    Props: describeObjects(pattern),
-    Tempo: `${bpm} bpm`,
-    Hands: getHandStyle(handStyle).label,
-    Height: `${heightFactor.toFixed(2).replace(/0$/, '')}×`,
-    Dwell: dwellRatio.toFixed(2),
+    Objects: describeObjects(pattern),
+    Tempo: formatTempo(bpm),
+    'Hand style': getHandStyle(handStyle).label,
+    'Throw height': formatHeightFactor(heightFactor),
+    Dwell: formatDwellRatio(dwellRatio),
     Trace: traceOn && traceBeats > 0 ? formatCount(traceBeats, 'beat') : 'Off',
   };
 }
@@ -28,12 +28,13 @@ export function SettingsSummary({ pattern }: { pattern: SharedPattern }): ReactN
   return (
     <View style={styles.grid}>
       {Object.entries(describeSettings(pattern)).map(([label, value]) => (
-        <View key={label} accessible style={[styles.cell, { width }]}>
-          <Text variant="caption" color="textSecondary">
-            {label}
-          </Text>
-          <Text variant="figure">{value}</Text>
-        </View>
+        <Figure
+          key={label}
+          variant="figure"
+          label={label}
+          value={value}
+          style={[styles.cell, { width }]}
+        />
       ))}
     </View>
   );

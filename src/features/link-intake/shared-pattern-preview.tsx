@@ -1,32 +1,24 @@
-import Check from 'lucide-react-native/icons/check';
-import Heart from 'lucide-react-native/icons/heart';
 import Info from 'lucide-react-native/icons/info';
 import Lock from 'lucide-react-native/icons/lock';
-import Play from 'lucide-react-native/icons/play';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 
-import { useOpenPattern } from '@/components/player/use-open-pattern';
+import { describeLimit } from '@/components/purchase/limit-text';
 import { PatternPreview } from '@/components/scene-view/pattern-preview';
-import { useFavoriteToggle } from '@/components/use-favorite-toggle';
-import { findExceededLimit, FREE_LIMITS } from '@/domain/entitlement';
-import { findEqualFavorite, findFavorite, getCustomName } from '@/domain/favorites';
+import { findExceededLimit } from '@/domain/entitlement';
+import { getCustomName } from '@/domain/favorites';
 import type { OmittedKey, SharedPattern } from '@/domain/sharing';
 import { requireSiteswap } from '@/domain/siteswap';
-import { useStores } from '@/state/stores-context';
 import { useIsPro } from '@/state/use-is-pro';
 import { SPACING } from '@/theme/metrics';
 import { Banner } from '@/ui/banner';
-import { Button } from '@/ui/button';
 import { Card, Divider } from '@/ui/card';
-import { ScreenFooter, ScreenScrollView } from '@/ui/screen';
+import { ScreenScrollView } from '@/ui/screen';
 import { Text } from '@/ui/text';
 
+import { IntakeActions } from './intake-actions';
 import { describeOmittedKeys } from './link-text';
 import { SettingsSummary } from './settings-summary';
-
-const LIMIT_MESSAGE = `The free version goes up to ${FREE_LIMITS.objectCount} objects and throws of ${FREE_LIMITS.maxThrow}.`;
 
 interface SharedPatternPreviewProps {
   pattern: SharedPattern;
@@ -38,13 +30,16 @@ export function SharedPatternPreview({
   omittedKeys,
 }: SharedPatternPreviewProps): ReactNode {
   const siteswap = useMemo(() => requireSiteswap(pattern.notation), [pattern.notation]);
-  const isLocked = findExceededLimit(siteswap, useIsPro()) !== null;
+  const exceededLimit = findExceededLimit(siteswap, useIsPro());
+  const isLocked = exceededLimit !== null;
   const customName = getCustomName(pattern);
 
   return (
     <>
       <ScreenScrollView contentContainerStyle={styles.content}>
-        {isLocked && <Banner icon={Lock} title="Needs Pro to animate" message={LIMIT_MESSAGE} />}
+        {isLocked && (
+          <Banner icon={Lock} title="Needs Pro to animate" message={describeLimit(exceededLimit)} />
+        )}
         {omittedKeys.length > 0 && (
           <Banner
             icon={Info}
@@ -63,11 +58,7 @@ export function SharedPatternPreview({
             <Text role="heading" variant="title">
               {customName ?? pattern.notation}
             </Text>
-            {customName !== null && (
-              <Text variant="notation" color="accentText">
-                {pattern.notation}
-              </Text>
-            )}
+            {customName !== null && <Text color="textSecondary">Siteswap {pattern.notation}</Text>}
           </View>
           <Divider />
           <View style={styles.section}>
@@ -75,43 +66,8 @@ export function SharedPatternPreview({
           </View>
         </Card>
       </ScreenScrollView>
-      <IntakeActions pattern={pattern} />
+      <IntakeActions pattern={pattern} isLocked={isLocked} />
     </>
-  );
-}
-
-function IntakeActions({ pattern }: { pattern: SharedPattern }): ReactNode {
-  const { favorites } = useStores();
-  const { saveFavorite } = useFavoriteToggle();
-  const openPattern = useOpenPattern();
-  // Identifies the added favorite after a rename or a change of settings.
-  const [addedId, setAddedId] = useState<string | null>(null);
-  const favorite = useStore(
-    favorites,
-    ({ value }) => findFavorite(value, addedId) ?? findEqualFavorite(value, pattern),
-  );
-
-  async function addFavorite(): Promise<void> {
-    const addedFavorite = await saveFavorite(pattern);
-    if (addedFavorite) setAddedId(addedFavorite.id);
-  }
-
-  function animatePattern(): void {
-    const { notation, name, settings } = favorite ?? pattern;
-    void openPattern({ notation, name, settings, favoriteId: favorite?.id });
-  }
-
-  return (
-    <ScreenFooter>
-      <Button icon={Play} isIconFilled label="Animate" onPress={animatePattern} />
-      <Button
-        variant="secondary"
-        icon={favorite ? Check : Heart}
-        label={favorite ? 'In your Favourites' : 'Add to Favourites'}
-        isDisabled={favorite !== undefined}
-        onPress={addFavorite}
-      />
-    </ScreenFooter>
   );
 }
 

@@ -5,8 +5,8 @@ import { useStores } from '@/state/stores-context';
 import { useIsPro } from '@/state/use-is-pro';
 import { Chip } from '@/ui/chip';
 
-/** The use of the free tier's favorites, as a button that opens the unlock sheet. */
-export function FavoriteCountBadge({ favoriteCount }: { favoriteCount: number }): ReactNode {
+/** Shows `favoriteCount` against the free limit, and opens the unlock sheet. */
+export function FreeLimitChip({ favoriteCount }: { favoriteCount: number }): ReactNode {
   const { unlock } = useStores();
   const isPro = useIsPro();
   if (isPro || favoriteCount === 0) return null;
@@ -14,7 +14,7 @@ export function FavoriteCountBadge({ favoriteCount }: { favoriteCount: number })
   // A backup or a refund can leave more favorites than the limit.
   const label = findExceededLimit({ favoriteCount }, isPro)
     ? 'Limit reached'
-    : `${favoriteCount} of ${FREE_LIMITS.favoriteCount}`;
+    : `${favoriteCount} of ${FREE_LIMITS.favoriteCount} free`;
   return (
     <Chip
       label={label}
