@@ -2,7 +2,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { emitSliderValue } from './move-slider';
-import { advanceTime, pressControl, renderApp } from './render-app';
+import { animatePattern } from './patterns-flows';
+import { advanceTime, renderApp } from './render-app';
 
 const FRAME_MS = 17;
 
@@ -48,11 +49,10 @@ export async function observeScene() {
   };
 }
 
-/** Launches the app, types `notation` on Patterns and animates it. */
-export async function openAnimation(notation, options = {}) {
+/** Launches the app, enters `text`, a notation or a trick name, on Patterns and animates it. */
+export async function openAnimation(text, options = {}) {
   const app = await renderApp(options);
-  fireEvent.changeText(screen.getByLabelText('Siteswap'), notation);
-  await pressControl('Animate');
+  await animatePattern(text);
   return { ...app, scene: await observeScene() };
 }
 

@@ -27,12 +27,6 @@ function createToneBuffer(context: AudioContext, hand: Hand): AudioBuffer {
 }
 
 function createAudioGraph(): AudioGraph {
-  // The session options apply only to a context created after them.
-  AudioManager.setAudioSessionOptions({
-    iosCategory: 'playback',
-    iosMode: 'default',
-    iosOptions: ['mixWithOthers'],
-  });
   const context = new AudioContext();
   const left = createToneBuffer(context, 'left');
   const right = createToneBuffer(context, 'right');
@@ -41,6 +35,12 @@ function createAudioGraph(): AudioGraph {
 
 /** Opens no audio stream until the first `resume`. */
 export function createAudioOutput(): AudioOutput {
+  // The native call is asynchronous, and a session activated before it completes stops other audio.
+  AudioManager.setAudioSessionOptions({
+    iosCategory: 'playback',
+    iosMode: 'default',
+    iosOptions: ['mixWithOthers'],
+  });
   let graph: AudioGraph | null = null;
   let queuedTones: QueuedTone[] = [];
   let lastTransition = Promise.resolve();

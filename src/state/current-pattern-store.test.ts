@@ -1,28 +1,38 @@
 import { createFakeServices } from '@test/fakes/services';
 
+import { getPatternName } from './current-pattern';
 import { createStores } from './stores';
+
+const WHITE = '#F1F5F9';
+const BLUE = '#5B9DFF';
 
 async function createLoadedStores() {
   const stores = createStores(createFakeServices());
   await stores.persistence.waitUntilIdle();
-  return { ...stores, getPattern: () => stores.currentPattern.getState().pattern };
+  return {
+    ...stores,
+    getPattern: () => stores.currentPattern.getState().pattern,
+    getRecents: () => stores.recents.getState().value,
+    getSavedSettings: () => stores.favorites.getState().value[0].settings,
+  };
+}
+
+async function loadPattern(request) {
+  const stores = await createLoadedStores();
+  await stores.currentPattern.loadPattern(request);
+  return stores;
+}
+
+async function saveCurrentPattern({ currentPattern, favorites, getPattern }) {
+  const { siteswap, settings } = getPattern();
+  const favorite = await favorites.saveFavorite({ notation: siteswap.notation, settings });
+  currentPattern.setFavoriteId(favorite.id);
+  return favorite;
 }
 
 async function loadFavorite() {
-  const stores = await createLoadedStores();
-  await stores.currentPattern.loadPattern({ notation: '441', name: 'Tower' });
-  const { settings } = stores.getPattern();
-  const favorite = await stores.favorites.saveFavorite({
-    notation: '441',
-    name: 'Tower',
-    settings,
-  });
-  stores.currentPattern.setFavoriteId(favorite.id);
-  return {
-    ...stores,
-    favorite,
-    getSavedSettings: () => stores.favorites.getState().value[0].settings,
-  };
+  const stores = await loadPattern({ notation: '441', name: 'Tower' });
+  return { ...stores, favorite: await saveCurrentPattern(stores) };
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -36,26 +46,30 @@ describe('loadPattern', () => {
     expect(getPattern().settings).toMatchObject({ objectType: 'club', soundOn: true, bpm: 100 });
   });
 
-  test('prefers the given settings to the preferences', async () => {
+  test('prefers the requested settings to the preferences', async () => {
     const { currentPattern, preferences, getPattern } = await createLoadedStores();
     preferences.setPreferences({ objectType: 'club' });
     await currentPattern.loadPattern({ notation: '3', settings: { objectType: 'ring' } });
     expect(getPattern().settings.objectType).toBe('ring');
   });
 
-  test('records the recent', async () => {
-    const { currentPattern, recents } = await createLoadedStores();
-    await currentPattern.loadPattern({ notation: '5 3 1' });
-    expect(recents.getState().value).toMatchObject([{ notation: '531' }]);
+  test('records the normalized notation as a recent', async () => {
+    const { getRecents } = await loadPattern({ notation: '5 3 1' });
+    expect(getRecents()).toMatchObject([{ notation: '531' }]);
+  });
+
+  test('records a typed library trick under its name', async () => {
+    const { getRecents } = await loadPattern({ notation: '3' });
+    expect(getRecents()).toMatchObject([{ name: 'Cascade' }]);
   });
 
   test.each(['7', 'b1'])('changes nothing when the free limit refuses %s', async (notation) => {
-    const { currentPattern, recents, unlock, getPattern } = await createLoadedStores();
+    const { currentPattern, unlock, getPattern, getRecents } = await createLoadedStores();
     const result = currentPattern.loadPattern({ notation });
     unlock.closeSheet();
     expect(await result).toBe(false);
     expect(getPattern()).toBeNull();
-    expect(recents.getState().value).toEqual([]);
+    expect(getRecents()).toEqual([]);
   });
 
   test('first saves the pending settings of the previous pattern', async () => {
@@ -67,7 +81,7 @@ describe('loadPattern', () => {
 });
 
 describe('changeSettings', () => {
-  test('applies at once', async () => {
+  test('updates the pattern synchronously', async () => {
     const { currentPattern, getPattern } = await loadFavorite();
     currentPattern.changeSettings({ bpm: 100 });
     expect(getPattern().settings.bpm).toBe(100);
@@ -90,21 +104,27 @@ describe('changeSettings', () => {
     ['Mills Mess', 'Windmill'],
     ['Finale', 'Finale'],
   ])('the windmill hand style turns the name %s into %s', async (name, expectedName) => {
-    const { currentPattern, getPattern } = await createLoadedStores();
-    await currentPattern.loadPattern({
-      notation: '3',
-      name,
-      settings: { handStyle: 'mills-mess' },
-    });
+    const settings = { handStyle: 'mills-mess' };
+    const { currentPattern, getPattern } = await loadPattern({ notation: '3', name, settings });
     currentPattern.changeSettings({ handStyle: 'windmill' });
-    expect(getPattern().name).toBe(expectedName);
+    expect(getPatternName(getPattern())).toBe(expectedName);
   });
 
   test('updates the recent', async () => {
-    const { currentPattern, recents } = await loadFavorite();
+    const { currentPattern, getRecents } = await loadFavorite();
     currentPattern.changeSettings({ objectType: 'ring' });
     jest.runOnlyPendingTimers();
-    expect(recents.getState().value).toMatchObject([{ settings: { objectType: 'ring' } }]);
+    expect(getRecents()).toMatchObject([{ settings: { objectType: 'ring' } }]);
+  });
+
+  test.each([100, 1000])('hand styles chosen %d ms apart leave one recent', async (intervalMs) => {
+    const { currentPattern, getRecents } = await loadPattern({ notation: '3' });
+    for (const handStyle of ['reverse', 'mills-mess', 'windmill']) {
+      currentPattern.changeSettings({ handStyle });
+      jest.advanceTimersByTime(intervalMs);
+    }
+    jest.runOnlyPendingTimers();
+    expect(getRecents()).toMatchObject([{ name: 'Windmill' }]);
   });
 });
 
@@ -122,10 +142,64 @@ describe('changeNotation', () => {
   test('returns to the favorite with its own notation', async () => {
     const { currentPattern, getPattern } = await loadFavorite();
     const originalPattern = getPattern();
+    for (const notation of ['531', '501', '441']) await currentPattern.changeNotation(notation);
+    expect(getPattern()).toStrictEqual(originalPattern);
+  });
+
+  test('keeps the settings chosen during a step on the return to the loaded notation', async () => {
+    const changes = { objectType: 'club', bpm: 120, soundOn: true };
+    const { currentPattern, getPattern } = await loadPattern({ notation: '531' });
+    await currentPattern.changeNotation('300');
+    currentPattern.changeSettings(changes);
     await currentPattern.changeNotation('531');
-    await currentPattern.changeNotation('501');
+    expect(getPattern().settings).toMatchObject(changes);
+  });
+
+  test('does not save the settings chosen during a step to the favorite', async () => {
+    const { currentPattern, favorite, getSavedSettings } = await loadFavorite();
+    await currentPattern.changeNotation('300');
+    currentPattern.changeSettings({ bpm: 60 });
     await currentPattern.changeNotation('441');
-    expect(getPattern()).toBe(originalPattern);
+    currentPattern.changeSettings({ soundOn: true });
+    jest.runOnlyPendingTimers();
+    expect(getSavedSettings()).toEqual({ ...favorite.settings, soundOn: true });
+  });
+
+  test('keeps the colors of the objects that a step omits', async () => {
+    const settings = { colors: [WHITE, WHITE, WHITE] };
+    const { currentPattern, getPattern } = await loadPattern({ notation: '531', settings });
+    await currentPattern.changeNotation('300');
+    currentPattern.changeSettings({ colors: [BLUE] });
+    await currentPattern.changeNotation('501');
+    expect(getPattern().settings.colors).toEqual([BLUE, WHITE]);
+  });
+
+  test('restores a hand style after a step that it does not fit', async () => {
+    const settings = { handStyle: 'box' };
+    const { currentPattern, getPattern } = await loadPattern({ notation: '(4,2x)*', settings });
+    const handStyles = [];
+    for (const notation of ['300', '(4,2x)*']) {
+      await currentPattern.changeNotation(notation);
+      handStyles.push(getPattern().settings.handStyle);
+    }
+    expect(handStyles).toEqual(['normal', 'box']);
+  });
+
+  test('records no recent for a step, even after a change of its settings', async () => {
+    const { currentPattern, getRecents } = await loadPattern({ notation: '531' });
+    await currentPattern.changeNotation('300');
+    currentPattern.changeSettings({ bpm: 100 });
+    jest.runOnlyPendingTimers();
+    expect(getRecents()).toMatchObject([{ notation: '531' }]);
+  });
+
+  test('a swap that was saved as a favorite receives later settings', async () => {
+    const stores = await loadPattern({ notation: '441' });
+    await stores.currentPattern.changeNotation('531');
+    await saveCurrentPattern(stores);
+    stores.currentPattern.changeSettings({ bpm: 100 });
+    jest.runOnlyPendingTimers();
+    expect(stores.getSavedSettings().bpm).toBe(100);
   });
 
   test('keeps the pattern when the free limit refuses the new one', async () => {
@@ -143,7 +217,6 @@ describe('restoreFavoriteSettings', () => {
     currentPattern.changeSettings({ bpm: 100 });
     jest.runOnlyPendingTimers();
     currentPattern.restoreFavoriteSettings(favorite.id, favorite.settings);
-    jest.runOnlyPendingTimers();
     expect(getPattern().settings).toEqual(favorite.settings);
     expect(getSavedSettings()).toEqual(favorite.settings);
   });

@@ -3,16 +3,14 @@ import { createStore } from 'zustand/vanilla';
 import { findTrick } from '@/domain/library';
 import { fitSettings, type PatternSettings } from '@/domain/simulation';
 import { requireSiteswap, type Siteswap } from '@/domain/siteswap';
+import type { Preferences } from '@/storage/preferences-format';
 
-import type { FavoritesStore } from './favorites-store';
+import { createDraft, type CurrentPattern } from './current-pattern';
 import { createInitialSettings } from './initial-settings';
 import type { PreferencesStore } from './preferences-store';
 import type { ReadonlyStore } from './readonly-store';
-import type { RecentsStore } from './recents-store';
+import { type AutosaveDependencies, createSettingsAutosave } from './settings-autosave';
 import type { UnlockStore } from './unlock-store';
-
-/** Merges the changes of one slider drag into one storage write. */
-const SAVE_DELAY_MS = 400;
 
 export interface PatternRequest {
   /** Must be a valid siteswap. */
@@ -23,107 +21,109 @@ export interface PatternRequest {
   readonly favoriteId?: string;
 }
 
-export interface CurrentPattern {
-  readonly siteswap: Siteswap;
-  readonly settings: PatternSettings;
-  readonly name?: string;
-  readonly favoriteId: string | null;
-}
-
 interface CurrentPatternState {
   readonly pattern: CurrentPattern | null;
   /** Increases with each `loadPattern`, and not with a change to the loaded pattern. */
   readonly loadCount: number;
 }
 
-/** The pattern of the Animation screen. Every pattern in it has passed the free limits. */
+/** The pattern of the Animation screen. A notation enters it only after passing the free limits. */
 export interface CurrentPatternStore extends ReadonlyStore<CurrentPatternState> {
-  /** Resolves `false`, changing nothing, when a free limit refuses the pattern. */
+  /** Records the recent. Resolves `false`, changing nothing, when a free limit refuses it. */
   loadPattern(request: PatternRequest): Promise<boolean>;
-  /** Makes a new, unsaved pattern with the same settings. Resolves like `loadPattern`. */
+  /**
+   * Plays a swap or a practice step with the same settings, and stores nothing. The loaded notation
+   * regains its name and favorite. Resolves like `loadPattern`.
+   */
   changeNotation(notation: string): Promise<boolean>;
-  /** Applies `changes` at once, and saves them to the recent and the open favorite shortly after. */
+  /** Applies `changes` at once. The pattern's recent and favorite receive them after a debounce. */
   changeSettings(changes: Partial<PatternSettings>): void;
+  savePendingSettings(): void;
   /** Returns the favorite, and the current pattern if it is that favorite, to `settings`. */
   restoreFavoriteSettings(favoriteId: string, settings: PatternSettings): void;
+  /** Associates the current pattern with the favorite that was saved from it. */
   setFavoriteId(favoriteId: string): void;
 }
 
-interface Dependencies {
-  favorites: Pick<FavoritesStore, 'updateSettings'>;
+interface Dependencies extends AutosaveDependencies {
   preferences: Pick<PreferencesStore, 'getState'>;
-  recents: Pick<RecentsStore, 'recordPattern'>;
   unlock: Pick<UnlockStore, 'requestAccess'>;
 }
 
-/** A library trick is defined by its hand style, so its name changes with that. */
+function createPattern(
+  siteswap: Siteswap,
+  request: PatternRequest,
+  preferences: Preferences,
+): CurrentPattern {
+  const { name, favoriteId = null } = request;
+  const initialSettings = createInitialSettings(siteswap, preferences);
+  const settings = fitSettings({ ...initialSettings, ...request.settings }, siteswap);
+  const trick = findTrick(siteswap.notation, settings.handStyle);
+  return trick && trick.name === name && favoriteId === null
+    ? { siteswap, settings, favoriteId, isOpenedAsTrick: true }
+    : { siteswap, settings, favoriteId, customName: name };
+}
+
 function applySettings(pattern: CurrentPattern, changes: Partial<PatternSettings>): CurrentPattern {
-  const { notation } = pattern.siteswap;
-  const settings = { ...pattern.settings, ...changes };
-  const trick = findTrick(notation, pattern.settings.handStyle);
-  if (!trick || trick.name !== pattern.name) return { ...pattern, settings };
-  return { ...pattern, settings, name: findTrick(notation, settings.handStyle)?.name };
+  return { ...pattern, settings: { ...pattern.settings, ...changes } };
 }
 
 export function createCurrentPatternStore(dependencies: Dependencies): CurrentPatternStore {
   const { favorites, preferences, recents, unlock } = dependencies;
   const store = createStore<CurrentPatternState>(() => ({ pattern: null, loadCount: 0 }));
-  let saveTimeoutId: ReturnType<typeof setTimeout> | null = null;
-  /** The loaded pattern while another notation plays. Returning to it restores its identity. */
-  let originalPattern: CurrentPattern | null = null;
+  const { scheduleSave, savePendingSettings } = createSettingsAutosave(dependencies);
+  /** The loaded pattern and the favorites saved since, by notation, with their stored settings. */
+  const storedPatterns = new Map<string, CurrentPattern>();
+  // The user's choices before `fitSettings`, which drops what a practice step cannot use.
+  let chosenColors: string[] = [];
+  let chosenHandStyle = '';
 
-  function recordRecent({ siteswap, settings, name }: CurrentPattern): void {
-    recents.recordPattern({ notation: siteswap.notation, settings, name });
-  }
-
-  function savePendingSettings(): void {
-    const { pattern } = store.getState();
-    if (saveTimeoutId === null || !pattern) return;
-    clearTimeout(saveTimeoutId);
-    saveTimeoutId = null;
-    recordRecent(pattern);
-    if (pattern.favoriteId !== null) favorites.updateSettings(pattern.favoriteId, pattern.settings);
-  }
-
-  function replacePattern(pattern: CurrentPattern, loadCount: number): void {
+  function storePattern(pattern: CurrentPattern): void {
     savePendingSettings();
-    store.setState({ pattern, loadCount });
-    recordRecent(pattern);
+    storedPatterns.set(pattern.siteswap.notation, pattern);
+    recents.recordPattern(createDraft(pattern));
   }
 
   async function loadPattern(request: PatternRequest): Promise<boolean> {
-    const { notation, name, favoriteId = null } = request;
-    const siteswap = requireSiteswap(notation);
+    const siteswap = requireSiteswap(request.notation);
     if (!(await unlock.requestAccess(siteswap))) return false;
-    const initialSettings = createInitialSettings(siteswap, preferences.getState().value);
-    const settings = fitSettings({ ...initialSettings, ...request.settings }, siteswap);
-    originalPattern = null;
-    replacePattern({ siteswap, settings, name, favoriteId }, store.getState().loadCount + 1);
+    const pattern = createPattern(siteswap, request, preferences.getState().value);
+    chosenColors = pattern.settings.colors;
+    chosenHandStyle = pattern.settings.handStyle;
+    storedPatterns.clear();
+    storePattern(pattern);
+    store.setState(({ loadCount }) => ({ pattern, loadCount: loadCount + 1 }));
     return true;
   }
 
   async function changeNotation(notation: string): Promise<boolean> {
     const siteswap = requireSiteswap(notation);
     if (!(await unlock.requestAccess(siteswap))) return false;
-    const { pattern, loadCount } = store.getState();
+    const { pattern } = store.getState();
     if (!pattern) return false;
-    if (siteswap.notation === originalPattern?.siteswap.notation) {
-      replacePattern(originalPattern, loadCount);
-      originalPattern = null;
-    } else if (siteswap.notation !== pattern.siteswap.notation) {
-      originalPattern ??= pattern;
-      const settings = fitSettings(pattern.settings, siteswap);
-      replacePattern({ siteswap, settings, favoriteId: null }, loadCount);
-    }
+    savePendingSettings();
+    const settings = fitSettings(
+      { ...pattern.settings, colors: chosenColors, handStyle: chosenHandStyle },
+      siteswap,
+    );
+    const storedPattern = storedPatterns.get(siteswap.notation);
+    store.setState({ pattern: { favoriteId: null, ...storedPattern, siteswap, settings } });
     return true;
   }
 
   function changeSettings(changes: Partial<PatternSettings>): void {
     const { pattern } = store.getState();
     if (!pattern) return;
+    const { colors = [], handStyle = chosenHandStyle } = changes;
+    chosenColors = [...colors, ...chosenColors.slice(colors.length)];
+    chosenHandStyle = handStyle;
     store.setState({ pattern: applySettings(pattern, changes) });
-    if (saveTimeoutId !== null) clearTimeout(saveTimeoutId);
-    saveTimeoutId = setTimeout(savePendingSettings, SAVE_DELAY_MS);
+
+    const storedPattern = storedPatterns.get(pattern.siteswap.notation);
+    if (!storedPattern) return;
+    const changedPattern = applySettings(storedPattern, changes);
+    storedPatterns.set(pattern.siteswap.notation, changedPattern);
+    scheduleSave(storedPattern, changedPattern);
   }
 
   return {
@@ -131,12 +131,18 @@ export function createCurrentPatternStore(dependencies: Dependencies): CurrentPa
     loadPattern,
     changeNotation,
     changeSettings,
+    savePendingSettings,
     restoreFavoriteSettings(favoriteId, settings) {
       if (store.getState().pattern?.favoriteId === favoriteId) changeSettings(settings);
       else favorites.updateSettings(favoriteId, settings);
+      savePendingSettings();
     },
     setFavoriteId(favoriteId) {
-      store.setState(({ pattern }) => ({ pattern: pattern && { ...pattern, favoriteId } }));
+      const { pattern } = store.getState();
+      if (!pattern) return;
+      const favoritePattern = { ...pattern, favoriteId };
+      storePattern(favoritePattern);
+      store.setState({ pattern: favoritePattern });
     },
   };
 }

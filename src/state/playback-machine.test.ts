@@ -2,7 +2,7 @@ import { createActor } from 'xstate';
 
 import { playbackMachine } from './playback-machine';
 
-function startPlayback({ beat = 0, isVisible = true } = {}) {
+function startPlayback({ beat = 0, isVisible = true, isInitiallyPaused = false } = {}) {
   const clock = {
     beat,
     targetBeat: NaN,
@@ -12,7 +12,9 @@ function startPlayback({ beat = 0, isVisible = true } = {}) {
     getBeat: () => clock.beat,
     animateTo: (targetBeat) => (clock.targetBeat = targetBeat),
   };
-  const actor = createActor(playbackMachine, { input: { clock } }).start();
+  const actor = createActor(playbackMachine, {
+    input: { clock, speed: 1, isInitiallyPaused },
+  }).start();
   actor.send({ type: 'setVisible', isVisible });
   return { actor, clock };
 }
@@ -23,6 +25,10 @@ test('runs the clock once the screen is visible', () => {
 
 test('does not run the clock before the screen is visible', () => {
   expect(startPlayback({ isVisible: false }).clock.isRunning).toBe(false);
+});
+
+test('does not run the clock when isInitiallyPaused is true', () => {
+  expect(startPlayback({ isInitiallyPaused: true }).clock.isRunning).toBe(false);
 });
 
 test('toggle stops a running clock', () => {

@@ -14,11 +14,12 @@ export interface PlaybackClock {
 
 interface PlaybackInput {
   clock: PlaybackClock;
+  /** Multiplies the pattern's tempo; from `MIN_SPEED` to `MAX_SPEED`. */
+  speed: number;
+  isInitiallyPaused: boolean;
 }
 
 interface PlaybackContext extends PlaybackInput {
-  /** Multiplies the pattern's tempo; from `MIN_SPEED` to `MAX_SPEED`. */
-  speed: number;
   isVisible: boolean;
   /** End of the latest step, so that a step made during its animation adds to it. */
   stepTargetBeat: number | null;
@@ -43,7 +44,10 @@ const types: PlaybackTypes = {};
 /** The clock runs only in `playing.running`. Hiding the screen suspends it without pausing. */
 export const playbackMachine = setup({
   types,
-  guards: { isVisible: ({ context }) => context.isVisible },
+  guards: {
+    isInitiallyPaused: ({ context }) => context.isInitiallyPaused,
+    isVisible: ({ context }) => context.isVisible,
+  },
   actions: {
     startClock: ({ context }) => context.clock.start(),
     stopClock: ({ context }) => context.clock.stop(),
@@ -51,9 +55,10 @@ export const playbackMachine = setup({
   },
 }).createMachine({
   id: 'playback',
-  context: ({ input }) => ({ ...input, speed: 1, isVisible: false, stepTargetBeat: null }),
-  initial: 'playing',
+  context: ({ input }) => ({ ...input, isVisible: false, stepTargetBeat: null }),
+  initial: 'starting',
   states: {
+    starting: { always: [{ guard: 'isInitiallyPaused', target: 'paused' }, { target: 'playing' }] },
     playing: {
       entry: 'clearStepTarget',
       on: { toggle: 'paused' },

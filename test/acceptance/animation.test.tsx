@@ -16,7 +16,8 @@ test('acceptance 4: 531 slows to 0.25× and gains trails without a restart', asy
   await waitForFrames();
 
   expect(screen.getByText('0.25×')).toBeOnTheScreen();
-  expect((await scene.measureBeatsPerSecond()) / fullSpeedRate).toBeCloseTo(0.25, 1);
+  const measuredSpeed = (await scene.measureBeatsPerSecond()) / fullSpeedRate;
+  expect(Math.abs(measuredSpeed - 0.25)).toBeLessThan(0.02);
   expect(scene.getAppearance().traceBeats).toBe(4);
   const drawnBeats = scene.getRenderer().renderFrame.mock.calls.map(([beat]) => beat);
   expect(drawnBeats).toEqual(drawnBeats.toSorted((first, second) => first - second));

@@ -14,7 +14,7 @@ const INITIAL_WIDTH = 200;
 /** A token grows by up to this much where there is room. */
 const TOKEN_GROWTH = 18;
 const PAGE_TRACK_WIDTH = 64;
-const PAGE_TRACK_HEIGHT = 3;
+const PAGE_TRACK_HEIGHT = 2;
 
 interface NotationStripProps {
   /** Tokens of the pattern that `simulation` is playing. */
@@ -106,7 +106,7 @@ const useStyles = createThemedStyles((colors) => ({
   pageTrack: {
     position: 'absolute',
     width: PAGE_TRACK_WIDTH,
-    bottom: -SPACING.sm,
+    bottom: -(SPACING.xs + PAGE_TRACK_HEIGHT),
     borderRadius: RADII.pill,
     backgroundColor: colors.surfaceRaised,
   },

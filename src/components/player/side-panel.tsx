@@ -39,6 +39,9 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopLeftRadius: RADII.sheet,
     borderBottomLeftRadius: RADII.sheet,
     backgroundColor: colors.surface,
+    borderWidth: 1,
+    borderRightWidth: 0,
+    borderColor: colors.border,
   },
   content: { flexGrow: 1, justifyContent: 'center' },
 }));

@@ -1,25 +1,38 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { SPACING } from '@/theme/metrics';
+import { MIN_TOUCH_SIZE, SPACING } from '@/theme/metrics';
+import type { TextVariant } from '@/theme/typography';
 import { IconButton } from '@/ui/icon-button';
 import { navigateBack } from '@/ui/navigate-back';
 import { Text } from '@/ui/text';
 
-/** A longer title uses the smaller heading size. */
-const MAX_LARGE_TITLE_LENGTH = 7;
+const MIN_REGULAR_WINDOW_WIDTH = 360;
 const MAX_FONT_SCALE = 1.3;
+
+/** The characters that fit on one line beside three buttons, by text variant. */
+const MAX_LINE_LENGTHS = { title: 7, heading: 16, narrowHeading: 11 };
 
 interface StageHeaderProps {
   title: string;
   subtitle: string;
+  /** Replaces `subtitle` in a narrow window. */
+  shortSubtitle?: string;
   /** Buttons after the title. */
   children?: ReactNode;
 }
 
-export function StageHeader({ title, subtitle, children }: StageHeaderProps): ReactNode {
-  const titleVariant = title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title';
+function getTitleVariant(title: string, isNarrow: boolean): TextVariant {
+  if (title.length <= MAX_LINE_LENGTHS.title) return 'title';
+  const maxHeadingLength = isNarrow ? MAX_LINE_LENGTHS.narrowHeading : MAX_LINE_LENGTHS.heading;
+  return title.length <= maxHeadingLength ? 'heading' : 'figure';
+}
+
+export function StageHeader(props: StageHeaderProps): ReactNode {
+  const { title, subtitle, shortSubtitle = subtitle, children } = props;
+  const isNarrow = useWindowDimensions().width < MIN_REGULAR_WINDOW_WIDTH;
+  const titleVariant = getTitleVariant(title, isNarrow);
   return (
     <View style={styles.bar}>
       <IconButton variant="stage" icon={ChevronLeft} label="Back" onPress={navigateBack} />
@@ -27,7 +40,7 @@ export function StageHeader({ title, subtitle, children }: StageHeaderProps): Re
         <Text
           role="heading"
           variant={titleVariant}
-          numberOfLines={1}
+          numberOfLines={2}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
         >
           {title}
@@ -38,7 +51,7 @@ export function StageHeader({ title, subtitle, children }: StageHeaderProps): Re
           numberOfLines={2}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
         >
-          {subtitle}
+          {isNarrow ? shortSubtitle : subtitle}
         </Text>
       </View>
       {children}
@@ -47,6 +60,13 @@ export function StageHeader({ title, subtitle, children }: StageHeaderProps): Re
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  titles: { flex: 1, paddingLeft: SPACING.xs },
+  bar: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
+  // The negative margin centers the largest title on the buttons without making the bar taller.
+  titles: {
+    flex: 1,
+    minHeight: MIN_TOUCH_SIZE + 2 * SPACING.xs,
+    marginVertical: -SPACING.xs,
+    paddingLeft: SPACING.xs,
+    justifyContent: 'center',
+  },
 });

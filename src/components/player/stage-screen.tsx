@@ -6,9 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { STAGE_COLORS } from '@/theme/colors';
 import { ColorSchemeContext } from '@/ui/theme';
 
-import { useRotatableScreen } from './screen-orientation';
-
-/** From iOS 26 a swipe anywhere goes back by default, which would take the camera's drag. */
+/** From iOS 26 a swipe anywhere goes back by default, which conflicts with the orbit gesture. */
 const SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
 
 interface StageScreenProps {
@@ -16,10 +14,9 @@ interface StageScreenProps {
   children: ReactNode;
 }
 
-/** The root of a screen that the 3D scene fills: always dark, edge to edge and rotatable. */
+/** The root of a screen that the 3D scene fills: always dark and edge to edge. */
 export function StageScreen({ isStatusBarHidden = false, children }: StageScreenProps): ReactNode {
   const isFocused = useIsFocused();
-  useRotatableScreen();
   return (
     <ColorSchemeContext value="dark">
       <Stack.Screen options={SCREEN_OPTIONS} />

@@ -10,7 +10,7 @@ import { Sheet } from '@/ui/sheet';
 import { SidePanel } from './side-panel';
 import type { StageLayout } from './use-stage-layout';
 
-const MAX_HEIGHT_RATIO = 0.6;
+const MAX_HEIGHT_RATIO = 0.55;
 
 export interface StageSheetProps {
   isOpen: boolean;

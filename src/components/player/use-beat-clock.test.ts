@@ -24,7 +24,7 @@ test('advances at its rate', async () => {
   expect(clock.getBeat() - startBeat).toBeCloseTo(6, 1);
 });
 
-test('runs without rendering again', async () => {
+test('advances without a React render', async () => {
   const { useClockSpy } = await startClock(3);
   expect(useClockSpy).toHaveBeenCalledTimes(1);
 });

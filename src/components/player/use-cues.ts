@@ -8,6 +8,9 @@ import { useStores } from '@/state/stores-context';
 
 import type { BeatClock } from './use-beat-clock';
 
+/** iOS can end an interruption, such as an alarm, without restarting the output or notifying the app. */
+const RESUME_INTERVAL_MS = 2000;
+
 function listReleasingHands(simulation: Simulation, beatIndex: number): Hand[] {
   const releases = listThrows(simulation, beatIndex, beatIndex + 1).filter(({ isHold }) => !isHold);
   return [...new Set(releases.map(({ hand }) => hand))];
@@ -21,7 +24,14 @@ function useAudioSession(isActive: boolean): void {
     audio.resume().catch(() => {
       toasts.showToast({ message: 'Sound is not available right now', tone: 'error' });
     });
-    return () => void audio.suspend();
+    const intervalId = setInterval(() => {
+      // The call rejects for as long as the interruption lasts.
+      if (audio.getCurrentSeconds() === null) audio.resume().catch(() => undefined);
+    }, RESUME_INTERVAL_MS);
+    return () => {
+      clearInterval(intervalId);
+      void audio.suspend();
+    };
   }, [audio, isActive, toasts]);
 }
 

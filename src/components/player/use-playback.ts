@@ -2,6 +2,7 @@ import { useMachine } from '@xstate/react';
 import { useEffect, useMemo } from 'react';
 
 import type { Simulation } from '@/domain/simulation';
+import { getSlotsPerToken } from '@/domain/siteswap';
 import { playbackMachine } from '@/state/playback-machine';
 
 import { type BeatClock, useBeatClock } from './use-beat-clock';
@@ -9,7 +10,7 @@ import { useCues } from './use-cues';
 import { useIsScreenVisible } from './use-is-screen-visible';
 import { useKeepAwakeWhile } from './use-keep-awake-while';
 
-/** `clock` and the functions keep their identity between renders. */
+/** `clock` is stable between renders, and so are the functions while the rhythm stays the same. */
 export interface Playback {
   clock: BeatClock;
   /** The user's choice. The clock also stops while the screen is hidden. */
@@ -17,24 +18,34 @@ export interface Playback {
   speed: number;
   togglePlayback(): void;
   setSpeed(speed: number): void;
-  /** Pauses on the next multiple of `beatCount`, or on the previous one when it is negative. */
-  stepBy(beatCount: number): void;
+  /** Pauses on the next (1) or previous (-1) throw. A synchronous pair counts as one throw. */
+  stepThrow(direction: 1 | -1): void;
   /** Pauses so that a gesture can write to `clock.beat`. */
   startScrub(): void;
 }
 
+interface PlaybackOptions {
+  initialSpeed?: number;
+  isInitiallyPaused?: boolean;
+  /** Stops the clock without pausing, as a hidden screen does. */
+  isSuspended?: boolean;
+}
+
 /**
  * Plays `simulation` at the tempo and with the cues of its settings, and keeps the screen awake.
- * Replacing `simulation` keeps the beat. `isSuspended` stops the clock as a hidden screen does.
+ * Replacing `simulation` keeps the beat.
  */
-export function usePlayback(simulation: Simulation, { isSuspended = false } = {}): Playback {
+export function usePlayback(simulation: Simulation, options: PlaybackOptions = {}): Playback {
+  const { initialSpeed = 1, isInitiallyPaused = false, isSuspended = false } = options;
   const clock = useBeatClock();
-  const [snapshot, send] = useMachine(playbackMachine, { input: { clock } });
+  const [snapshot, send] = useMachine(playbackMachine, {
+    input: { clock, speed: initialSpeed, isInitiallyPaused },
+  });
   const isVisible = useIsScreenVisible() && !isSuspended;
-  const isPlaying = snapshot.matches('playing');
   const isRunning = snapshot.matches({ playing: 'running' });
   const { speed } = snapshot.context;
   const beatsPerSecond = (simulation.settings.bpm / 60) * speed;
+  const beatsPerThrow = getSlotsPerToken(simulation.siteswap.rhythm);
 
   useEffect(() => clock.setRate(beatsPerSecond), [beatsPerSecond, clock]);
   useEffect(() => send({ type: 'setVisible', isVisible }), [isVisible, send]);
@@ -45,13 +56,11 @@ export function usePlayback(simulation: Simulation, { isSuspended = false } = {}
     () => ({
       togglePlayback: () => send({ type: 'toggle' }),
       setSpeed: (nextSpeed: number) => send({ type: 'setSpeed', speed: nextSpeed }),
-      stepBy: (beatCount: number) => send({ type: 'step', beatCount }),
+      stepThrow: (direction: number) =>
+        send({ type: 'step', beatCount: direction * beatsPerThrow }),
       startScrub: () => send({ type: 'startScrub' }),
     }),
-    [send],
+    [beatsPerThrow, send],
   );
-  return useMemo(
-    () => ({ clock, isPlaying, speed, ...commands }),
-    [clock, commands, isPlaying, speed],
-  );
+  return { clock, isPlaying: snapshot.matches('playing'), speed, ...commands };
 }

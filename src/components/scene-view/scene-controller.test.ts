@@ -5,31 +5,42 @@ import { createFakeGlContext } from '@test/fakes/gl-context';
 import { createSceneController } from './scene-controller';
 
 const FRAME_SIZE = { width: 6, height: 8 };
+const SITESWAP = requireSiteswap('3');
+const SETTINGS = createDefaultSettings(SITESWAP);
 
-function startRecording() {
-  const siteswap = requireSiteswap('3');
-  const settings = createDefaultSettings(siteswap);
+function createVisibleController() {
   const gl = createFakeGlContext();
   const clock = { getBeat: () => 0, isRunning: () => true };
-  const controller = createSceneController({ clock, isMotionReduced: false, onFailure: jest.fn() });
+  const onFailure = jest.fn();
+  const controller = createSceneController({ clock, isMotionReduced: false, onFailure });
   controller.attachContext(gl, { width: 390, height: 844 });
   controller.setVisible(true);
   controller.setContent({
-    simulation: createSimulation(siteswap, settings),
-    appearance: { ...settings, showsThrowNumbers: false, followedObjectIndex: null },
+    simulation: createSimulation(SITESWAP, SETTINGS),
+    appearance: { ...SETTINGS, showsThrowNumbers: false, followedObjectIndex: null },
     insets: { top: 0, right: 0, bottom: 0, left: 0 },
     cameraView: 'front',
   });
-  return { gl, controller, recording: controller.startRecording(settings.colors) };
+  return { gl, controller, onFailure };
 }
 
+test('a context that is destroyed before its first frame causes no failure', () => {
+  const { gl, controller, onFailure } = createVisibleController();
+  for (const [name, value] of Object.entries(gl)) {
+    if (typeof value === 'function') gl[name] = () => undefined;
+  }
+  controller.drawFrame();
+  expect(onFailure).not.toHaveBeenCalled();
+});
+
 test('a recording returns RGBA pixels of the requested size', () => {
-  const { recording } = startRecording();
+  const recording = createVisibleController().controller.startRecording(SETTINGS.colors);
   expect(recording.readFramePixels(0, FRAME_SIZE)).toHaveLength(6 * 8 * 4);
 });
 
 test('the view presents no frame until the recording stops', () => {
-  const { gl, controller, recording } = startRecording();
+  const { gl, controller } = createVisibleController();
+  const recording = controller.startRecording(SETTINGS.colors);
   controller.drawFrame();
   expect(gl.frameCount).toBe(0);
   recording.stop();
@@ -37,8 +48,9 @@ test('the view presents no frame until the recording stops', () => {
   expect(gl.frameCount).toBe(1);
 });
 
-test('a recording refuses to read from a hidden scene', () => {
-  const { controller, recording } = startRecording();
+test('a recording throws when the scene is hidden', () => {
+  const { controller } = createVisibleController();
+  const recording = controller.startRecording(SETTINGS.colors);
   controller.setVisible(false);
   expect(() => recording.readFramePixels(0, FRAME_SIZE)).toThrow('requires a visible scene');
 });

@@ -11,7 +11,7 @@ import type { BeatClock } from '../player/use-beat-clock';
 const NOMINAL_FRAME_MS = 1000 / 60;
 
 /** Each field is passed to the renderer again only when its identity changes. */
-interface SceneContent {
+export interface SceneContent {
   simulation: Simulation;
   appearance: Appearance;
   insets: Insets;
@@ -48,6 +48,11 @@ function applyChanges(
   if (next.cameraView !== previous.cameraView) renderer.setCameraView(next.cameraView);
 }
 
+/** Android destroys the context of a covered view without an event; its methods then return nothing. */
+function isContextDestroyed(gl: ExpoWebGLRenderingContext): boolean {
+  return gl.getParameter(gl.VERSION) === undefined;
+}
+
 /** Owns the renderer of one GL view and decides when it draws. */
 export function createSceneController(options: SceneControllerOptions): SceneController {
   const { clock, isMotionReduced, onFailure } = options;
@@ -63,6 +68,7 @@ export function createSceneController(options: SceneControllerOptions): SceneCon
   /** Returns the renderer, updated to `nextContent`, or `null` while GL must not be called. */
   function prepareRenderer(nextContent: SceneContent | null): StageRenderer | null {
     if (!isVisible || !surface || !nextContent) return null;
+    if (!renderer && isContextDestroyed(surface.gl)) return null;
     renderer ??= createStageRenderer(surface.gl, surface.viewSize);
     applyChanges(renderer, appliedContent, nextContent);
     appliedContent = nextContent;

@@ -1,5 +1,5 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import VideoOff from 'lucide-react-native/icons/video-off';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,6 +9,9 @@ import { Button } from '@/ui/button';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { ColorSchemeContext } from '@/ui/theme';
+import { useAnnouncement } from '@/ui/use-announcement';
+
+const MESSAGE = 'The juggler could not be drawn';
 
 interface SceneFailureProps {
   insets: Insets;
@@ -16,12 +19,13 @@ interface SceneFailureProps {
 }
 
 export function SceneFailure({ insets, onRetry }: SceneFailureProps): ReactNode {
+  useAnnouncement(MESSAGE);
   return (
     <ColorSchemeContext value="dark">
       <View style={[styles.container, insets]}>
-        <Icon icon={VideoOff} color="textSecondary" size={28} />
-        <Text role="alert" variant="bodyStrong" align="center" maxFontSizeMultiplier={1.4}>
-          The juggler could not be drawn
+        <Icon icon={CircleAlert} color="textSecondary" size={28} />
+        <Text variant="bodyStrong" align="center" maxFontSizeMultiplier={1.4}>
+          {MESSAGE}
         </Text>
         <Button
           label="Try again"

@@ -1,4 +1,4 @@
-import { type ReactNode, type Ref, useEffect, useImperativeHandle, useMemo, useState } from 'react';
+import { type ReactNode, type Ref, useImperativeHandle, useMemo, useState } from 'react';
 import {
   type LayoutChangeEvent,
   type StyleProp,
@@ -7,8 +7,6 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { useReducedMotion } from 'react-native-reanimated';
-import { shallow } from 'zustand/shallow';
 
 import type { PatternSettings, Simulation } from '@/domain/simulation';
 import {
@@ -22,10 +20,10 @@ import { STAGE_COLORS } from '@/theme/colors';
 
 import { createCameraGesture } from './camera-gesture';
 import { GlSurface } from './gl-surface';
-import { createSceneController, type SceneController } from './scene-controller';
+import type { SceneController } from './scene-controller';
 import { SceneFailure } from './scene-failure';
+import { useSceneController } from './use-scene-controller';
 import type { BeatClock } from '../player/use-beat-clock';
-import { useIsScreenVisible } from '../player/use-is-screen-visible';
 
 const NO_INSETS: Insets = { top: 0, right: 0, bottom: 0, left: 0 };
 
@@ -49,7 +47,7 @@ interface SceneViewProps {
   ref?: Ref<SceneViewHandle>;
 }
 
-function getAppearance(settings: PatternSettings): Appearance {
+function createAppearance(settings: PatternSettings): Appearance {
   const { objectType, colors, lighting, traceOn } = settings;
   const traceBeats = traceOn ? settings.traceBeats : 0;
   return {
@@ -62,49 +60,27 @@ function getAppearance(settings: PatternSettings): Appearance {
   };
 }
 
-/** Returns the previous `value` for as long as the new one has the same fields. */
-function useShallowStableValue<Value>(value: Value): Value {
-  const [stableValue, setStableValue] = useState(value);
-  if (!shallow(value, stableValue)) setStableValue(value);
-  return stableValue;
-}
-
 /** Draws `simulation` at the beat of `clock`, without a React render per frame. */
-export function SceneView(props: SceneViewProps): ReactNode {
-  const {
-    label,
-    simulation,
-    clock,
-    isInteractive = true,
-    style = StyleSheet.absoluteFill,
-    ref,
-  } = props;
-  const appearance = useShallowStableValue({
-    ...getAppearance(simulation.settings),
-    ...props.appearance,
-  });
-  const insets = useShallowStableValue(props.insets ?? NO_INSETS);
-  const cameraView = props.cameraView ?? getDefaultCameraView(appearance.objectType);
-  const isVisible = useIsScreenVisible();
-  const isMotionReduced = useReducedMotion();
+export function SceneView({
+  label,
+  simulation,
+  clock,
+  appearance,
+  cameraView = getDefaultCameraView(simulation.settings.objectType),
+  insets = NO_INSETS,
+  isInteractive = true,
+  style = StyleSheet.absoluteFill,
+  ref,
+}: SceneViewProps): ReactNode {
   const [size, setSize] = useState<Size | null>(null);
-  const [hasFailed, setHasFailed] = useState(false);
-
-  const controller = useMemo(() => {
-    function reportFailure(error: unknown): void {
-      console.error('SceneView failed to draw', error);
-      setHasFailed(true);
-    }
-    return createSceneController({ clock, isMotionReduced, onFailure: reportFailure });
-  }, [clock, isMotionReduced]);
+  const { controller, hasFailed, clearFailure } = useSceneController(clock, {
+    simulation,
+    appearance: { ...createAppearance(simulation.settings), ...appearance },
+    insets,
+    cameraView,
+  });
   const gesture = useMemo(() => createCameraGesture(controller), [controller]);
-
   useImperativeHandle(ref, () => controller, [controller]);
-  useEffect(() => clock.subscribe(controller.drawFrame), [clock, controller]);
-  useEffect(() => controller.setVisible(isVisible), [controller, isVisible]);
-  useEffect(() => {
-    controller.setContent({ simulation, appearance, insets, cameraView });
-  }, [appearance, cameraView, controller, insets, simulation]);
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     // Rounding hides subpixel changes, and a collapsed view keeps its surface.
@@ -124,7 +100,7 @@ export function SceneView(props: SceneViewProps): ReactNode {
   return (
     <View testID="scene-view" onLayout={handleLayout} style={[styles.container, style]}>
       {hasFailed ? (
-        <SceneFailure insets={insets} onRetry={() => setHasFailed(false)} />
+        <SceneFailure insets={insets} onRetry={clearFailure} />
       ) : (
         <>
           {size && (

@@ -2,40 +2,55 @@ import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 
 import { FavoriteButton } from '@/components/favorite-button';
+import { describeState } from '@/components/pattern-text';
 import { StageHeader } from '@/components/player/stage-header';
+import { formatCatches } from '@/components/workout/workout-text';
 import { describeObjects } from '@/domain/favorites';
-import type { CurrentPattern } from '@/state/current-pattern-store';
+import { findTrick } from '@/domain/library';
+import type { Siteswap } from '@/domain/siteswap';
+import { createDraft, type CurrentPattern } from '@/state/current-pattern';
 import type { SharedScene } from '@/state/share-request';
 import { useStores } from '@/state/stores-context';
+import { usePatternTitle } from '@/state/use-pattern-title';
+import { usePersonalBest } from '@/state/workouts/use-personal-best';
 import { IconButton } from '@/ui/icon-button';
 
-import { PatternNotes } from './pattern-notes';
-import type { PatternIdentity } from './use-pattern-identity';
+import { TrickTip } from './trick-tip';
+
+/** A longer notation does not fit in the subtitle; the notation strip shows it. */
+const MAX_SUBTITLE_NOTATION_LENGTH = 10;
 
 interface AnimationHeaderProps {
   pattern: CurrentPattern;
-  identity: PatternIdentity;
   sharedScene: SharedScene;
-  isCompact: boolean;
 }
 
-export function AnimationHeader(props: AnimationHeaderProps): ReactNode {
-  const { pattern, sharedScene, isCompact } = props;
-  const { draft, favorite, trick } = props.identity;
-  const { notation, isGroundState } = pattern.siteswap;
+/** Returns the one fact that the subtitle has room for after the object count. */
+function describeDetail(siteswap: Siteswap, title: string, bestCatchCount: number | null): string {
+  if (bestCatchCount !== null) return `best ${formatCatches(bestCatchCount)}`;
+  const { notation } = siteswap;
+  const showsNotation = title !== notation && notation.length <= MAX_SUBTITLE_NOTATION_LENGTH;
+  return showsNotation ? `siteswap ${notation}` : describeState(siteswap);
+}
+
+export function AnimationHeader({ pattern, sharedScene }: AnimationHeaderProps): ReactNode {
+  const { siteswap, settings, favoriteId, isOpenedAsTrick = false } = pattern;
   const { currentPattern, shareSheet } = useStores();
-  const title = draft.name ?? notation;
+  const title = usePatternTitle(pattern);
+  const bestCatchCount = usePersonalBest(siteswap.notation, settings.handStyle);
+  const trick = findTrick(siteswap.notation, settings.handStyle);
+  const draft = { ...createDraft(pattern), name: title };
   const objects = describeObjects(draft);
-  const state = isGroundState ? 'ground state' : 'excited state';
-  const detail = title === notation ? state : `siteswap ${notation}`;
-  const subtitle = isCompact ? objects : `${objects} · ${detail}`;
-  const isOpenedAsTrick = trick !== undefined && pattern.name === trick.name && !favorite;
   return (
     <>
-      <StageHeader title={title} subtitle={subtitle}>
+      <StageHeader
+        title={title}
+        subtitle={`${objects} · ${describeDetail(siteswap, title, bestCatchCount)}`}
+        shortSubtitle={bestCatchCount === null ? objects : `Best ${formatCatches(bestCatchCount)}`}
+      >
         <FavoriteButton
           pattern={draft}
-          favoriteId={pattern.favoriteId}
+          favoriteId={favoriteId}
           onFavoriteIdChange={currentPattern.setFavoriteId}
         />
         <IconButton
@@ -45,12 +60,7 @@ export function AnimationHeader(props: AnimationHeaderProps): ReactNode {
           onPress={() => shareSheet.openSheet({ pattern: draft, scene: sharedScene })}
         />
       </StageHeader>
-      <PatternNotes
-        notation={notation}
-        handStyle={pattern.settings.handStyle}
-        tip={trick?.tip}
-        isTipInitiallyOpen={isOpenedAsTrick && !isCompact}
-      />
+      {trick && <TrickTip tip={trick.tip} isInitiallyOpen={isOpenedAsTrick} />}
     </>
   );
 }

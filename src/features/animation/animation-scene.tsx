@@ -1,41 +1,45 @@
 import type { ReactNode, Ref } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { BeatClock } from '@/components/player/use-beat-clock';
 import type { StageLayout } from '@/components/player/use-stage-layout';
 import { SceneView, type SceneViewHandle } from '@/components/scene-view/scene-view';
+import { SnapshotFrame, type SnapshotFrameHandle } from '@/components/snapshot-frame';
 import type { Simulation } from '@/domain/simulation';
+import { MIN_TOUCH_SIZE } from '@/theme/metrics';
 
 import type { ViewState } from './use-view-options';
 
-/** In a low window the scrubber would cover the hands unless the camera leaves this much room. */
-const SCRUBBER_CLEARANCE = 40;
-
 interface AnimationSceneProps {
   sceneRef: Ref<SceneViewHandle>;
-  /** Receives the view to snapshot: the part of the scene that no panel covers, without controls. */
-  captureRef: Ref<View>;
+  /** A snapshot shows the part of the scene that no panel covers, without controls. */
+  snapshotFrameRef: Ref<SnapshotFrameHandle>;
   simulation: Simulation;
   clock: BeatClock;
   view: ViewState;
   layout: StageLayout;
-  hasScrubber: boolean;
+  /** Frames the juggler above the stage buttons instead of between them. */
+  avoidsButtonRow: boolean;
 }
 
 export function AnimationScene({
   sceneRef,
-  captureRef,
+  snapshotFrameRef,
   simulation,
   clock,
   view,
   layout,
-  hasScrubber,
+  avoidsButtonRow,
 }: AnimationSceneProps): ReactNode {
-  const { sceneInsets, isCompact } = layout;
+  const { sceneInsets } = layout;
   const { right, bottom } = layout.panelInsets;
-  const clearance = hasScrubber && isCompact ? SCRUBBER_CLEARANCE : 0;
+  const clearance = avoidsButtonRow ? MIN_TOUCH_SIZE : 0;
   return (
-    <View ref={captureRef} collapsable={false} style={[StyleSheet.absoluteFill, { right, bottom }]}>
+    <SnapshotFrame
+      ref={snapshotFrameRef}
+      notation={simulation.siteswap.notation}
+      style={[StyleSheet.absoluteFill, { right, bottom }]}
+    >
       <SceneView
         ref={sceneRef}
         label={`Juggler throwing ${simulation.siteswap.notation}`}
@@ -47,6 +51,6 @@ export function AnimationScene({
         // The scene extends under the panel, so that its size is the window's in every mode.
         style={[StyleSheet.absoluteFill, { right: -right, bottom: -bottom }]}
       />
-    </View>
+    </SnapshotFrame>
   );
 }

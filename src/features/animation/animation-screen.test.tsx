@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { lockAsync, OrientationLock } from 'expo-screen-orientation';
-import { BackHandler, Dimensions, Platform } from 'react-native';
+import { AppState, BackHandler, Dimensions, Platform } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import {
@@ -26,8 +26,7 @@ jest.mock('expo-screen-orientation', () => ({
   lockAsync: jest.fn(async () => undefined),
 }));
 
-const STEP_MS = 400;
-const SAVE_DELAY_MS = 400;
+const STEP_TIMEOUT_MS = 400;
 
 function setWindowSize(width, height) {
   const size = { width, height, scale: 3, fontScale: 1 };
@@ -45,10 +44,13 @@ async function openSheet(notation, buttonName) {
   return app;
 }
 
-beforeEach(() => setWindowSize(390, 844));
+beforeEach(() => {
+  AppState.currentState = 'active';
+  setWindowSize(390, 844);
+});
 
 describe('opening', () => {
-  test('the route alone leads to Patterns', async () => {
+  test('the route redirects to Patterns when no pattern is loaded', async () => {
     const { getPathname } = await renderApp({ initialUrl: '/animation?notation=7' });
     expect(getPathname()).toBe('/');
   });
@@ -67,7 +69,13 @@ describe('opening', () => {
     expect(screen.getByRole('heading', { name: 'Cascade' })).toBeOnTheScreen();
   });
 
-  test('a library trick shows its tip on request', async () => {
+  test('a trick that is opened by name shows its tip, in a low window too', async () => {
+    setWindowSize(375, 667);
+    await openAnimation('Mills Mess');
+    expect(screen.getByRole('button', { name: /^Tip: \w+/ })).toBeOnTheScreen();
+  });
+
+  test('a typed trick shows its tip on request', async () => {
     await openAnimation('531');
     await pressControl('Show tip');
     expect(screen.getByRole('button', { name: /^Tip: \w+/ })).toBeOnTheScreen();
@@ -78,18 +86,18 @@ describe('opening', () => {
     const details = { patternNotation: '531', bestRunCatches: 86 };
     await seedWorkouts(services, [buildWorkout('2026-03-01T10:00', details)]);
     await openAnimation('531', { services });
-    expect(screen.getByLabelText('Personal best: 86 catches')).toBeOnTheScreen();
+    expect(screen.getByText('3 balls · best 86 catches')).toBeOnTheScreen();
   });
 });
 
 describe('playback', () => {
-  test('Pause holds the beat', async () => {
+  test('Pause stops the beat', async () => {
     const { scene } = await openAnimation('531');
     await pressAndDraw('Pause');
     expect(await scene.measureBeatsPerSecond()).toBe(0);
   });
 
-  test('Pause releases the wake lock that playing took', async () => {
+  test('Pause releases the wake lock', async () => {
     await openAnimation('531');
     const [tag] = jest.mocked(activateKeepAwakeAsync).mock.lastCall;
     expect(deactivateKeepAwake).not.toHaveBeenCalledWith(tag);
@@ -97,7 +105,7 @@ describe('playback', () => {
     expect(deactivateKeepAwake).toHaveBeenCalledWith(tag);
   });
 
-  test('the lit throw follows the beat', async () => {
+  test('the highlighted throw follows the beat', async () => {
     await openAnimation('531');
     expect(screen.getByTestId('current-throw')).toHaveTextContent('5');
     await advanceTime(375);
@@ -112,9 +120,18 @@ describe('playback', () => {
     const { scene } = await openAnimation(notation);
     await advanceTime(100);
     await pressControl(buttonName);
-    await advanceTime(STEP_MS);
+    await advanceTime(STEP_TIMEOUT_MS);
     expect(scene.getBeat()).toBeCloseTo(expectedBeat, 6);
     expect(screen.getByTestId('current-throw')).toHaveTextContent(expectedThrow);
+  });
+
+  test('a screen reader steps the scrubber by one throw', async () => {
+    const { scene } = await openAnimation('531');
+    await pressAndDraw('Pause');
+    const scrubber = screen.getByRole('adjustable', { name: 'Position in the pattern' });
+    fireEvent(scrubber, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+    await advanceTime(STEP_TIMEOUT_MS);
+    expect(scene.getBeat()).toBeCloseTo(1, 6);
   });
 
   test('dragging the scrubber left moves the pattern forward', async () => {
@@ -129,8 +146,6 @@ describe('playback', () => {
 });
 
 describe('cues', () => {
-  afterEach(() => setAppState('active'));
-
   test('Sound plays each release and skips the held 2 of 42', async () => {
     const { services } = await openAnimation('42');
     await pressControl('Sound', 'switch');
@@ -145,12 +160,20 @@ describe('cues', () => {
     expect(services.haptics.ticks).toEqual(['left', 'right', 'left']);
   });
 
-  test('the background releases the audio output', async () => {
+  test('the audio output is suspended in the background', async () => {
     const { services } = await openAnimation('3');
     await pressControl('Sound', 'switch');
     expect(services.audio.isRunning).toBe(true);
     await setAppState('background');
     expect(services.audio.isRunning).toBe(false);
+  });
+
+  test('an audio output that the system stopped is resumed', async () => {
+    const { services } = await openAnimation('3');
+    await pressControl('Sound', 'switch');
+    services.audio.isRunning = false;
+    await advanceTime(2000);
+    expect(services.audio.isRunning).toBe(true);
   });
 
   test('an unavailable audio output is reported', async () => {
@@ -163,12 +186,13 @@ describe('cues', () => {
 
 describe('pattern settings', () => {
   test.each([
-    ['Clubs', { objectType: 'club' }],
-    ['Glow', { lighting: 'glow' }],
-    ['Reverse cascade', { handStyle: 'reverse' }],
-  ])('%s reaches the scene', async (name, expectedSettings) => {
+    ['Clubs', 'radio', { objectType: 'club' }],
+    ['Glow', 'radio', { lighting: 'glow' }],
+    ['Reverse cascade', 'radio', { handStyle: 'reverse' }],
+    ['Start with the left hand', 'switch', { startHand: 'left' }],
+  ])('%s updates the simulation', async (name, role, expectedSettings) => {
     const { scene } = await openSheet('531', 'Pattern settings');
-    await pressAndDraw(name, 'radio');
+    await pressAndDraw(name, role);
     expect(scene.getSimulation().settings).toMatchObject(expectedSettings);
   });
 
@@ -176,7 +200,7 @@ describe('pattern settings', () => {
     ['Throw height', 1.5, { heightFactor: 1.5 }],
     ['Dwell', 0.800000011920929, { dwellRatio: 0.8 }],
     ['Trace length', 9, { traceBeats: 9, traceOn: true }],
-  ])('%s reaches the scene', async (name, value, expectedSettings) => {
+  ])('the %s slider updates the simulation', async (name, value, expectedSettings) => {
     const { scene } = await openSheet('531', 'Pattern settings');
     await moveSlider(name, value);
     expect(scene.getSimulation().settings).toMatchObject(expectedSettings);
@@ -198,6 +222,19 @@ describe('pattern settings', () => {
     expect(scene.getAppearance().colors).toEqual(['#FF5D5D', '#5B9DFF', '#2DD4BF']);
   });
 
+  test('Use for all gives every object the selected color', async () => {
+    const { scene } = await openSheet('531', 'Pattern settings');
+    await pressControl('Object 2, Yellow', 'radio');
+    await pressAndDraw('Use for all objects');
+    expect(scene.getAppearance().colors).toEqual(['#FFC53D', '#FFC53D', '#FFC53D']);
+  });
+
+  test('Reset keeps the hand style of a trick', async () => {
+    const { scene } = await openSheet('Mills Mess', 'Pattern settings');
+    await pressAndDraw('Reset');
+    expect(scene.getSimulation().settings.handStyle).toBe('mills-mess');
+  });
+
   test('Reset restores the defaults and keeps the trace switched on', async () => {
     const { scene } = await openSheet('531', 'Pattern settings');
     await moveSlider('Trace length', 9);
@@ -213,19 +250,32 @@ describe('an open favorite', () => {
     const scene = await observeScene();
     await pressControl('Pattern settings');
     await pressControl('Rings', 'radio');
-    await pressControl('Close sheet');
-    await advanceTime(SAVE_DELAY_MS);
     return { ...app, scene };
   }
 
   test('keeps changed settings after a relaunch', async () => {
     const { relaunchApp } = await changeFavoriteToRings();
+    await pressControl('Close sheet');
     await relaunchApp();
-    expect(screen.getByText('441 · 3 rings')).toBeOnTheScreen();
+    expect(screen.getByText('3 rings · siteswap 441')).toBeOnTheScreen();
+  });
+
+  test('is written without the debounce when the app enters the background', async () => {
+    const { services } = await changeFavoriteToRings();
+    await setAppState('background');
+    expect(await services.storage.getItem('favorites')).toContain('"objectType":"ring"');
+  });
+
+  test('is not reported as saved when the write fails', async () => {
+    const { services } = await changeFavoriteToRings();
+    services.storage.failingOperation = 'write';
+    await pressAndDraw('Close sheet');
+    expect(screen.queryByText('Saved to “Tower”')).toBeNull();
   });
 
   test('returns to its earlier settings on Undo', async () => {
     const { scene } = await changeFavoriteToRings();
+    await pressControl('Close sheet');
     await pressAndDraw('Undo');
     expect(scene.getAppearance().objectType).toBe('ball');
   });
@@ -244,25 +294,19 @@ describe('view options', () => {
     ['Throw numbers', 'switch', { showsThrowNumbers: true }],
     ['Colour by orbit', 'switch', { colors: ['#FF5D5D', '#FF5D5D', '#FF5D5D'] }],
     ['Object 3, Teal', 'radio', { followedObjectIndex: 2 }],
-  ])('%s reaches the scene', async (name, role, expectedAppearance) => {
+  ])('%s updates the appearance', async (name, role, expectedAppearance) => {
     const { scene } = await openSheet('441', 'View options');
     await pressAndDraw(name, role);
     expect(scene.getAppearance()).toMatchObject(expectedAppearance);
   });
 
-  test('a left-hand start reaches the simulation', async () => {
-    const { scene } = await openSheet('51', 'View options');
-    await pressAndDraw('Start with the left hand', 'switch');
-    expect(scene.getSimulation().settings.startHand).toBe('left');
-  });
-
-  test('a point of view reaches the camera', async () => {
+  test('a point of view sets the camera view', async () => {
     const { scene } = await openSheet('441', 'View options');
     await pressAndDraw('Juggler', 'radio');
     expect(scene.getRenderer().setCameraView).toHaveBeenLastCalledWith('juggler');
   });
 
-  test('a practice step without the followed object dims none', async () => {
+  test('a practice step without the followed object follows no object', async () => {
     const { scene } = await openSheet('531', 'View options');
     await pressControl('Object 3, Teal', 'radio');
     await pressControl('Close sheet');
@@ -292,7 +336,15 @@ describe('layout', () => {
     expect(lockAsync).toHaveBeenLastCalledWith(OrientationLock.PORTRAIT_UP);
   });
 
-  test('in landscape the camera keeps clear of the side panel', async () => {
+  test('opening and leaving AR does not change the orientation lock', async () => {
+    await openAnimation('531');
+    jest.mocked(lockAsync).mockClear();
+    await pressControl('View in AR');
+    await pressControl('Back');
+    expect(lockAsync).not.toHaveBeenCalled();
+  });
+
+  test('in landscape the right inset of the camera is the width of the side panel', async () => {
     const { scene } = await openAnimation('531');
     setWindowSize(844, 390);
     await waitForFrames();

@@ -1,5 +1,5 @@
+import Rotate3d from 'lucide-react-native/icons/rotate-3d';
 import { type ReactNode, useMemo, useRef, useState } from 'react';
-import type { View } from 'react-native';
 
 import { ControlsOverlay } from '@/components/player/controls-overlay';
 import { StageScreen } from '@/components/player/stage-screen';
@@ -7,48 +7,52 @@ import { usePlayback } from '@/components/player/use-playback';
 import { useScreenMode } from '@/components/player/use-screen-mode';
 import { useStageLayout } from '@/components/player/use-stage-layout';
 import type { SceneViewHandle } from '@/components/scene-view/scene-view';
-import { useTakeSnapshot } from '@/components/use-take-snapshot';
+import type { SnapshotFrameHandle } from '@/components/snapshot-frame';
+import { StageButtons } from '@/components/stage/stage-buttons';
 import { createSimulation } from '@/domain/simulation';
-import type { CurrentPattern } from '@/state/current-pattern-store';
+import type { CurrentPattern } from '@/state/current-pattern';
+import { IconButton } from '@/ui/icon-button';
 
 import { AnimationHeader } from './animation-header';
 import { AnimationScene } from './animation-scene';
 import { ControlPanel } from './control-panel';
-import { PatternSettingsSheet } from './pattern-settings-sheet';
-import { StageButtons } from './stage-buttons';
-import { usePatternIdentity } from './use-pattern-identity';
+import { Scrubber } from './scrubber';
+import { PatternSettingsSheet } from './sheets/pattern-settings-sheet';
+import { ViewOptionsSheet } from './sheets/view-options-sheet';
 import { useSceneRecording } from './use-scene-recording';
 import { useViewOptions } from './use-view-options';
-import { ViewOptionsSheet } from './view-options-sheet';
 
 export function PatternPlayer({ pattern }: { pattern: CurrentPattern }): ReactNode {
   const { siteswap, settings } = pattern;
   const sceneRef = useRef<SceneViewHandle>(null);
-  const captureRef = useRef<View>(null);
+  const snapshotFrameRef = useRef<SnapshotFrameHandle>(null);
   const [mode, setMode] = useScreenMode();
   const [isDiagramOpen, setIsDiagramOpen] = useState(false);
   const layout = useStageLayout(mode);
-  const identity = usePatternIdentity(pattern);
   const view = useViewOptions(pattern, sceneRef);
   const simulation = useMemo(() => createSimulation(siteswap, settings), [siteswap, settings]);
   const { isRecording, startRecording } = useSceneRecording(sceneRef);
   const playback = usePlayback(simulation, { isSuspended: isRecording });
-  const takeSnapshot = useTakeSnapshot(captureRef, siteswap.notation);
-  // A visible ladder diagram takes the scrubber's role.
+  // The ladder diagram has its own scrub gesture.
   const hasScrubber =
     !playback.isPlaying && (mode === 'fullScreen' || (mode === 'controls' && !isDiagramOpen));
   const sheetProps = { layout, pattern, view, onClose: () => setMode('controls') };
+
+  function takeSnapshot(): void {
+    snapshotFrameRef.current?.takeSnapshot();
+  }
 
   return (
     <StageScreen isStatusBarHidden={mode === 'fullScreen'}>
       <AnimationScene
         sceneRef={sceneRef}
-        captureRef={captureRef}
+        snapshotFrameRef={snapshotFrameRef}
         simulation={simulation}
         clock={playback.clock}
         view={view}
         layout={layout}
-        hasScrubber={hasScrubber}
+        // In a low window the scrubber would cover the hands, and in full screen the feet.
+        avoidsButtonRow={mode === 'fullScreen' || (hasScrubber && layout.isCompact)}
       />
       <ControlsOverlay
         mode={mode}
@@ -56,20 +60,31 @@ export function PatternPlayer({ pattern }: { pattern: CurrentPattern }): ReactNo
         header={
           <AnimationHeader
             pattern={pattern}
-            identity={identity}
-            sharedScene={{ speed: playback.speed, takeSnapshot, startRecording }}
-            isCompact={layout.isCompact}
+            sharedScene={{
+              speed: playback.speed,
+              colors: view.appearance.colors,
+              takeSnapshot,
+              startRecording,
+            }}
           />
         }
         buttons={
           <StageButtons
-            siteswap={siteswap}
             playback={playback}
-            hasScrubber={hasScrubber}
             mode={mode}
             onModeChange={setMode}
             onSnapshot={takeSnapshot}
-          />
+            leadingButton={
+              <IconButton
+                variant="stage"
+                icon={Rotate3d}
+                label="View options"
+                onPress={() => setMode('viewOptions')}
+              />
+            }
+          >
+            {hasScrubber && <Scrubber playback={playback} />}
+          </StageButtons>
         }
         panel={
           <ControlPanel
@@ -83,11 +98,7 @@ export function PatternPlayer({ pattern }: { pattern: CurrentPattern }): ReactNo
           />
         }
       />
-      <PatternSettingsSheet
-        {...sheetProps}
-        isOpen={mode === 'settings'}
-        favorite={identity.favorite}
-      />
+      <PatternSettingsSheet {...sheetProps} isOpen={mode === 'settings'} />
       <ViewOptionsSheet {...sheetProps} isOpen={mode === 'viewOptions'} />
     </StageScreen>
   );

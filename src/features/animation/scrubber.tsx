@@ -21,15 +21,10 @@ const TICK_INDEXES = Array.from(
 );
 const STEP_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
-interface ScrubberProps {
-  playback: Playback;
-  beatsPerThrow: number;
-}
-
-/** An endless ruler with a long tick on each beat. Dragging it moves a paused pattern. */
-export function Scrubber({ playback, beatsPerThrow }: ScrubberProps): ReactNode {
+/** A repeating ruler with a long tick on each beat. Dragging it moves a paused pattern. */
+export function Scrubber({ playback }: { playback: Playback }): ReactNode {
   const styles = useStyles();
-  const { startScrub, stepBy } = playback;
+  const { startScrub, stepThrow } = playback;
   const { beat } = playback.clock;
 
   const drag = useScrubGesture(beat, BEAT_WIDTH, startScrub);
@@ -41,11 +36,12 @@ export function Scrubber({ playback, beatsPerThrow }: ScrubberProps): ReactNode 
     <GestureDetector gesture={drag}>
       <Animated.View
         accessible
-        role="slider"
+        // iOS has no trait for `role="slider"`.
+        accessibilityRole="adjustable"
         aria-label="Position in the pattern"
         accessibilityActions={STEP_ACTIONS}
         onAccessibilityAction={({ nativeEvent }) =>
-          stepBy(nativeEvent.actionName === 'increment' ? beatsPerThrow : -beatsPerThrow)
+          stepThrow(nativeEvent.actionName === 'increment' ? 1 : -1)
         }
         entering={FadeIn}
         style={styles.track}

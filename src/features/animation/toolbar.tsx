@@ -6,13 +6,11 @@ import Vibrate from 'lucide-react-native/icons/vibrate';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import Waypoints from 'lucide-react-native/icons/waypoints';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
+import { ToolButton } from '@/components/stage/tool-button';
 import { createDefaultSettings, type Simulation } from '@/domain/simulation';
 import { useStores } from '@/state/stores-context';
 import { useIsArSupported } from '@/state/use-is-ar-supported';
-
-import { TILE_MARGIN, ToolButton } from './tool-button';
 
 export interface ToolbarProps {
   simulation: Simulation;
@@ -36,7 +34,7 @@ export function Toolbar(props: ToolbarProps): ReactNode {
   }
 
   return (
-    <View style={styles.toolbar}>
+    <>
       <ToolButton icon={Spline} label="Trace" isOn={hasTrace} onPress={toggleTrace} />
       <ToolButton
         icon={Volume2}
@@ -65,10 +63,6 @@ export function Toolbar(props: ToolbarProps): ReactNode {
         accessibilityLabel="Pattern settings"
         onPress={onOpenSettings}
       />
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  toolbar: { flexDirection: 'row', marginHorizontal: -TILE_MARGIN },
-});

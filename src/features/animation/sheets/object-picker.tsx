@@ -39,5 +39,5 @@ export function ObjectPicker({
 }
 
 const styles = StyleSheet.create({
-  swatches: { flexDirection: 'row', flexWrap: 'wrap', alignSelf: 'flex-end', maxWidth: '100%' },
+  swatches: { flexDirection: 'row', flexWrap: 'wrap' },
 });

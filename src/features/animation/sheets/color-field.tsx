@@ -2,10 +2,11 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { OBJECT_PALETTE } from '@/domain/simulation';
-import { RADII, SPACING } from '@/theme/metrics';
-import { Button } from '@/ui/button';
+import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/theme/metrics';
 import { ColorSwatch } from '@/ui/color-swatch';
+import { Text } from '@/ui/text';
 import { createThemedStyles } from '@/ui/theme';
+import { Touchable } from '@/ui/touchable';
 
 import { getColorName } from './color-names';
 import { ObjectPicker } from './object-picker';
@@ -33,11 +34,11 @@ export function ColorField({ colors, onChange }: ColorFieldProps): ReactNode {
   );
 }
 
-function Palette({
-  colors,
-  objectIndex,
-  onChange,
-}: ColorFieldProps & { objectIndex: number }): ReactNode {
+interface PaletteProps extends ColorFieldProps {
+  objectIndex: number;
+}
+
+function Palette({ colors, objectIndex, onChange }: PaletteProps): ReactNode {
   const styles = useStyles();
   const objectColor = colors[objectIndex];
   return (
@@ -58,15 +59,15 @@ function Palette({
           />
         </View>
       ))}
-      <View style={styles.cell}>
-        <Button
-          label="All"
-          accessibilityLabel="Use this colour for all objects"
-          variant="text"
-          size="small"
-          onPress={() => onChange(colors.map(() => objectColor))}
-        />
-      </View>
+      <Touchable
+        label="Use for all objects"
+        onPress={() => onChange(colors.map(() => objectColor))}
+        style={styles.cell}
+      >
+        <Text variant="label" color="accentText" align="center" maxFontSizeMultiplier={1.3}>
+          {'Use\nfor all'}
+        </Text>
+      </Touchable>
     </View>
   );
 }
@@ -80,5 +81,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADII.card,
     backgroundColor: colors.background,
   },
-  cell: { width: '20%', alignItems: 'center' },
+  cell: { width: '20%', minHeight: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
 }));

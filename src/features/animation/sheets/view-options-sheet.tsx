@@ -3,14 +3,13 @@ import { View } from 'react-native';
 
 import { StageSheet, type StageSheetProps } from '@/components/player/stage-sheet';
 import { getDefaultCameraView } from '@/scene';
-import type { CurrentPattern } from '@/state/current-pattern-store';
-import { useStores } from '@/state/stores-context';
+import type { CurrentPattern } from '@/state/current-pattern';
 import { SegmentedControl } from '@/ui/segmented-control';
 import { SwitchRow } from '@/ui/switch-row';
 import { Text } from '@/ui/text';
 
 import { ObjectPicker } from './object-picker';
-import type { ViewState } from './use-view-options';
+import type { ViewState } from '../use-view-options';
 
 const CAMERA_VIEW_OPTIONS = [
   { value: 'front', label: 'Front' },
@@ -26,15 +25,13 @@ interface ViewOptionsSheetProps extends StageSheetProps {
 
 export function ViewOptionsSheet(props: ViewOptionsSheetProps): ReactNode {
   const { pattern, view, ...sheetProps } = props;
-  const { settings } = pattern;
   const { appearance, options, changeOptions } = view;
-  const { changeSettings } = useStores().currentPattern;
   return (
     <StageSheet {...sheetProps} title="View">
       <SegmentedControl
         label="Point of view"
         options={CAMERA_VIEW_OPTIONS}
-        value={options.cameraView ?? getDefaultCameraView(settings.objectType)}
+        value={options.cameraView ?? getDefaultCameraView(pattern.settings.objectType)}
         onChange={(cameraView) => changeOptions({ cameraView })}
       />
       <View>
@@ -48,13 +45,8 @@ export function ViewOptionsSheet(props: ViewOptionsSheetProps): ReactNode {
           value={options.isColoredByOrbit}
           onChange={(isColoredByOrbit) => changeOptions({ isColoredByOrbit })}
         />
-        <SwitchRow
-          label="Start with the left hand"
-          value={settings.startHand === 'left'}
-          onChange={(isLeft) => changeSettings({ startHand: isLeft ? 'left' : 'right' })}
-        />
         <ObjectPicker
-          label="Follow one"
+          label={`Follow one ${pattern.settings.objectType}`}
           colors={appearance.colors}
           selectedIndex={appearance.followedObjectIndex}
           onSelect={(followedObjectIndex) => changeOptions({ followedObjectIndex })}

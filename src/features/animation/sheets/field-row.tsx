@@ -4,14 +4,19 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '@/theme/metrics';
 import { Text } from '@/ui/text';
 
-const MIN_CONTROL_WIDTH = 176;
+interface FieldRowProps {
+  label: string;
+  /** For a control that has no width of its own. */
+  minControlWidth?: number;
+  children: ReactNode;
+}
 
 /** A label with its control at the end of the row, or below it when the control is too wide. */
-export function FieldRow({ label, children }: { label: string; children: ReactNode }): ReactNode {
+export function FieldRow({ label, minControlWidth, children }: FieldRowProps): ReactNode {
   return (
     <View style={styles.row}>
       <Text>{label}</Text>
-      <View style={styles.control}>{children}</View>
+      <View style={[styles.control, { minWidth: minControlWidth }]}>{children}</View>
     </View>
   );
 }
@@ -25,5 +30,5 @@ const styles = StyleSheet.create({
     columnGap: SPACING.lg,
     rowGap: SPACING.sm,
   },
-  control: { minWidth: MIN_CONTROL_WIDTH, maxWidth: '100%' },
+  control: { maxWidth: '100%' },
 });

@@ -2,21 +2,22 @@ import type { ReactNode } from 'react';
 
 import { ObjectTypeControl } from '@/components/object-type-control';
 import { StageSheet, type StageSheetProps } from '@/components/player/stage-sheet';
-import type { Favorite } from '@/domain/favorites';
 import type { PatternSettings } from '@/domain/simulation';
-import type { CurrentPattern } from '@/state/current-pattern-store';
+import type { CurrentPattern } from '@/state/current-pattern';
 import { createInitialSettings } from '@/state/initial-settings';
 import { useStores } from '@/state/stores-context';
 import { Button } from '@/ui/button';
 import { SegmentedControl } from '@/ui/segmented-control';
+import { SwitchRow } from '@/ui/switch-row';
 
 import { ColorField } from './color-field';
 import { FieldRow } from './field-row';
 import { HandStyleField } from './hand-style-field';
 import { SettingSliders } from './setting-sliders';
 import { useSettingsUndo } from './use-settings-undo';
-import type { ViewState } from './use-view-options';
+import type { ViewState } from '../use-view-options';
 
+const LIGHTING_CONTROL_WIDTH = 176;
 const LIGHTING_OPTIONS = [
   { value: 'stage', label: 'Stage' },
   { value: 'glow', label: 'Glow' },
@@ -24,17 +25,15 @@ const LIGHTING_OPTIONS = [
 
 interface PatternSettingsSheetProps extends StageSheetProps {
   pattern: CurrentPattern;
-  /** The open favorite, to which the changes are saved. */
-  favorite: Favorite | undefined;
   view: ViewState;
 }
 
 export function PatternSettingsSheet(props: PatternSettingsSheetProps): ReactNode {
-  const { pattern, favorite, view, ...sheetProps } = props;
+  const { pattern, view, ...sheetProps } = props;
   const { siteswap, settings } = pattern;
   const { currentPattern, preferences } = useStores();
   const { changeSettings } = currentPattern;
-  useSettingsUndo(sheetProps.isOpen, settings, favorite);
+  useSettingsUndo(sheetProps.isOpen, pattern.favoriteId);
 
   function changeColors(colors: PatternSettings['colors']): void {
     changeSettings({ colors });
@@ -42,11 +41,11 @@ export function PatternSettingsSheet(props: PatternSettingsSheetProps): ReactNod
     view.changeOptions({ isColoredByOrbit: false });
   }
 
-  /** Keeps the settings that have their controls outside this sheet. */
+  /** Keeps the toolbar's switches, the starting hand and the hand style, which defines a trick. */
   function resetSettings(): void {
-    const { traceOn, soundOn, hapticOn, startHand } = settings;
-    const initialSettings = createInitialSettings(siteswap, preferences.getState().value);
-    changeSettings({ ...initialSettings, traceOn, soundOn, hapticOn, startHand });
+    const { objectType, colors, heightFactor, dwellRatio, bpm, traceBeats, lighting } =
+      createInitialSettings(siteswap, preferences.getState().value);
+    changeSettings({ objectType, colors, heightFactor, dwellRatio, bpm, traceBeats, lighting });
   }
 
   return (
@@ -61,7 +60,7 @@ export function PatternSettingsSheet(props: PatternSettingsSheetProps): ReactNod
       />
       <ColorField colors={settings.colors} onChange={changeColors} />
       <SettingSliders settings={settings} onChange={changeSettings} />
-      <FieldRow label="Lighting">
+      <FieldRow label="Lighting" minControlWidth={LIGHTING_CONTROL_WIDTH}>
         <SegmentedControl
           label="Lighting"
           options={LIGHTING_OPTIONS}
@@ -73,6 +72,11 @@ export function PatternSettingsSheet(props: PatternSettingsSheetProps): ReactNod
         siteswap={siteswap}
         handStyle={settings.handStyle}
         onChange={(handStyle) => changeSettings({ handStyle })}
+      />
+      <SwitchRow
+        label="Start with the left hand"
+        value={settings.startHand === 'left'}
+        onChange={(isLeft) => changeSettings({ startHand: isLeft ? 'left' : 'right' })}
       />
     </StageSheet>
   );

@@ -10,7 +10,6 @@ import { Touchable } from '@/ui/touchable';
 
 /** Inside the touch target, so that six buttons keep 44 pt each on the narrowest phone. */
 export const TILE_MARGIN = 3;
-const TILE_HEIGHT = 46;
 
 interface ToolButtonProps {
   icon: LucideIcon;
@@ -21,6 +20,7 @@ interface ToolButtonProps {
   onPress: () => void;
 }
 
+/** A labelled tile. It takes its size from the bottom row of `TransportPanel`. */
 export function ToolButton({
   icon,
   label,
@@ -57,7 +57,7 @@ export function ToolButton({
 const useStyles = createThemedStyles((colors) => ({
   button: { flex: 1, gap: SPACING.xs },
   tile: {
-    height: TILE_HEIGHT,
+    flex: 1,
     marginHorizontal: TILE_MARGIN,
     alignItems: 'center',
     justifyContent: 'center',
