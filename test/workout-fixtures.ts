@@ -1,10 +1,11 @@
 import { completeWorkout, NO_PATTERN, startWorkout, type Workout } from '@/domain/workout';
 import { createPersistence } from '@/state/persistence';
-import { createWorkoutStores, type WorkoutStores } from '@/state/workout-stores';
+import { createToastStore } from '@/state/toast-store';
+import { createWorkoutStores, type WorkoutStores } from '@/state/workouts/workout-stores';
 
 import type { FakeClock } from './fakes/clock';
 
-type WorkoutServices = Parameters<typeof createWorkoutStores>[1];
+type WorkoutServices = Parameters<typeof createWorkoutStores>[2];
 
 /** Returns a saved 10-minute workout. `startTime` without an offset is local, and is also the ID. */
 export function buildWorkout(startTime: string, overrides: Partial<Workout> = {}): Workout {
@@ -16,7 +17,7 @@ export function buildWorkout(startTime: string, overrides: Partial<Workout> = {}
 /** Creates and loads the workout stores as a launch does. */
 export async function launchWorkoutStores(services: WorkoutServices): Promise<WorkoutStores> {
   const persistence = createPersistence(services.storage);
-  const stores = createWorkoutStores(persistence, services);
+  const stores = createWorkoutStores(persistence, createToastStore(), services);
   await persistence.waitUntilIdle();
   await stores.health.refreshStatus();
   return stores;

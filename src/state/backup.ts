@@ -1,11 +1,6 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
-import {
-  formatLocalDate,
-  fromPortableWorkout,
-  selectNewWorkouts,
-  toPortableWorkout,
-} from '@/domain/workout';
+import { formatLocalDate, fromPortableWorkout, toPortableWorkout } from '@/domain/workout';
 import type { PickedDocument } from '@/services/files';
 import type { Services } from '@/services/services';
 import {
@@ -15,7 +10,7 @@ import {
   parseBackup,
   serializeBackup,
 } from '@/storage/backup-file';
-import { canStoreLists, selectNewFavorites } from '@/storage/backup-merge';
+import { canStoreLists, selectNewFavorites, selectNewRecords } from '@/storage/backup-merge';
 
 import type { Stores } from './stores';
 
@@ -99,7 +94,7 @@ async function mergeBackup(stores: BackupStores, backup: Backup): Promise<Import
   const { workouts } = stores.workouts.getState();
   const lessonIds = stores.learnedLessons.getState().value;
   const newFavorites = selectNewFavorites(favorites, backup.favorites);
-  const newWorkouts = selectNewWorkouts(workouts, backup.workouts.map(fromPortableWorkout));
+  const newWorkouts = selectNewRecords(workouts, backup.workouts.map(fromPortableWorkout));
   const newLessonIds = [...new Set(backup.learnedLessons)].filter((id) => !lessonIds.includes(id));
   if (!canStoreLists(favorites.concat(newFavorites), workouts.concat(newWorkouts))) {
     return { ok: false, error: 'too-many-records' };

@@ -16,7 +16,7 @@ import { createSnapshotStore, type SnapshotStore } from './snapshot-store';
 import { createToastStore, type ToastStore } from './toast-store';
 import { createUnlockStore, type UnlockStore } from './unlock-store';
 import { createWidgetStore, type WidgetStore } from './widget-store';
-import { createWorkoutStores, type WorkoutStores } from './workout-stores';
+import { createWorkoutStores, type WorkoutStores } from './workouts/workout-stores';
 
 export interface Stores extends WorkoutStores {
   checkout: CheckoutStore;
@@ -46,7 +46,7 @@ export function createStores(services: Services): Stores {
   const favorites = createFavoritesStore(persistence, unlock, services);
   const preferences = createPreferencesStore(persistence);
   const recents = createRecentsStore(persistence, clock);
-  const workoutStores = createWorkoutStores(persistence, services);
+  const workoutStores = createWorkoutStores(persistence, toasts, services);
   const { workouts } = workoutStores;
   return {
     ...workoutStores,
@@ -76,6 +76,7 @@ export function startStores(stores: Stores): () => void {
 
 /** Re-reads what may have changed outside the app. Runs at launch and on each return to it. */
 export function refreshStores(stores: Stores): void {
+  void stores.checkout.checkOwnership();
   void stores.health.refreshStatus();
   stores.widgets.refreshWidgets();
 }

@@ -26,10 +26,16 @@ export const ACTIVE_WORKOUTS_FORMAT = defineListFormat({
   schema: ActiveWorkoutSchema,
 });
 
+const PendingDeletionSchema = v.object({
+  workoutId: v.string(),
+  yearMonth: v.string(),
+  attemptCount: v.number(),
+});
+
 const HealthOutboxSchema = v.object({
   /** Months that may contain a workout for which `needsHealthWrite` is true. */
   pendingMonths: v.array(v.string()),
-  pendingDeletions: v.array(v.object({ workoutId: v.string(), yearMonth: v.string() })),
+  pendingDeletions: v.array(PendingDeletionSchema),
 });
 
 export type HealthOutbox = v.InferOutput<typeof HealthOutboxSchema>;

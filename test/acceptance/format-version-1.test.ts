@@ -45,7 +45,7 @@ const STORED_TEXT_BY_KEY = {
   favorites: `{"version":1,"records":[${FAVORITE_JSON}]}`,
   generator: `{"version":1,"records":[{"name":"query","value":${QUERY_JSON}}]}`,
   'health-outbox': `{"version":1,"records":[{"name":"pendingMonths","value":["2026-11"]},
-    {"name":"pendingDeletions","value":[{"workoutId":"workout-0","yearMonth":"2026-10"}]}]}`,
+    {"name":"pendingDeletions","value":[{"workoutId":"workout-0","yearMonth":"2026-10","attemptCount":2}]}]}`,
   'health-permission': '{"version":1,"records":[{"name":"wasDenied","value":true}]}',
   'learned-lessons': '{"version":1,"records":["one-ball","shower"]}',
   preferences: `{"version":1,"records":[{"name":"objectType","value":"ring"},

@@ -7,6 +7,8 @@ import {
 } from '@/services/health';
 
 interface FakeHealthService extends HealthService {
+  /** Health Connect reports a `denied` status as `undetermined`. */
+  displayName: 'Apple Health' | 'Health Connect';
   status: HealthStatus;
   /** The user's choice in the permission prompt. */
   promptResult: 'granted' | 'denied';
@@ -33,7 +35,10 @@ export function createFakeHealthService(): FakeHealthService {
     bodyMassKg: null,
     failureMode: 'none',
     workouts: [],
-    getStatus: async () => fake.status,
+    async getStatus() {
+      const isRefusalHidden = fake.displayName === 'Health Connect' && fake.status === 'denied';
+      return isRefusalHidden ? 'undetermined' : fake.status;
+    },
     async requestPermission() {
       if (fake.status === 'undetermined') fake.status = fake.promptResult;
       return fake.status;

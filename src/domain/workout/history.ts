@@ -13,22 +13,15 @@ export function groupByMonth(workouts: readonly Workout[]): Map<string, Workout[
   return workoutsByMonth;
 }
 
-/** Returns one of `candidates` for each ID that `workouts` lacks. */
-export function selectNewWorkouts(
-  workouts: readonly Workout[],
-  candidates: readonly Workout[],
-): Workout[] {
-  const candidatesById = new Map(candidates.map((workout) => [workout.id, workout]));
-  for (const { id } of workouts) candidatesById.delete(id);
-  return [...candidatesById.values()];
-}
-
 /** Returns both lists, newest first. For an ID in both, the entry of `workouts` is kept. */
 export function mergeWorkouts(
   workouts: readonly Workout[],
   addedWorkouts: readonly Workout[],
 ): Workout[] {
-  return [...workouts, ...selectNewWorkouts(workouts, addedWorkouts)].sort((first, second) =>
+  const workoutsById = new Map(
+    [...addedWorkouts, ...workouts].map((workout) => [workout.id, workout]),
+  );
+  return [...workoutsById.values()].sort((first, second) =>
     first.startedAt < second.startedAt ? 1 : -1,
   );
 }

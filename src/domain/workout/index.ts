@@ -11,9 +11,14 @@ export {
   startWorkout,
 } from './active-workout';
 export { computeEnergyKcal } from './energy';
-export { groupByMonth, mergeWorkouts, selectNewWorkouts } from './history';
+export { groupByMonth, mergeWorkouts } from './history';
 export { formatLocalDate, getYearMonth } from './local-date';
-export { computePersonalBests, getPersonalBestCatches } from './personal-best';
+export {
+  computePersonalBests,
+  getPersonalBestCatches,
+  isPersonalBest,
+  type PersonalBests,
+} from './personal-best';
 export { computeStreakDays, computeWeekTotals, type DayTotals } from './totals';
 export {
   fromPortableWorkout,
@@ -22,6 +27,7 @@ export {
   MIN_WORKOUT_SECONDS,
   needsHealthWrite,
   NO_PATTERN,
+  normalizeNotes,
   PortableWorkoutSchema,
   toPortableWorkout,
   type Workout,

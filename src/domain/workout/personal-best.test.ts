@@ -1,6 +1,6 @@
 import { buildWorkout } from '@test/workout-fixtures';
 
-import { computePersonalBests, getPersonalBestCatches } from './personal-best';
+import { computePersonalBests, getPersonalBestCatches, isPersonalBest } from './personal-best';
 
 /** Each run is `[notation, catches]`, one day after the previous run. */
 function computeBestsOfRuns(runs) {
@@ -28,7 +28,7 @@ it.each([
   ['3', '333'],
   ['(4,2x)*', '(2x,4)(4,2x)'],
   ['[54][22]2', '2[54][22]'],
-])('shares a record between %s and %s', (savedNotation, queriedNotation) => {
+])('shares a personal best between %s and %s', (savedNotation, queriedNotation) => {
   const bests = computeBestsOfRuns([[savedNotation, 12]]);
 
   expect(getPersonalBestCatches(bests, queriedNotation, 'normal')).toBe(12);
@@ -38,17 +38,17 @@ it('separates patterns with the same throws in a different cyclic order', () => 
   expect(getPersonalBestCatches(computeBestsOfRuns([['12345', 9]]), '13524', 'normal')).toBeNull();
 });
 
-it('has no record for a pattern whose workouts noted no run', () => {
+it('returns null for a pattern whose workouts have no best run', () => {
   expect(getPersonalBestCatches(computeBestsOfRuns([['531', null]]), '531', 'normal')).toBeNull();
 });
 
-it('gives a tied record to the earlier workout', () => {
-  const [recordHolder] = computeBestsOfRuns([
+it('selects the earlier of two workouts with equal runs', () => {
+  const [bestWorkout] = computeBestsOfRuns([
     ['531', 20],
     ['531', 20],
   ]).values();
 
-  expect(recordHolder.localDate).toBe('2027-01-01');
+  expect(bestWorkout.localDate).toBe('2027-01-01');
 });
 
 it('separates hand styles of one siteswap', () => {
@@ -62,4 +62,26 @@ it('separates hand styles of one siteswap', () => {
   ]);
 
   expect(getPersonalBestCatches(bests, '3', 'reverse')).toBe(12);
+});
+
+describe('isPersonalBest', () => {
+  const bests = computeBestsOfRuns([['531', 20]]);
+
+  it('is true for the saved workout with the best run', () => {
+    const [bestWorkout] = bests.values();
+
+    expect(isPersonalBest(bests, bestWorkout)).toBe(true);
+  });
+
+  it.each([
+    [true, 'more catches', '315', 21],
+    [false, 'equally many catches', '531', 20],
+    [true, 'the first run of its pattern', '441', 1],
+    [false, 'no run', '441', null],
+    [false, 'no pattern', null, 500],
+  ])('is %s for a later workout with %s', (expected, _, patternNotation, bestRunCatches) => {
+    const workout = buildWorkout('2027-02-01T12:00', { patternNotation, bestRunCatches });
+
+    expect(isPersonalBest(bests, workout)).toBe(expected);
+  });
 });

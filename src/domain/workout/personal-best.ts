@@ -1,32 +1,21 @@
-import { parseSiteswap } from '@/domain/siteswap';
+import { computeRotationKey, parseSiteswap } from '@/domain/siteswap';
 
 import type { Workout } from './workout';
 
-/** The workout that holds the record, by `computeRecordKey`. */
-type PersonalBests = ReadonlyMap<string, Workout>;
+/** The workout with the best run of each pattern, by `computePatternKey`. */
+export type PersonalBests = ReadonlyMap<string, Workout>;
 
-/** Returns text that is equal for the rotations and repetitions of a pattern: `531`, `153153`. */
-function computeRotationKey(notation: string): string {
+/** Returns a key that is equal for the rotations and repetitions of a pattern: `531`, `153153`. */
+function computePatternKey(notation: string, handStyle: string): string {
   const result = parseSiteswap(notation);
-  if (!result.ok) return notation;
-  const { tokens } = result.siteswap;
-  const rotations = new Set(
-    tokens.map((_, index) => [...tokens.slice(index), ...tokens.slice(0, index)].join(' ')),
-  );
-  const [smallestRotation] = [...rotations].sort();
-  // A sequence has as many distinct rotations as its shortest repeating unit has tokens.
-  return smallestRotation.split(' ', rotations.size).join(' ');
+  return `${handStyle} ${result.ok ? computeRotationKey(result.siteswap) : notation}`;
 }
 
-function computeRecordKey(notation: string, handStyle: string): string {
-  return `${handStyle} ${computeRotationKey(notation)}`;
-}
-
-/** Of two equal runs, the earlier one holds the record. */
-function isBetterRun(workout: Workout, recordHolder: Workout | undefined): boolean {
-  if (!recordHolder) return true;
-  const catchDifference = (workout.bestRunCatches ?? 0) - (recordHolder.bestRunCatches ?? 0);
-  return catchDifference === 0 ? workout.startedAt < recordHolder.startedAt : catchDifference > 0;
+/** Of two equal runs, the earlier one is better. */
+function isBetterRun(workout: Workout, bestWorkout: Workout | undefined): boolean {
+  if (!bestWorkout) return true;
+  const catchDifference = (workout.bestRunCatches ?? 0) - (bestWorkout.bestRunCatches ?? 0);
+  return catchDifference === 0 ? workout.startedAt < bestWorkout.startedAt : catchDifference > 0;
 }
 
 function selectBestRuns(
@@ -45,14 +34,22 @@ function selectBestRuns(
 export function computePersonalBests(workouts: readonly Workout[]): PersonalBests {
   // Grouping by text first avoids parsing the notation of every workout.
   const candidates = selectBestRuns(workouts, (notation, handStyle) => `${handStyle} ${notation}`);
-  return selectBestRuns([...candidates.values()], computeRecordKey);
+  return selectBestRuns([...candidates.values()], computePatternKey);
 }
 
-/** Returns the most catches recorded for the pattern in any rotation, or `null` without a record. */
+/** Returns the most catches recorded for the pattern in any rotation, or `null` without any. */
 export function getPersonalBestCatches(
   personalBests: PersonalBests,
   notation: string,
   handStyle: string,
 ): number | null {
-  return personalBests.get(computeRecordKey(notation, handStyle))?.bestRunCatches ?? null;
+  return personalBests.get(computePatternKey(notation, handStyle))?.bestRunCatches ?? null;
+}
+
+/** Returns whether `workout` has the best run of its pattern, or will have it once it is saved. */
+export function isPersonalBest(personalBests: PersonalBests, workout: Workout): boolean {
+  const { id, patternNotation, handStyle, bestRunCatches } = workout;
+  if (patternNotation === null || bestRunCatches === null) return false;
+  const bestWorkout = personalBests.get(computePatternKey(patternNotation, handStyle));
+  return bestWorkout?.id === id || isBetterRun(workout, bestWorkout);
 }

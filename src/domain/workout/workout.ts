@@ -1,12 +1,15 @@
+import { secondsInDay } from 'date-fns/constants';
 import * as v from 'valibot';
 
 import { FavoriteNameSchema } from '@/domain/favorites';
 import { NOTATION_LIMITS } from '@/domain/siteswap';
+import { truncateText } from '@/domain/text';
 
 import { LocalDateSchema } from './local-date';
 
 export const MIN_WORKOUT_SECONDS = 30;
-export const MAX_WORKOUT_SECONDS = 24 * 60 * 60;
+export const MAX_WORKOUT_SECONDS = secondsInDay;
+/** In grapheme clusters. */
 export const MAX_NOTES_LENGTH = 200;
 export const MAX_BEST_RUN_CATCHES = 99_999;
 const MAX_ID_LENGTH = 64;
@@ -28,7 +31,10 @@ export const WorkoutDetailsSchema = v.object({
   bestRunCatches: v.nullable(
     v.pipe(v.number(), v.integer(), v.minValue(1), v.maxValue(MAX_BEST_RUN_CATCHES)),
   ),
-  notes: v.pipe(v.string(), v.maxLength(MAX_NOTES_LENGTH)),
+  notes: v.pipe(
+    v.string(),
+    v.check((notes) => truncateText(notes, MAX_NOTES_LENGTH) === notes),
+  ),
 });
 
 /** A finished workout without the fields that only have a meaning on one device. */
@@ -67,6 +73,10 @@ export const NO_PATTERN: WorkoutPattern = {
   patternName: null,
   handStyle: 'normal',
 };
+
+export function normalizeNotes(text: string): string {
+  return truncateText(text.trim(), MAX_NOTES_LENGTH);
+}
 
 export function toPortableWorkout({
   healthSampleId,

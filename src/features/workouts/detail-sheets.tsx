@@ -6,7 +6,7 @@ import {
   type WorkoutDetails,
   type WorkoutPattern,
 } from '@/domain/workout';
-import { usePersonalBest } from '@/state/use-personal-best';
+import { usePersonalBest } from '@/state/workouts/use-personal-best';
 import { Sheet } from '@/ui/sheet';
 
 import { CountEntrySheet } from './count-entry-sheet';

@@ -4,7 +4,7 @@ import { type ReactNode, useState } from 'react';
 
 import { formatCatches, getPatternTitle } from '@/components/workout/workout-text';
 import type { WorkoutDetails } from '@/domain/workout';
-import { usePersonalBest } from '@/state/use-personal-best';
+import { usePersonalBest } from '@/state/workouts/use-personal-best';
 import { Card, Divider } from '@/ui/card';
 import { IconTile } from '@/ui/icon-tile';
 import { ListRow } from '@/ui/list-row';

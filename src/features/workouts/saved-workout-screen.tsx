@@ -5,7 +5,7 @@ import { type ReactNode, useState } from 'react';
 import type { Workout } from '@/domain/workout';
 import { useServices } from '@/services/services-context';
 import { useStores } from '@/state/stores-context';
-import { useAllWorkouts } from '@/state/use-all-workouts';
+import { useAllWorkouts } from '@/state/workouts/use-all-workouts';
 import { Button } from '@/ui/button';
 import { ConfirmationSheet } from '@/ui/confirmation-sheet';
 import { NavigationBar } from '@/ui/navigation-bar';

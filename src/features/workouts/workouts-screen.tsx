@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { findExceededLimit, FREE_LIMITS } from '@/domain/entitlement';
 import { computePersonalBests, type Workout } from '@/domain/workout';
-import { useAllWorkouts } from '@/state/use-all-workouts';
+import { useAllWorkouts } from '@/state/workouts/use-all-workouts';
 import { useIsPro } from '@/state/use-is-pro';
 import { SPACING } from '@/theme/metrics';
 import { CardSegment } from '@/ui/card';

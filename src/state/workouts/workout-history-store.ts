@@ -11,9 +11,9 @@ import {
 import type { Services } from '@/services/services';
 import { defineWorkoutMonthFormat, listWorkoutMonths } from '@/storage/workout-formats';
 
-import type { PersistedStore } from './persisted-store';
-import type { Persistence } from './persistence';
-import type { ReadonlyStore } from './readonly-store';
+import type { PersistedStore } from '../persisted-store';
+import type { Persistence } from '../persistence';
+import type { ReadonlyStore } from '../readonly-store';
 
 interface WorkoutHistoryState {
   /** Newest first. Covers at least the last seven days, and everything after `loadAllMonths`. */
@@ -67,8 +67,8 @@ export function createWorkoutHistoryStore(
   }
 
   function openMonth(yearMonth: string): MonthStore {
-    const openStore = monthStores.get(yearMonth);
-    if (openStore) return openStore;
+    const existingStore = monthStores.get(yearMonth);
+    if (existingStore) return existingStore;
     const monthStore = persistence.openStore(defineWorkoutMonthFormat(yearMonth));
     monthStores.set(yearMonth, monthStore);
     monthStore.subscribe(publishWorkouts);

@@ -44,12 +44,13 @@ const machineTypes: {
 } = {};
 
 function requireWorkout({ workout }: WorkoutContext): ActiveWorkout {
-  if (!workout)
+  if (!workout) {
     throw new Error('context.workout must be set outside the idle state, received null');
+  }
   return workout;
 }
 
-/** Durations come from the clock's timestamps; `TICK` only prompts a checkpoint. */
+/** Durations come from the clock's timestamps; `TICK` only triggers a checkpoint. */
 export const workoutMachine = setup({
   types: machineTypes,
   actors: {

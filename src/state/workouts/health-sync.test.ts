@@ -6,6 +6,8 @@ import {
   runWorkout,
 } from '@test/workout-fixtures';
 
+import { MAX_DELETION_ATTEMPT_COUNT } from './health-outbox';
+
 let services;
 let stores;
 
@@ -39,6 +41,15 @@ function suspendNextWrite() {
     .spyOn(services.health, 'saveWorkout')
     .mockImplementationOnce((workout) => resumed.then(() => saveWorkout(workout)));
   return resumeWrite;
+}
+
+/** Rejects each storage write for which `shouldReject(key, text)` is true. Returns the spy. */
+function rejectWrites(shouldReject) {
+  const { setItem } = services.storage;
+  return jest.spyOn(services.storage, 'setItem').mockImplementation(async (key, text) => {
+    if (shouldReject(key, text)) throw new Error(`write of key "${key}" failed`);
+    await setItem(key, text);
+  });
 }
 
 describe('writing', () => {
@@ -105,6 +116,36 @@ describe('writing', () => {
     expect(services.health.workouts).toHaveLength(2);
   });
 
+  it('writes a workout whose outbox entry was not stored', async () => {
+    services.health.promptResult = 'denied';
+    rejectWrites((key) => key === 'health-outbox');
+    await recordWorkout();
+
+    services.health.status = 'granted';
+    await launchWorkoutStores(services);
+
+    expect(services.health.workouts).toHaveLength(1);
+  });
+
+  it('keeps a month pending while a sample ID has not reached storage', async () => {
+    const setItem = rejectWrites((_, text) => text.includes('"healthSampleId":"'));
+    await recordWorkout();
+
+    setItem.mockRestore();
+    services.clock.setCurrentDate(new Date('2027-06-15T10:00'));
+    stores = await launchWorkoutStores(services);
+
+    expect(getLatestWorkout().healthSampleId).toEqual(expect.any(String));
+  });
+
+  it('writes nothing to storage when nothing is pending', async () => {
+    await recordWorkout();
+    const setItem = jest.spyOn(services.storage, 'setItem');
+    await stores.health.refreshStatus();
+
+    expect(setItem).not.toHaveBeenCalled();
+  });
+
   it('skips an imported workout in a pending month', async () => {
     await stores.workouts.addWorkouts([buildWorkout('2027-01-02T10:00', { isImported: true })]);
     await recordWorkout();
@@ -114,7 +155,7 @@ describe('writing', () => {
 });
 
 describe('deleting', () => {
-  it('removes what a failed write left behind', async () => {
+  it('removes the sample of a partially failed write', async () => {
     services.health.failureMode = 'after-write';
     await recordWorkout();
     services.health.failureMode = 'none';
@@ -123,7 +164,7 @@ describe('deleting', () => {
     expect(services.health.workouts).toEqual([]);
   });
 
-  it('leaves nothing when the write is still in flight', async () => {
+  it('removes the sample of a write that is still in flight', async () => {
     const resumeWrite = suspendNextWrite();
     await recordWorkout();
     await deleteLatestWorkout();
@@ -149,15 +190,47 @@ describe('deleting', () => {
     },
   );
 
-  it('keeps the sample while the deletion has not reached storage', async () => {
-    await recordWorkout();
-    services.storage.failingOperation = 'write';
-    await deleteLatestWorkout();
+  it.each(['health-outbox', 'workouts/2027-01'])(
+    'keeps the workout and its sample when key "%s" cannot be written',
+    async (failingKey) => {
+      await recordWorkout();
+      rejectWrites((key) => key === failingKey);
 
-    expect(services.health.workouts).toHaveLength(1);
+      expect(await stores.workouts.deleteWorkout(getLatestWorkout())).toBe(false);
+      await flushPromises();
+      expect(services.health.workouts).toMatchObject([{ workoutId: getLatestWorkout().id }]);
+    },
+  );
+
+  it('removes the sample when a flush starts during the deletion', async () => {
+    await recordWorkout();
+    await Promise.all([stores.health.refreshStatus(), deleteLatestWorkout()]);
+
+    expect(services.health.workouts).toEqual([]);
   });
 
-  it('keeps the sample when the process dies before the history changes', async () => {
+  it('does not call the health store for an imported workout', async () => {
+    services.health.status = 'granted';
+    const deleteWorkout = jest.spyOn(services.health, 'deleteWorkout');
+    await stores.workouts.addWorkouts([buildWorkout('2027-01-02T10:00', { isImported: true })]);
+    await deleteLatestWorkout();
+
+    expect(deleteWorkout).not.toHaveBeenCalled();
+  });
+
+  it('stops retrying at the attempt limit', async () => {
+    await recordWorkout();
+    services.health.failureMode = 'before-write';
+    const deleteWorkout = jest.spyOn(services.health, 'deleteWorkout');
+    await deleteLatestWorkout();
+    for (let index = 0; index < 2 * MAX_DELETION_ATTEMPT_COUNT; index++) {
+      await stores.health.refreshStatus();
+    }
+
+    expect(deleteWorkout).toHaveBeenCalledTimes(MAX_DELETION_ATTEMPT_COUNT);
+  });
+
+  it('keeps the sample when the process is killed before the history changes', async () => {
     await recordWorkout();
     const { setItem } = services.storage;
     jest

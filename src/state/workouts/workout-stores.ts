@@ -1,9 +1,10 @@
 import type { Services } from '@/services/services';
 
+import type { Persistence } from '../persistence';
+import type { ToastStore } from '../toast-store';
 import { type ActiveWorkoutStore, createActiveWorkoutStore } from './active-workout-store';
 import { createHealthStore, type HealthStore } from './health-store';
 import { createHealthSync, type HealthSync } from './health-sync';
-import type { Persistence } from './persistence';
 import { createWorkoutHistoryStore, type WorkoutHistoryStore } from './workout-history-store';
 
 export interface WorkoutStores {
@@ -15,11 +16,12 @@ export interface WorkoutStores {
 
 export function createWorkoutStores(
   persistence: Persistence,
+  toasts: ToastStore,
   services: Pick<Services, 'clock' | 'health' | 'idGenerator' | 'storage'>,
 ): WorkoutStores {
   const history = createWorkoutHistoryStore(persistence, services);
   const sync = createHealthSync(persistence, history, services.health);
-  const healthStore = createHealthStore(persistence, services.health, sync);
+  const healthStore = createHealthStore({ persistence, health: services.health, sync, toasts });
   return {
     activeWorkout: createActiveWorkoutStore({ persistence, services, history, sync, healthStore }),
     health: healthStore,

@@ -4,9 +4,9 @@ import { type ActiveWorkout, getYearMonth, type WorkoutPattern } from '@/domain/
 import type { Services } from '@/services/services';
 import { ACTIVE_WORKOUTS_FORMAT } from '@/storage/workout-formats';
 
+import type { Persistence } from '../persistence';
 import type { HealthStore } from './health-store';
 import type { HealthSync } from './health-sync';
-import type { Persistence } from './persistence';
 import type { WorkoutHistoryStore } from './workout-history-store';
 import { workoutMachine } from './workout-machine';
 
@@ -37,7 +37,7 @@ function persistActor(
   const storedWorkouts = persistence.openStore(ACTIVE_WORKOUTS_FORMAT);
   let persistedWorkout: ActiveWorkout | null = null;
 
-  /** The process can die after the history is written and before the active workout is removed. */
+  /** The process can be killed between writing the history and removing the active workout. */
   async function discardIfSaved({ id, localDate }: ActiveWorkout): Promise<void> {
     const workouts = await history.loadMonth(getYearMonth(localDate));
     if (!workouts?.some((workout) => workout.id === id)) return;

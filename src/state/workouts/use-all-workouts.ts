@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 
 import type { Workout } from '@/domain/workout';
 
-import { useStores } from './stores-context';
+import { useStores } from '../stores-context';
 
 /** Returns the recent workouts at once, and the whole history when older months have loaded. */
 export function useAllWorkouts(): readonly Workout[] {

@@ -62,7 +62,7 @@ describe('after a relaunch', () => {
 describe('saveWorkout', () => {
   // Saving makes five writes: outbox, month, active workout, month with the sample ID, outbox.
   it.each([0, 1, 2, 3, 4, 5])(
-    'saves once when the process dies after %d writes',
+    'saves once when the process is killed after %d writes',
     async (writeCount) => {
       await runWorkout(stores, services.clock, 60);
       await flushPromises();
