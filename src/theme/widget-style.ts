@@ -1,14 +1,18 @@
-/** Values of more characters shrink, down to `MIN_VALUE_SCALE`, and are then truncated. */
+import { COLORS, STAGE_COLORS } from './colors';
+
+/** A longer value shrinks, down to `MIN_VALUE_SCALE`, and is then truncated. */
 const FULL_SIZE_VALUE_LENGTH = 7;
 const MIN_VALUE_SCALE = 0.6;
 
 /** Home-screen widgets are dark in both colour schemes, like the scene. Sizes are in points. */
 export const WIDGET_STYLE = {
-  topColor: '#2F2862',
-  bottomColor: '#16132F',
-  primaryColor: '#F5F3FF',
-  secondaryColor: '#A6A2C6',
+  topColor: STAGE_COLORS.center,
+  bottomColor: STAGE_COLORS.edge,
+  primaryColor: COLORS.dark.textPrimary,
+  secondaryColor: COLORS.dark.textSecondary,
   cornerRadius: 22,
+  columnGap: 8,
+  unitGap: 4,
   small: {
     paddingVertical: 12,
     paddingHorizontal: 14,
@@ -25,6 +29,8 @@ export const WIDGET_STYLE = {
     captionSize: 15,
     pictureHeight: 140,
   },
+  circular: { padding: 6, smallIconSize: 11, largeIconSize: 22, valueSize: 19, unitSize: 10 },
+  rectangular: { headingSize: 12, valueSize: 20, captionSize: 13 },
 } as const;
 
 export function computeValueFontSize(value: string, fullSize: number): number {

@@ -11,7 +11,7 @@ import { createThemedStyles } from './theme';
 import { useAnnouncement } from './use-announcement';
 
 /** At 100% text size. With less width for the labels, the action moves below them. */
-const MIN_LABELS_WIDTH = 120;
+const MIN_LABELS_WIDTH = 180;
 
 interface BannerProps {
   icon: LucideIcon;
@@ -37,17 +37,19 @@ export function Banner({
   return (
     <View style={[styles.banner, styles[tone], style]}>
       <Icon icon={icon} color={tone === 'error' ? 'error' : 'accentText'} />
-      <View
-        accessible
-        role="alert"
-        style={[styles.labels, { flexBasis: MIN_LABELS_WIDTH * fontScale }]}
-      >
-        <Text variant="bodyStrong">{title}</Text>
-        <Text variant="caption" color="textSecondary">
-          {message}
-        </Text>
+      <View style={styles.content}>
+        <View
+          accessible
+          role="alert"
+          style={[styles.labels, { flexBasis: MIN_LABELS_WIDTH * fontScale }]}
+        >
+          <Text variant="bodyStrong">{title}</Text>
+          <Text variant="caption" color="textSecondary">
+            {message}
+          </Text>
+        </View>
+        {action && <Button variant="text" size="small" {...action} />}
       </View>
-      {action && <Button variant="text" size="small" style={styles.action} {...action} />}
     </View>
   );
 }
@@ -56,14 +58,19 @@ const useStyles = createThemedStyles((colors) => ({
   banner: {
     flexDirection: 'row',
     alignItems: 'center',
-    flexWrap: 'wrap',
-    columnGap: SPACING.md,
+    gap: SPACING.md,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
     borderRadius: RADII.card,
   },
   info: { backgroundColor: colors.surfaceRaised },
   error: { backgroundColor: colors.errorSurface },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.md,
+  },
   labels: { flexGrow: 1, flexShrink: 1 },
-  action: { marginLeft: 'auto' },
 }));

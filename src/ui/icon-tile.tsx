@@ -14,7 +14,7 @@ interface IconTileProps {
 /** An icon on a rounded square, for the start of a row or the top of an empty state. */
 export function IconTile({ icon, size = 36, isHighlighted = false }: IconTileProps): ReactNode {
   const colors = useColors();
-  const backgroundColor = isHighlighted ? colors.accent : colors.surfaceRaised;
+  const backgroundColor = isHighlighted ? colors.accent : colors.iconTile;
   return (
     <View
       style={[

@@ -29,7 +29,14 @@ export function NavigationBar({
   return (
     <View style={styles.bar}>
       <IconButton icon={backIcon} label={backLabel} onPress={() => onBack()} />
-      <Text role="heading" variant="heading" align="center" numberOfLines={2} style={styles.title}>
+      <Text
+        role="heading"
+        variant="heading"
+        align="center"
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.3}
+        style={styles.title}
+      >
         {title}
       </Text>
       <View style={styles.accessory}>{accessory}</View>

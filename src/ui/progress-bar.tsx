@@ -38,6 +38,6 @@ const useStyles = createThemedStyles((colors) => ({
     height: BAR_HEIGHT,
     minWidth: BAR_HEIGHT,
     borderRadius: RADII.pill,
-    backgroundColor: colors.accent,
+    backgroundColor: colors.accentFill,
   },
 }));

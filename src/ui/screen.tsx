@@ -87,7 +87,12 @@ export function ScreenScrollView({
 
 /** Main actions, fixed below a `ScreenScrollView`. */
 export function ScreenFooter({ children }: { children: ReactNode }): ReactNode {
-  return <View style={styles.footer}>{children}</View>;
+  const colors = useColors();
+  return (
+    <View style={{ borderTopWidth: 1, borderTopColor: colors.border }}>
+      <View style={styles.footer}>{children}</View>
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({

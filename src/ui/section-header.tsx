@@ -20,7 +20,11 @@ export function SectionHeader({
 }: SectionHeaderProps): ReactNode {
   return (
     <View style={styles.header}>
-      <Text role="heading" variant={variant} style={styles.title}>
+      <Text
+        role="heading"
+        variant={variant}
+        style={[styles.title, variant === 'heading' && styles.heading]}
+      >
         {title}
       </Text>
       {accessory}
@@ -39,4 +43,5 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
   },
   title: { flexShrink: 1 },
+  heading: { paddingVertical: SPACING.sm },
 });

@@ -86,7 +86,7 @@ export function Slider({
         onSlidingStart={() => setDragStartValue(value)}
         onValueChange={(nativeValue) => onChange(snapToRange(nativeValue, range))}
         onSlidingComplete={() => setDragStartValue(null)}
-        minimumTrackTintColor={colors.accent}
+        minimumTrackTintColor={colors.accentFill}
         maximumTrackTintColor={colors.track}
         thumbTintColor={colors.textPrimary}
         thumbSize={22}

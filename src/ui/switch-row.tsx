@@ -63,7 +63,7 @@ export function SwitchRow({
 
 const useStyles = createThemedStyles((colors) => ({
   row: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  labels: { flex: 1 },
+  labels: { flex: 1, paddingVertical: SPACING.xs },
   track: {
     width: THUMB_SIZE + THUMB_TRAVEL + 2 * THUMB_INSET,
     padding: THUMB_INSET,

@@ -19,7 +19,8 @@ const SAFE_AREA_INSETS_BY_WIDTH = {
 /** Software WebGL would otherwise occupy every core and starve the test. */
 const FRAME_INTERVAL_MS = 100;
 
-const TRANSITION_DURATION_MS = 700;
+/** Enough for a sheet's spring and the camera's easing, which limit their time step per frame. */
+const TRANSITION_FRAME_COUNT = 10;
 
 function throwOnGlMethods(methodNames) {
   for (const methodName of methodNames) {
@@ -112,6 +113,8 @@ export async function openApp(
 
 /** Waits for transitions, then writes `screenshots/<project>/<name>.png`. */
 export async function captureScreenshot(page, name) {
-  await page.waitForTimeout(TRANSITION_DURATION_MS);
+  await page.evaluate(async (frameCount) => {
+    for (let index = 0; index < frameCount; index++) await new Promise(requestAnimationFrame);
+  }, TRANSITION_FRAME_COUNT);
   await page.screenshot({ path: `screenshots/${test.info().project.name}/${name}.png` });
 }

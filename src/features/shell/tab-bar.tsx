@@ -57,7 +57,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
                 onPress={() => selectTab(route)}
                 style={styles.tab}
               >
-                <Icon icon={icon} color={color} size={24} />
+                <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
+                  <Icon icon={icon} color={color} />
+                </View>
                 <Text
                   variant="micro"
                   color={color}
@@ -87,8 +89,10 @@ const useStyles = createThemedStyles((colors) => ({
   tab: {
     flex: 1,
     alignItems: 'center',
-    gap: SPACING.xs,
-    paddingTop: SPACING.sm,
-    paddingBottom: SPACING.xs + 2,
+    gap: 2,
+    paddingTop: SPACING.xs + 2,
+    paddingBottom: SPACING.xs,
   },
+  indicator: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
+  selectedIndicator: { borderRadius: RADII.pill, backgroundColor: colors.accentSurface },
 }));

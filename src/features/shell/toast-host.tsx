@@ -62,7 +62,7 @@ function ToastView({ toast, onDismiss }: { toast: Toast; onDismiss: () => void }
       style={[styles.toast, !action && styles.passive]}
     >
       <Icon {...TONE_ICONS[tone]} size={20} />
-      <Text role="alert" variant="bodyStrong" style={styles.message}>
+      <Text role="alert" variant="bodyStrong" maxFontSizeMultiplier={1.5} style={styles.message}>
         {message}
       </Text>
       {action && <Button variant="text" size="small" label={action.label} onPress={runAction} />}
