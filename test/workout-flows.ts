@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 import { createFakeServices } from './fakes/services';
 import { advanceTime, pressControl, renderApp } from './render-app';
 import { seedWorkouts } from './workout-fixtures';
@@ -5,6 +7,7 @@ import { seedWorkouts } from './workout-fixtures';
 /** Opens the Workouts tab at noon on Friday 8 January 2027. */
 export async function renderWorkouts(workouts = [], services = createFakeServices()) {
   jest.useFakeTimers();
+  if (Platform.OS === 'android') services.health.displayName = 'Health Connect';
   services.clock.setCurrentDate(new Date('2027-01-08T12:00'));
   await seedWorkouts(services, workouts);
   return renderApp({ services, initialUrl: '/workouts' });

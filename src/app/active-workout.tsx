@@ -1,1 +1,1 @@
-export { ActiveWorkoutScreen as default } from '@/features/workouts/active-workout-screen';
+export { ActiveWorkoutScreen as default } from '@/features/workouts/active/active-workout-screen';

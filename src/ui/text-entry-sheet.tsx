@@ -5,7 +5,6 @@ import { countCharacters } from '@/domain/text';
 import { Button } from './button';
 import { ButtonRow } from './button-row';
 import { Sheet } from './sheet';
-import { Text } from './text';
 import { TextField } from './text-field';
 
 type FieldProps = ComponentProps<typeof TextField>;
@@ -30,7 +29,7 @@ export function getLengthLimitProps(
   const characterCount = countCharacters(text.trim());
   const isTooLong = characterCount > maxCharacterCount;
   return {
-    hint: `${characterCount} / ${maxCharacterCount}`,
+    hint: `${characterCount} of ${maxCharacterCount}`,
     errorMessage: isTooLong ? `Use ${maxCharacterCount} characters or fewer.` : undefined,
   };
 }
@@ -68,8 +67,7 @@ export function TextEntrySheet({
   }
 
   return (
-    <Sheet isOpen={isOpen} onClose={submitText} title={title}>
-      {message !== undefined && <Text color="textSecondary">{message}</Text>}
+    <Sheet isOpen={isOpen} onClose={submitText} title={title} message={message}>
       <TextEntryForm
         key={formKey}
         initialText={initialText}

@@ -30,7 +30,7 @@ it('acceptance 11: deleting the workout removes it from the app and the health s
 
   await pressControl(WORKOUT_ROW_NAME);
   await pressControl('Delete workout');
-  await pressControl('Delete');
+  await pressControl('Delete workout');
 
   expect(screen.getByText('No workouts yet')).toBeOnTheScreen();
   expect(screen.getByLabelText('Today: 0 min')).toBeOnTheScreen();

@@ -1,1 +1,1 @@
-export { WorkoutsScreen as default } from '@/features/workouts/workouts-screen';
+export { WorkoutsScreen as default } from '@/features/workouts/history/workouts-screen';

@@ -1,1 +1,1 @@
-export { SavedWorkoutScreen as default } from '@/features/workouts/saved-workout-screen';
+export { SavedWorkoutScreen as default } from '@/features/workouts/saved/saved-workout-screen';

@@ -19,7 +19,7 @@ import { usePauseControl } from './use-pause-control';
 import { WorkoutStateLabel } from './workout-state-label';
 import { formatDuration, getPatternTitle, WORKOUT_STATE_LABELS } from './workout-text';
 
-/** Keeps an unsaved workout within reach on every tab. Renders nothing without one. */
+/** Shows an unsaved workout above the tab bar. Renders nothing without one. */
 export function ActiveWorkoutBar(): ReactNode {
   const workout = useActiveWorkout();
   return workout && <BarContent workout={workout} />;

@@ -10,7 +10,7 @@ export function useActiveWorkout(): ActiveWorkout | null {
   return useSelector(useStores().activeWorkout.actor, (snapshot) => snapshot.context.workout);
 }
 
-/** Returns the workout's active time, and renders again at each of its whole seconds. */
+/** Returns the workout's active time. At each of its whole seconds, renders and sends `TICK`. */
 export function useActiveSeconds(workout: ActiveWorkout): number {
   const { clock } = useServices();
   const { actor } = useStores().activeWorkout;
@@ -22,7 +22,8 @@ export function useActiveSeconds(workout: ActiveWorkout): number {
     let timeoutId = setTimeout(updateTime);
     function updateTime(): void {
       const date = clock.getCurrentDate();
-      timeoutId = setTimeout(updateTime, 1000 - (recordCheckpoint(workout, date).activeMs % 1000));
+      const msUntilNextSecond = 1000 - (recordCheckpoint(workout, date).activeMs % 1000);
+      timeoutId = setTimeout(updateTime, msUntilNextSecond);
       setNow(date);
       actor.send({ type: 'TICK' });
     }

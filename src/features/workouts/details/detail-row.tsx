@@ -1,0 +1,55 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '@/theme/metrics';
+import { Icon } from '@/ui/icon';
+import { Text } from '@/ui/text';
+import { Touchable } from '@/ui/touchable';
+
+interface DetailRowProps {
+  leading: ReactNode;
+  label: string;
+  /** Replaces `children` for screen readers. */
+  spokenValue: string;
+  onPress: () => void;
+  children: ReactNode;
+}
+
+/** An editable value, given as `children`, under its label. */
+export function DetailRow({
+  leading,
+  label,
+  spokenValue,
+  onPress,
+  children,
+}: DetailRowProps): ReactNode {
+  return (
+    <Touchable
+      label={`${label}, ${spokenValue}`}
+      pressEffect="opacity"
+      onPress={onPress}
+      style={styles.row}
+    >
+      {leading}
+      <View style={styles.content}>
+        <Text variant="caption" color="textSecondary">
+          {label}
+        </Text>
+        {children}
+      </View>
+      <Icon icon={ChevronRight} color="textSecondary" size={18} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+  content: { flex: 1 },
+});
