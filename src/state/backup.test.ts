@@ -93,7 +93,7 @@ describe('importBackup', () => {
     expect(services.health.workouts).toEqual([]);
   });
 
-  it('refuses a file over 20 MB without reading it', async () => {
+  it('rejects a file over 20 MB without reading it', async () => {
     const file = { sizeBytes: 20_000_001, readText: jest.fn() };
 
     expect(await importBackup(stores, file)).toEqual({ ok: false, error: 'file-too-large' });
@@ -138,7 +138,7 @@ describe('exportBackup', () => {
     );
   });
 
-  it('refuses to export an incomplete backup', async () => {
+  it('fails when a stored month is unreadable', async () => {
     await services.storage.setItem('workouts/2025-06', 'not JSON');
 
     expect(await exportBackup(stores, services)).toEqual({

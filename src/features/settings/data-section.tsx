@@ -4,7 +4,6 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { BackupSection } from '@/components/backup/backup-section';
 import type { HealthStatus } from '@/services/health';
 import { useServices } from '@/services/services-context';
 import { useStores } from '@/state/stores-context';
@@ -12,12 +11,13 @@ import { Card, Divider } from '@/ui/card';
 import { IconTile } from '@/ui/icon-tile';
 import { ListRow } from '@/ui/list-row';
 
+import { BackupSection } from './backup/backup-section';
 import { SettingsSection } from './settings-section';
 
 const HEALTH_STATUS_TEXT: Record<HealthStatus, string> = {
-  granted: 'Connected. Workouts are added.',
-  undetermined: 'Not connected. Tap to connect.',
-  denied: 'Access is off. Tap to change it.',
+  granted: 'Connected',
+  undetermined: 'Not connected',
+  denied: 'Access is off',
   unavailable: 'Not available on this device',
 };
 

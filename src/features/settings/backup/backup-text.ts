@@ -3,7 +3,6 @@ import type { BackupError, ImportSummary } from '@/state/backup';
 import { MAX_BACKUP_MEGABYTES } from '@/storage/backup-file';
 
 export interface BackupReport {
-  isError: boolean;
   title: string;
   message: string;
   /** One line for each kind of data that an import changed. */
@@ -37,36 +36,38 @@ const ERROR_TEXTS: Record<BackupError, [title: string, message: string]> = {
   ],
   'storage-unreadable': [
     'Your data could not be read',
-    'Backups have to wait until everything on this device has loaded. Nothing was changed.',
+    'Backups have to wait until all your saved data has loaded. Nothing was changed.',
   ],
   'storage-unwritable': [
     'The import is not saved yet',
-    'This device may be out of space. Free some up and import the file again.',
+    'Your phone may be out of space. Free some up and import the file again.',
   ],
   'share-failed': [
     'The backup was not exported',
-    'Check that this device has free space, then try again.',
+    'Check that your phone has free space, then try again.',
   ],
 };
 
 export function describeBackupError(error: BackupError): BackupReport {
   const [title, message] = ERROR_TEXTS[error];
-  return { isError: true, title, message, changes: [] };
+  return { title, message, changes: [] };
+}
+
+function listChanges(summary: ImportSummary): string[] {
+  const { favoriteCount, workoutCount, lessonCount, hasChangedSettings } = summary;
+  const changes: string[] = [];
+  if (favoriteCount > 0) changes.push(`${formatCount(favoriteCount, 'favourite')} added`);
+  if (workoutCount > 0) changes.push(`${formatCount(workoutCount, 'workout')} added`);
+  if (lessonCount > 0) changes.push(`${formatCount(lessonCount, 'lesson')} marked as learned`);
+  if (hasChangedSettings) changes.push('Settings restored');
+  return changes;
 }
 
 export function describeImport(summary: ImportSummary): BackupReport {
-  const countsByNoun = {
-    favourite: summary.favoriteCount,
-    workout: summary.workoutCount,
-    'learned lesson': summary.lessonCount,
+  const changes = listChanges(summary);
+  return {
+    title: changes.length === 0 ? 'Nothing new to add' : 'Backup imported',
+    message: 'The favourites and workouts you already had are unchanged.',
+    changes,
   };
-  const changes = Object.entries(countsByNoun)
-    .filter(([, count]) => count > 0)
-    .map(([noun, count]) => `${formatCount(count, noun)} added`)
-    .concat(summary.hasChangedSettings ? 'Settings restored' : []);
-  const [title, message] =
-    changes.length === 0
-      ? ['Nothing new to add', 'Everything in that backup is already here.']
-      : ['Backup imported', 'The favourites and workouts you already had are unchanged.'];
-  return { isError: false, title, message, changes };
 }

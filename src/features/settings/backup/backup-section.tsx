@@ -37,12 +37,14 @@ export function BackupSection(): ReactNode {
     return result.ok ? describeImport(result.summary) : describeBackupError(result.error);
   }
 
-  function startOperation(operation: Operation): void {
+  async function runOperation(operation: Operation): Promise<void> {
     if (activeOperation !== null) return;
     setActiveOperation(operation);
-    void (operation === 'export' ? runExport() : runImport())
-      .then(setReport)
-      .finally(() => setActiveOperation(null));
+    try {
+      setReport(await (operation === 'export' ? runExport() : runImport()));
+    } finally {
+      setActiveOperation(null);
+    }
   }
 
   const spinner = <ActivityIndicator color={colors.textSecondary} />;
@@ -53,7 +55,7 @@ export function BackupSection(): ReactNode {
         title="Export backup"
         subtitle="Favourites, workouts, lessons and settings in one file"
         trailing={activeOperation === 'export' ? spinner : undefined}
-        onPress={() => startOperation('export')}
+        onPress={() => runOperation('export')}
       />
       <Divider />
       <ListRow
@@ -61,7 +63,7 @@ export function BackupSection(): ReactNode {
         title="Import backup"
         subtitle="Adds to what you already have"
         trailing={activeOperation === 'import' ? spinner : undefined}
-        onPress={() => startOperation('import')}
+        onPress={() => runOperation('import')}
       />
       <BackupReportSheet report={report} onClose={() => setReport(null)} />
     </Card>

@@ -1,5 +1,4 @@
 import Check from 'lucide-react-native/icons/check';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -21,7 +20,7 @@ export function BackupReportSheet({ report, onClose }: BackupReportSheetProps): 
     <Sheet
       isOpen={report !== null}
       title={report?.title}
-      accessory={report?.isError && <Icon icon={CircleAlert} color="error" />}
+      message={report?.message}
       onClose={onClose}
     >
       {report?.changes.map((change) => (
@@ -32,8 +31,7 @@ export function BackupReportSheet({ report, onClose }: BackupReportSheetProps): 
           </Text>
         </View>
       ))}
-      <Text color="textSecondary">{report?.message}</Text>
-      <Button variant={report?.isError ? 'secondary' : 'primary'} label="OK" onPress={onClose} />
+      <Button variant="secondary" label="Done" onPress={onClose} />
     </Sheet>
   );
 }

@@ -18,7 +18,7 @@ it('shares a file named after the day', async () => {
   expect(services.systemShare.sharedFiles[0].fileUri).toMatch(/juggling-backup-2027-01-08\.json$/);
 });
 
-it('says when the export fails', async () => {
+it('reports a failed export', async () => {
   services.systemShare.isFailing = true;
   await pressControl(/^Export backup/);
 
@@ -33,7 +33,7 @@ it('lists what an import added', async () => {
   expect(screen.getByText('2 workouts added')).toBeOnTheScreen();
 });
 
-it('says why a file was refused', async () => {
+it('reports why a file was rejected', async () => {
   services.files.pickedDocument = createTextDocument('A shopping list');
   await pressControl(/^Import backup/);
 
@@ -43,5 +43,5 @@ it('says why a file was refused', async () => {
 it('reports nothing when the picker is cancelled', async () => {
   await pressControl(/^Import backup/);
 
-  expect(screen.queryByRole('button', { name: 'OK' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Done' })).toBeNull();
 });
