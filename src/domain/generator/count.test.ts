@@ -4,7 +4,7 @@ import { createQuery, listResults, queryArbitrary } from '@test/generator-fixtur
 
 import { countSiteswaps } from './count';
 
-test('agrees with the formula of Buhler, Eisenbud, Graham and Wright when no throw is ruled out', () => {
+test('agrees with the formula of Buhler, Eisenbud, Graham and Wright when maxThrow excludes no pattern', () => {
   const query = createQuery({ objectCount: 3, maxThrow: 15, periodMin: 5, periodMax: 5 });
   expect(countSiteswaps(query)).toBe((4 ** 5 - 3 ** 5 - 1) / 5);
 });

@@ -7,7 +7,7 @@ function isCountable(query: GeneratorQuery): boolean {
   return query.maxMultiplexSize === 1 && !query.primeOnly && query.requiredThrows.length === 0;
 }
 
-/** Returns the exact number of results, or `null` when only listing them can tell. */
+/** Returns the exact number of results, or `null` when that requires enumeration. */
 export function countSiteswaps(query: GeneratorQuery): number | null {
   if (!isCountable(query)) return null;
   const actions = listSlotActions(query);

@@ -1,6 +1,11 @@
 import fc from 'fast-check';
 
-import { formatCanonicalNotation, isPrime, requireSiteswap } from '@/domain/siteswap';
+import {
+  formatCanonicalNotation,
+  formatNotation,
+  isPrime,
+  requireSiteswap,
+} from '@/domain/siteswap';
 import { createQuery, listResults, queryArbitrary, SMALL_QUERY } from '@test/generator-fixtures';
 
 import { generateBatches, generateSiteswaps } from './generate';
@@ -23,7 +28,7 @@ function getPatternKey(notation) {
   return listRotations(notation).sort()[0];
 }
 
-function meetsQuery(notation, query) {
+function matchesQuery(notation, query) {
   const siteswap = requireSiteswap(notation);
   const values = listValues(siteswap);
   const excludedValues = [...query.excludedThrows, ...(query.excludeZeroTwo ? [0, 2] : [])];
@@ -89,6 +94,10 @@ describe('synchronous search', () => {
     expect(listResults(query)).toContain('(4,2x)*');
   });
 
+  test('writes a mirrored pattern of period 8 with a star', () => {
+    expect(listResults({ ...query, periodMax: 8 })).toContain('(4,4)(4x,0)*');
+  });
+
   test('finds nothing for an odd period', () => {
     expect(listResults({ ...query, periodMin: 3, periodMax: 3 })).toEqual([]);
   });
@@ -130,6 +139,15 @@ describe('for any query', () => {
     });
   });
 
+  test('every result has a star exactly when its halves are mirrored', () => {
+    assertForQueries((query) => {
+      const notations = listResults(query);
+      expect(notations.map((notation) => formatNotation(requireSiteswap(notation)))).toEqual(
+        notations,
+      );
+    });
+  });
+
   test('the results are the unrestricted results that meet the query', () => {
     const noRestrictions = {
       excludeZeroTwo: false,
@@ -140,7 +158,7 @@ describe('for any query', () => {
     };
     assertForQueries((query) => {
       const expectedNotations = listResults({ ...query, ...noRestrictions }).filter((notation) =>
-        meetsQuery(notation, query),
+        matchesQuery(notation, query),
       );
       expect(listResults(query).map(getPatternKey).sort()).toEqual(
         expectedNotations.map(getPatternKey).sort(),

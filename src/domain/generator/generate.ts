@@ -12,7 +12,7 @@ const WORK_GROWTH_PER_BEAT = 5;
 
 /**
  * Lazily lists the notations that match `query`, by period and then in ascending order. Yields
- * `null` after every short stretch of work, so that a caller can pause during a gap.
+ * `null` after each batch, so that a caller can pause during a gap between results.
  */
 export function* generateSiteswaps(query: GeneratorQuery): Generator<string | null, void> {
   for (const { notations } of generateBatches(query)) {

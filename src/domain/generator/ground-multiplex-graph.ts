@@ -1,10 +1,6 @@
 import { getSlotsPerToken } from '@/domain/siteswap';
 
-import {
-  createCandidateLookup,
-  MULTIPLEX_EDGES_PER_BATCH,
-  type MultiplexCandidate,
-} from './multiplex-candidates';
+import { createCandidateLookup, type MultiplexCandidate } from './multiplex-candidates';
 import type { GeneratorQuery } from './query';
 import type { SearchEdge, SearchGraph, SearchNode } from './search-graph';
 import { HOLD_VALUE, type SlotAction } from './slot-actions';
@@ -63,14 +59,16 @@ export function createGroundMultiplexGraph(
       if (!dueCounts) continue;
       const isRotationStart = isInGroundState(dueCounts, filledSlotCount);
       const catchMask = node.catchMask | candidate.catchMask;
-      edges.push({ action, target: { isRotationStart, filledSlotCount, catchMask, dueCounts } });
+      const cacheKey = `${catchMask}/${dueCounts.slice(filledSlotCount).join()}`;
+      const target = { isRotationStart, cacheKey, filledSlotCount, catchMask, dueCounts };
+      edges.push({ action, target });
     }
     return edges;
   }
 
   const dueCounts = capacities.map((_, slotIndex) => startState[slotIndex] ?? 0);
   const root = { isRotationStart: true, filledSlotCount: 0, catchMask: 0, dueCounts };
-  return { period, root, edgesPerBatch: MULTIPLEX_EDGES_PER_BATCH, listEdges };
+  return { period, root, listEdges };
 }
 
 /**

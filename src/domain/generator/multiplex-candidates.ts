@@ -1,10 +1,8 @@
 import { getSlotOffset } from '@/domain/siteswap';
 
 import { type GeneratorQuery, listAllowedThrows } from './query';
+import { countObjectsInFlight } from './search-graph';
 import { HOLD_VALUE, type SlotAction } from './slot-actions';
-
-/** Listing the edges of one node tests up to 816 candidates. */
-export const MULTIPLEX_EDGES_PER_BATCH = 2;
 
 /** An action in a particular slot. */
 export interface MultiplexCandidate {
@@ -13,6 +11,7 @@ export interface MultiplexCandidate {
   readonly landingIndices: readonly number[];
   /** Bit i is set when slot i catches one of the throws. A hold is not caught. */
   readonly catchMask: number;
+  readonly inFlightCount: number;
 }
 
 /**
@@ -43,7 +42,10 @@ export function createCandidateLookup(
   };
 }
 
-/** A split uses up two catches, so another slot must use none, with a 0 or a hold. */
+/**
+ * A multiplex of different throws is caught in two slots. A period has one catch for each slot, so
+ * some other slot must cause no catch, which requires a 0 or a hold.
+ */
 function canSplitMultiplex(query: GeneratorQuery): boolean {
   return listAllowedThrows(query).some((value) => value === 0 || value === HOLD_VALUE);
 }
@@ -70,5 +72,9 @@ function createCandidate(
     if (catchMask & catchBit) return null;
     catchMask |= catchBit;
   }
-  return { action, landingIndices, catchMask };
+  const inFlightCount = landingIndices.reduce(
+    (count, landingIndex) => count + countObjectsInFlight(landingIndex - slotIndex, period),
+    0,
+  );
+  return { action, landingIndices, catchMask, inFlightCount };
 }

@@ -1,18 +1,15 @@
 import { getSlotsPerToken } from '@/domain/siteswap';
 
-import {
-  createCandidateLookup,
-  MULTIPLEX_EDGES_PER_BATCH,
-  type MultiplexCandidate,
-} from './multiplex-candidates';
+import { createCandidateLookup, type MultiplexCandidate } from './multiplex-candidates';
 import { type GeneratorQuery, listAllowedThrows } from './query';
-import { getExcessRange, type SearchEdge, type SearchGraph, type SearchNode } from './search-graph';
+import { getMinExcess, type SearchEdge, type SearchGraph, type SearchNode } from './search-graph';
 import { HOLD_VALUE, type SlotAction } from './slot-actions';
 
 interface MultiplexNode extends SearchNode {
   readonly filledSlotCount: number;
   readonly excess: number;
-  /** Bit i is set when slot i catches a throw. */
+  readonly inFlightCount: number;
+  /** Bit i is set when slot i can catch no further throw. */
   readonly catchMask: number;
   /** Bit i is set while an unfilled slot could still hold an object for slot i. */
   readonly possibleHoldMask: number;
@@ -30,70 +27,71 @@ export function createMultiplexGraph(
   actions: readonly SlotAction[],
   period: number,
 ): SearchGraph<MultiplexNode> {
+  const { objectCount, maxMultiplexSize } = query;
   const getCandidates = createCandidateLookup(query, actions, period);
 
   function listEdges(node: MultiplexNode): SearchEdge<MultiplexNode>[] {
     const slotIndex = node.filledSlotCount;
     const arrivalCount = node.balances[slotIndex];
-    const maxThrowCount = canReceiveMore(node, slotIndex) ? query.maxMultiplexSize : arrivalCount;
-    const { minExcess, maxExcess } = getExcessRange(query, period, slotIndex + 1);
+    const canReceiveMore = (~node.catchMask | node.possibleHoldMask) & (1 << slotIndex);
+    const maxThrowCount = canReceiveMore ? maxMultiplexSize : arrivalCount;
+    const minValueSum = getMinExcess(query, slotIndex + 1) - node.excess + objectCount;
+    const maxInFlightCount = objectCount - node.inFlightCount + arrivalCount;
     const edges: SearchEdge<MultiplexNode>[] = [];
     for (const candidate of getCandidates(slotIndex, node.catchMask)) {
       const { action } = candidate;
-      const excess = node.excess + action.valueSum - query.objectCount;
-      if (excess < minExcess || excess > maxExcess) continue;
+      if (candidate.inFlightCount > maxInFlightCount || action.valueSum < minValueSum) continue;
       if (action.throws.length < arrivalCount || action.throws.length > maxThrowCount) continue;
-      const target = fillSlot(query, node, candidate, excess);
-      if (canBalance(target, query.maxMultiplexSize)) edges.push({ action, target });
+      const target = fillSlot(query, node, candidate);
+      if (target) edges.push({ action, target });
     }
     return edges;
   }
 
-  const balances = new Array<number>(period).fill(0);
-  const possibleHoldMask = listAllowedThrows(query).includes(HOLD_VALUE) ? (1 << period) - 1 : 0;
   const root = {
     isRotationStart: true,
     filledSlotCount: 0,
     excess: 0,
+    inFlightCount: 0,
     catchMask: 0,
-    possibleHoldMask,
-    balances,
+    possibleHoldMask: listAllowedThrows(query).includes(HOLD_VALUE) ? (1 << period) - 1 : 0,
+    balances: new Array<number>(period).fill(0),
   };
-  return { period, root, edgesPerBatch: MULTIPLEX_EDGES_PER_BATCH, listEdges };
+  return { period, root, listEdges };
 }
 
+/** Returns the node after `candidate`, or `null` when some balance can no longer reach zero. */
 function fillSlot(
   query: GeneratorQuery,
   node: MultiplexNode,
-  { landingIndices, catchMask }: MultiplexCandidate,
-  excess: number,
-): MultiplexNode {
+  candidate: MultiplexCandidate,
+): MultiplexNode | null {
   const period = node.balances.length;
+  const slotIndex = node.filledSlotCount;
   const balances = node.balances.slice();
-  balances[node.filledSlotCount] -= landingIndices.length;
-  for (const landingIndex of landingIndices) balances[landingIndex % period]++;
-  const holdBit = 1 << ((node.filledSlotCount + HOLD_VALUE) % period);
-  const filledSlotCount = node.filledSlotCount + 1;
+  balances[slotIndex] -= candidate.landingIndices.length;
+  for (const landingIndex of candidate.landingIndices) balances[landingIndex % period]++;
+
+  const filledSlotCount = slotIndex + 1;
+  const balancedBit = balances[slotIndex] === 0 ? 1 << slotIndex : 0;
+  const catchMask = node.catchMask | candidate.catchMask | balancedBit;
+  const possibleHoldMask = node.possibleHoldMask & ~(1 << ((slotIndex + HOLD_VALUE) % period));
+  const receivingMask = ~catchMask | possibleHoldMask;
+  for (let index = 0; index < period; index++) {
+    if (balances[index] > (index < filledSlotCount ? 0 : query.maxMultiplexSize)) return null;
+    if (balances[index] < 0 && !(receivingMask & (1 << index))) return null;
+  }
+
+  const excess = node.excess + candidate.action.valueSum - query.objectCount;
+  const inFlightCount = node.inFlightCount - node.balances[slotIndex] + candidate.inFlightCount;
   return {
     isRotationStart: excess === 0 && filledSlotCount % getSlotsPerToken(query.rhythm) === 0,
+    cacheKey: `${filledSlotCount}/${excess}/${catchMask}/${balances.join()}`,
     filledSlotCount,
     excess,
-    catchMask: node.catchMask | catchMask,
-    possibleHoldMask: node.possibleHoldMask & ~holdBit,
+    inFlightCount,
+    catchMask,
+    possibleHoldMask,
     balances,
   };
-}
-
-function canBalance(node: MultiplexNode, maxMultiplexSize: number): boolean {
-  return node.balances.every((balance, slotIndex) => {
-    if (slotIndex >= node.filledSlotCount) return balance <= maxMultiplexSize;
-    return balance === 0 || (balance < 0 && canReceiveMore(node, slotIndex));
-  });
-}
-
-function canReceiveMore(
-  { catchMask, possibleHoldMask }: MultiplexNode,
-  slotIndex: number,
-): boolean {
-  return ((~catchMask | possibleHoldMask) & (1 << slotIndex)) !== 0;
 }

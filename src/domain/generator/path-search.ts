@@ -1,10 +1,14 @@
-import { formatNotation, isPrime } from '@/domain/siteswap';
+import { isPrime } from '@/domain/siteswap';
 
 import type { GeneratorQuery } from './query';
 import { appendPrefixed, type SearchEdge, type SearchGraph, type SearchNode } from './search-graph';
-import type { SlotAction } from './slot-actions';
+import { createSlotSequence, formatSyncActions, type SlotAction } from './slot-actions';
 
-/** The outcome of a short, bounded amount of search. */
+const STEPS_PER_BATCH = 128;
+/** Bounds the memory of a search. The cache is cleared when it is full. */
+const MAX_CACHED_NODE_COUNT = 2000;
+
+/** The results of a bounded number of search steps. */
 export interface SearchBatch {
   /** Empty during a gap between results. */
   readonly notations: readonly string[];
@@ -31,7 +35,10 @@ interface Search<Node extends SearchNode> {
   /** True when each path is a result and its notation is the concatenated text of its actions. */
   readonly isTextSufficient: boolean;
   readonly path: SlotAction[];
+  readonly edgesByCacheKey: Map<string, readonly SearchEdge<Node>[]>;
+  /** The results of the current batch. */
   notations: string[];
+  remainingStepCount: number;
 }
 
 /**
@@ -43,8 +50,15 @@ export function* searchPaths<Node extends SearchNode>(
   query: GeneratorQuery,
   graph: SearchGraph<Node>,
 ): Generator<SearchBatch, void> {
-  const isTextSufficient = query.rhythm === 'async' && !query.primeOnly;
-  const search: Search<Node> = { query, graph, isTextSufficient, path: [], notations: [] };
+  const search: Search<Node> = {
+    query,
+    graph,
+    isTextSufficient: query.rhythm === 'async' && !query.primeOnly,
+    path: [],
+    edgesByCacheKey: new Map(),
+    notations: [],
+    remainingStepCount: 0,
+  };
   let frame: StackFrame<Node> | null = {
     parent: null,
     slotIndex: 0,
@@ -56,9 +70,8 @@ export function* searchPaths<Node extends SearchNode>(
   };
   while (frame !== null) {
     search.notations = [];
-    for (let count = 0; count < graph.edgesPerBatch && frame !== null; count++) {
-      frame = followNextEdge(search, frame);
-    }
+    search.remainingStepCount = STEPS_PER_BATCH;
+    while (frame !== null && search.remainingStepCount-- > 0) frame = followNextEdge(search, frame);
     yield { notations: search.notations, progress: estimateProgress(frame) };
   }
 }
@@ -90,19 +103,31 @@ function followNextEdge<Node extends SearchNode>(
   }
 
   const maxRank = tieLength > 0 || target.isRotationStart ? path[tieLength].rank : Infinity;
-  const edges = graph.listEdges(target);
+  const edges = getEdges(search, target);
   return { parent: frame, slotIndex, prefix, tieLength, maxRank, edges, nextEdgeIndex: 0 };
+}
+
+/** Computing the edges of one node can take milliseconds, so a cache miss ends the batch. */
+function getEdges<Node extends SearchNode>(
+  search: Search<Node>,
+  node: Node,
+): readonly SearchEdge<Node>[] {
+  const { graph, edgesByCacheKey } = search;
+  if (node.cacheKey === undefined) return graph.listEdges(node);
+  const cachedEdges = edgesByCacheKey.get(node.cacheKey);
+  if (cachedEdges) return cachedEdges;
+
+  const edges = graph.listEdges(node);
+  if (edgesByCacheKey.size === MAX_CACHED_NODE_COUNT) edgesByCacheKey.clear();
+  edgesByCacheKey.set(node.cacheKey, edges);
+  search.remainingStepCount = 0;
+  return edges;
 }
 
 function appendResult<Node extends SearchNode>(search: Search<Node>, text: string): void {
   const { query, path, notations } = search;
-  if (search.isTextSufficient) {
-    notations.push(text);
-    return;
-  }
-  const sequence = { rhythm: query.rhythm, slots: path.map((action) => action.throws) };
-  if (query.primeOnly && !isPrime(sequence)) return;
-  notations.push(query.rhythm === 'async' ? text : formatNotation(sequence));
+  if (query.primeOnly && !isPrime(createSlotSequence(query.rhythm, path))) return;
+  notations.push(query.rhythm === 'async' ? text : formatSyncActions(path));
 }
 
 /** Assumes that the edges of a node lead to equal amounts of work. */

@@ -3,8 +3,8 @@ import { getSlotsPerToken } from '@/domain/siteswap';
 import { type GeneratorQuery, listAllowedThrows, listPeriods, QUERY_RANGES } from './query';
 
 /**
- * Applies `changes` and moves the other fields just enough not to contradict them. Required and
- * excluded throws that the new limits rule out are dropped.
+ * Applies `changes` and makes the smallest adjustment to the other fields that keeps them
+ * consistent. Required and excluded throws outside the new limits are removed.
  */
 export function applyQueryChanges(
   previousQuery: GeneratorQuery,

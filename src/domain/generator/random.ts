@@ -25,7 +25,6 @@ export function createPathSampler(query: GeneratorQuery, random: RandomSource): 
     const singlePathGraph: SearchGraph<CountedNode> = {
       period,
       root,
-      edgesPerBatch: Infinity,
       listEdges: (node) => [drawWeighted(node.edges, (edge) => edge.target.pathCount, random)],
     };
     const [{ notations }] = searchPaths(query, singlePathGraph);

@@ -6,7 +6,7 @@ import type { SearchEdge, SearchGraph, SearchNode } from './search-graph';
 interface PrunedNode<Node> extends SearchNode {
   readonly node: Node;
   readonly filledSlotCount: number;
-  /** What the values of the unfilled slots add up to. */
+  /** The sum of the values of the unfilled slots. */
   readonly remainingSum: number;
   readonly missingValues: readonly number[];
 }
@@ -21,19 +21,23 @@ export function filterByRequiredThrows(
 }
 
 /**
- * Returns `graph` without the branches that have no room left for a required throw. Multiplex
+ * Returns `graph` without the branches in which a required throw no longer fits. Multiplex
  * graphs need this, because they are too large to search in full and filter afterwards.
  */
 export function pruneByRequiredThrows<Node extends SearchNode>(
   query: GeneratorQuery,
   graph: SearchGraph<Node>,
 ): SearchGraph<PrunedNode<Node>> {
-  const { period, edgesPerBatch } = graph;
+  const { period } = graph;
   // In synchronous rhythm, the throwing slot and the last slot of the state may each be one later.
-  const slack = 2 * (getSlotsPerToken(query.rhythm) - 1);
-  const landingLimit = query.groundOnly ? period + query.objectCount + slack : Infinity;
+  const syncMargin = 2 * (getSlotsPerToken(query.rhythm) - 1);
+  const landingLimit = query.groundOnly ? period + query.objectCount + syncMargin : Infinity;
 
-  function hasRoom({ filledSlotCount, remainingSum, missingValues }: PrunedNode<Node>): boolean {
+  function canFitMissingValues({
+    filledSlotCount,
+    remainingSum,
+    missingValues,
+  }: PrunedNode<Node>): boolean {
     return (
       missingValues.reduce((sum, value) => sum + value, 0) <= remainingSum &&
       missingValues.every((value) => filledSlotCount + value < landingLimit)
@@ -41,19 +45,10 @@ export function pruneByRequiredThrows<Node extends SearchNode>(
   }
 
   function listEdges(source: PrunedNode<Node>): SearchEdge<PrunedNode<Node>>[] {
-    if (!hasRoom(source)) return [];
-    return graph.listEdges(source.node).map(({ action, target }) => ({
-      action,
-      target: {
-        node: target,
-        isRotationStart: target.isRotationStart,
-        filledSlotCount: source.filledSlotCount + 1,
-        remainingSum: source.remainingSum - action.valueSum,
-        missingValues: source.missingValues.filter((missingValue) =>
-          action.throws.every(({ value }) => value !== missingValue),
-        ),
-      },
-    }));
+    return graph
+      .listEdges(source.node)
+      .map((edge) => ({ action: edge.action, target: followEdge(source, edge) }))
+      .filter(({ target }) => canFitMissingValues(target));
   }
 
   const root = {
@@ -63,5 +58,22 @@ export function pruneByRequiredThrows<Node extends SearchNode>(
     remainingSum: period * query.objectCount,
     missingValues: [...new Set(query.requiredThrows)],
   };
-  return { period, root, edgesPerBatch, listEdges };
+  return { period, root, listEdges };
+}
+
+function followEdge<Node extends SearchNode>(
+  source: PrunedNode<Node>,
+  { action, target }: SearchEdge<Node>,
+): PrunedNode<Node> {
+  const missingValues = source.missingValues.filter((missingValue) =>
+    action.throws.every(({ value }) => value !== missingValue),
+  );
+  return {
+    node: target,
+    isRotationStart: target.isRotationStart,
+    cacheKey: `${target.cacheKey}/${missingValues.join()}`,
+    filledSlotCount: source.filledSlotCount + 1,
+    remainingSum: source.remainingSum - action.valueSum,
+    missingValues,
+  };
 }

@@ -16,7 +16,7 @@ export interface ResultCount {
 /** Counts the results of a query in constant memory, and draws from those it has counted. */
 export interface ResultCounter {
   getResultCount(): ResultCount;
-  /** Does about a millisecond of counting. */
+  /** Counts the results of one search batch. */
   countNextBatch(): void;
   /** Each counted result is equally likely. Returns `null` while there is none. */
   drawNotation(): string | null;

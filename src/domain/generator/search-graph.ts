@@ -3,10 +3,12 @@ import { getSlotsPerToken } from '@/domain/siteswap';
 import type { GeneratorQuery } from './query';
 import type { SlotAction } from './slot-actions';
 
-/** The situation after the first slots of a period have been filled. */
+/** The search state after the first slots of a period have been filled. */
 export interface SearchNode {
   /** True when another rotation of the pattern starts here and is a path too. */
   readonly isRotationStart: boolean;
+  /** Set when edges are computed on demand. Nodes with equal keys have equal edges. */
+  readonly cacheKey?: string;
 }
 
 export interface SearchEdge<Node> {
@@ -22,8 +24,6 @@ export interface SearchEdge<Node> {
 export interface SearchGraph<Node extends SearchNode> {
   readonly period: number;
   readonly root: Node;
-  /** How many edges a search follows before it pauses, which takes a millisecond or less. */
-  readonly edgesPerBatch: number;
   /** Returns the actions that may fill the next slot, in ascending order. */
   listEdges(node: Node): readonly SearchEdge<Node>[];
   /**
@@ -33,25 +33,27 @@ export interface SearchGraph<Node extends SearchNode> {
   findSuffixes?(node: Node, firstRank: number): readonly string[] | null;
 }
 
-/**
- * Returns the bounds on the excess after `filledSlotCount` slots. It may be negative between the
- * two hands of a pair, and a 0 in every remaining slot must be able to bring it back to zero.
- */
-export function getExcessRange(
+/** The excess may be negative only between the two hands of a synchronous pair. */
+export function getMinExcess(
   { rhythm, objectCount }: GeneratorQuery,
-  period: number,
   filledSlotCount: number,
-): { minExcess: number; maxExcess: number } {
-  return {
-    minExcess: filledSlotCount % getSlotsPerToken(rhythm) === 0 ? 0 : -objectCount,
-    maxExcess: (period - filledSlotCount) * objectCount,
-  };
+): number {
+  return filledSlotCount % getSlotsPerToken(rhythm) === 0 ? 0 : -objectCount;
+}
+
+/**
+ * Returns how many objects are in flight just after a throw that lands `slotOffset` slots later,
+ * counting the same throw of earlier periods. A path never has more than `objectCount` in flight.
+ */
+export function countObjectsInFlight(slotOffset: number, period: number): number {
+  return Math.ceil(slotOffset / period);
 }
 
 /** Appends `prefix + suffix` for each suffix. On Hermes, indexing takes half the time of `push`. */
 export function appendPrefixed(texts: string[], prefix: string, suffixes: readonly string[]): void {
   const offset = texts.length;
   const suffixCount = suffixes.length;
-  for (let index = 0; index < suffixCount; index++)
+  for (let index = 0; index < suffixCount; index++) {
     texts[offset + index] = prefix + suffixes[index];
+  }
 }

@@ -3,14 +3,14 @@ import { getSlotOffset, getSlotsPerToken } from '@/domain/siteswap';
 import type { GeneratorQuery } from './query';
 import {
   appendPrefixed,
-  getExcessRange,
+  countObjectsInFlight,
+  getMinExcess,
   type SearchEdge,
   type SearchGraph,
   type SearchNode,
 } from './search-graph';
 import type { SlotAction } from './slot-actions';
 
-const EDGES_PER_BATCH = 128;
 const MAX_CACHED_SUFFIX_COUNT = 32;
 
 export interface CountedNode extends SearchNode {
@@ -27,6 +27,7 @@ export interface CountedNode extends SearchNode {
 interface Candidate {
   readonly action: SlotAction;
   readonly landingBit: number;
+  readonly inFlightCount: number;
 }
 
 const END_NODE: CountedNode = { ...createNode(false), pathCount: 1, suffixes: [''] };
@@ -48,19 +49,26 @@ export function buildSingleThrowGraph(
   // A key holds the excess in its high bits and the landing mask in its low `period` bits.
   const nodesByKey = new Map([[(1 << period) - 1, END_NODE]]);
 
-  function buildNode(slotIndex: number, landingMask: number, excess: number): CountedNode {
+  function buildNode(
+    slotIndex: number,
+    landingMask: number,
+    excess: number,
+    inFlightCount: number,
+  ): CountedNode {
     const node = createNode(excess === 0 && slotIndex % slotsPerToken === 0);
-    const { minExcess, maxExcess } = getExcessRange(query, period, slotIndex + 1);
-    for (const { action, landingBit } of candidatesBySlot[slotIndex]) {
-      if (landingMask & landingBit) continue;
-      const nextExcess = excess + action.valueSum - query.objectCount;
+    const minExcess = getMinExcess(query, slotIndex + 1);
+    const arrivalCount = (landingMask >> slotIndex) & 1;
+    for (const candidate of candidatesBySlot[slotIndex]) {
+      if (landingMask & candidate.landingBit) continue;
+      const nextInFlightCount = inFlightCount - arrivalCount + candidate.inFlightCount;
+      if (nextInFlightCount > query.objectCount) break;
+      const nextExcess = excess + candidate.action.valueSum - query.objectCount;
       if (nextExcess < minExcess) continue;
-      if (nextExcess > maxExcess) break;
-      const nextMask = landingMask | landingBit;
+      const nextMask = landingMask | candidate.landingBit;
       const target =
         nodesByKey.get((nextExcess << period) | nextMask) ??
-        buildNode(slotIndex + 1, nextMask, nextExcess);
-      if (target.pathCount > 0) addEdge(node, { action, target });
+        buildNode(slotIndex + 1, nextMask, nextExcess, nextInFlightCount);
+      if (target.pathCount > 0) addEdge(node, candidate.action, target);
     }
     nodesByKey.set((excess << period) | landingMask, node);
     return node;
@@ -68,8 +76,7 @@ export function buildSingleThrowGraph(
 
   return {
     period,
-    root: buildNode(0, 0, 0),
-    edgesPerBatch: EDGES_PER_BATCH,
+    root: buildNode(0, 0, 0, 0),
     listEdges: (node) => node.edges,
     findSuffixes,
   };
@@ -79,12 +86,11 @@ function createNode(isRotationStart: boolean): CountedNode {
   return { isRotationStart, edges: [], pathCount: 0, maxStartRank: -1, suffixes: null };
 }
 
-function addEdge(node: CountedNode, edge: SearchEdge<CountedNode>): void {
-  const { action, target } = edge;
-  node.edges.push(edge);
+function addEdge(node: CountedNode, action: SlotAction, target: CountedNode): void {
+  node.edges.push({ action, target });
   node.pathCount += target.pathCount;
-  const startRank = node.isRotationStart ? action.rank : -1;
-  node.maxStartRank = Math.max(node.maxStartRank, target.maxStartRank, startRank);
+  if (target.maxStartRank > node.maxStartRank) node.maxStartRank = target.maxStartRank;
+  if (node.isRotationStart && action.rank > node.maxStartRank) node.maxStartRank = action.rank;
 }
 
 function findSuffixes(node: CountedNode, firstRank: number): readonly string[] | null {
@@ -112,10 +118,14 @@ function listCandidates(
   for (const action of actions) {
     const slotThrow = action.throws[0];
     // A 0 reserves its own slot, because no object may land there.
-    const landingIndex =
-      slotIndex + (slotThrow ? getSlotOffset(query.rhythm, slotIndex, slotThrow) : 0);
+    const slotOffset = slotThrow ? getSlotOffset(query.rhythm, slotIndex, slotThrow) : 0;
+    const landingIndex = slotIndex + slotOffset;
     if (!query.groundOnly || keepsGroundState(query, period, landingIndex)) {
-      candidates.push({ action, landingBit: 1 << (landingIndex % period) });
+      candidates.push({
+        action,
+        landingBit: 1 << (landingIndex % period),
+        inFlightCount: countObjectsInFlight(slotOffset, period),
+      });
     }
   }
   return candidates;

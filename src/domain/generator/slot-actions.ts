@@ -1,4 +1,11 @@
-import { formatSlot, type Rhythm, type Slot, type Throw } from '@/domain/siteswap';
+import {
+  formatNotation,
+  formatSlot,
+  type Rhythm,
+  type Slot,
+  type SlotSequence,
+  type Throw,
+} from '@/domain/siteswap';
 
 import { type GeneratorQuery, listAllowedThrows } from './query';
 
@@ -28,6 +35,21 @@ export function listSlotActions(query: GeneratorQuery): SlotAction[] {
       throws,
       valueSum: throws.reduce((sum, { value }) => sum + value, 0),
     }));
+}
+
+export function createSlotSequence(rhythm: Rhythm, actions: readonly SlotAction[]): SlotSequence {
+  return { rhythm, slots: actions.map((action) => action.throws) };
+}
+
+/** Equals `formatNotation`, but reuses the text of `actions` unless the notation may end in `*`. */
+export function formatSyncActions(actions: readonly SlotAction[]): string {
+  const mayBeMirrored = actions[actions.length / 2 - 2] === actions[actions.length - 1];
+  if (mayBeMirrored) return formatNotation(createSlotSequence('sync', actions));
+  let notation = '';
+  for (let index = 0; index < actions.length; index += 2) {
+    notation += `(${actions[index].text},${actions[index + 1].text})`;
+  }
+  return notation;
 }
 
 function listThrowVariants(rhythm: Rhythm, value: number): Throw[] {
