@@ -9,7 +9,7 @@ import type { ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 
 import { ActiveWorkoutBar } from '@/components/workout/active-workout-bar';
-import { MAX_CONTENT_WIDTH, SPACING } from '@/theme/metrics';
+import { MAX_CONTENT_WIDTH, RADII, SPACING } from '@/theme/metrics';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { createThemedStyles } from '@/ui/theme';
