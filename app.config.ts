@@ -5,11 +5,34 @@ import { version } from './package.json';
 
 type Plugins = NonNullable<ExpoConfig['plugins']>;
 
-/** Viro has no simulator binary. A build without it reports AR as unsupported. */
+/** Viro has binaries only for ARM devices. A build without it reports AR as unsupported. */
 const includesAr = process.env.JUGGLING_OMIT_AR !== '1';
 
 const DARK_BACKGROUND = '#0D0C1A';
 const LIGHT_BACKGROUND = '#F5F3FA';
+
+const BUILD_PROPERTIES = {
+  android: {
+    // The minimum of Health Connect's client library.
+    minSdkVersion: 26,
+    // Viro loads its renderer at launch, which would crash the app on any other architecture.
+    ...(includesAr && { buildArchs: ['armeabi-v7a', 'arm64-v8a'] }),
+  },
+  // An app that is built with the iOS 27 SDK does not launch without the scene life cycle.
+  ios: { enableSceneSupport: true },
+};
+
+/** Apple's codes for why the app and its libraries call each category of required-reason API. */
+const IOS_API_REASON_CODES = {
+  // The app's own defaults, and those that it shares with its widgets.
+  UserDefaults: ['CA92.1', '1C8F.1'],
+  // Files inside the app's container.
+  FileTimestamp: ['C617.1'],
+  // Elapsed time between events in the app.
+  SystemBootTime: ['35F9.1'],
+  // Free space before a file is written.
+  DiskSpace: ['E174.1'],
+};
 
 /** Modifications run from the last plugin to the first, so a correction precedes its target. */
 const AR_PLUGINS: Plugins = [
@@ -30,7 +53,6 @@ const AR_PLUGINS: Plugins = [
 
 const HEALTH_PLUGINS: Plugins = [
   './plugins/with-health-connect-rationale',
-  ['expo-build-properties', { android: { minSdkVersion: 26 } }],
   [
     '@kingstinct/react-native-healthkit',
     {
@@ -71,7 +93,7 @@ const config: ExpoConfig = {
   scheme: 'jugglingpatterns',
   version,
   platforms: ['ios', 'android'],
-  // Animation and Autoplay unlock rotation at run time.
+  // The app unlocks rotation at run time on tablets and on screens that the juggler fills.
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
@@ -88,19 +110,12 @@ const config: ExpoConfig = {
       NSPrivacyTracking: false,
       NSPrivacyTrackingDomains: [],
       NSPrivacyCollectedDataTypes: [],
-      NSPrivacyAccessedAPITypes: Object.entries({
-        // The app's own defaults, and those that it shares with its widgets.
-        UserDefaults: ['CA92.1', '1C8F.1'],
-        // Files inside the app's container.
-        FileTimestamp: ['C617.1'],
-        // Elapsed time between events in the app.
-        SystemBootTime: ['35F9.1'],
-        // Free space before a file is written.
-        DiskSpace: ['E174.1'],
-      }).map(([category, reasons]) => ({
-        NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
-        NSPrivacyAccessedAPITypeReasons: reasons,
-      })),
+      NSPrivacyAccessedAPITypes: Object.entries(IOS_API_REASON_CODES).map(
+        ([category, reasonCodes]) => ({
+          NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
+          NSPrivacyAccessedAPITypeReasons: reasonCodes,
+        }),
+      ),
     },
   },
   android: {
@@ -128,6 +143,7 @@ const config: ExpoConfig = {
   },
   plugins: [
     'expo-router',
+    ['expo-build-properties', BUILD_PROPERTIES],
     [
       'expo-splash-screen',
       {

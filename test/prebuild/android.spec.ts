@@ -62,7 +62,7 @@ test('no cloud key or endpoint is configured', () => {
   expect(listNames(application['meta-data']).join()).not.toMatch(/reactvision|API_KEY|iapkit/i);
 });
 
-test('system backup is off', () => {
+test('system backup is disabled', () => {
   expect(application.$).toMatchObject({
     'android:allowBackup': 'false',
     'android:dataExtractionRules': '@xml/data_extraction_rules',
@@ -81,6 +81,7 @@ test.each([
   'android.minSdkVersion=26',
   'disableAudioapiFFmpeg=true',
   'disableAudioapiStaticExternalLibs=true',
+  'reactNativeArchitectures=armeabi-v7a,arm64-v8a',
 ])('gradle.properties sets %s', (expectedLine) => {
   expect(project.readText('gradle.properties').split('\n')).toContain(expectedLine);
 });
@@ -111,7 +112,7 @@ describe('the Health Connect rationale', () => {
     expect(listNames(activities)).toEqual(['.HealthRationaleActivity']);
   });
 
-  test('reaches the same activity on Android 14 and later', () => {
+  test('targets the same activity on Android 14 and later', () => {
     expect(application['activity-alias']).toMatchObject([
       { $: { 'android:targetActivity': '.HealthRationaleActivity' } },
     ]);

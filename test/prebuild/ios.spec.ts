@@ -33,6 +33,10 @@ test.each(['UIBackgroundModes', 'RVApiKey', 'RVProjectId', 'RVEndpoint', 'GARAPI
   },
 );
 
+test('the app uses the scene life cycle, which the iOS 27 SDK requires', () => {
+  expect(readPlist('JugglingPatterns/Info.plist')).toHaveProperty('UIApplicationSceneManifest');
+});
+
 test('the link scheme is registered', () => {
   const [urlType] = readPlist('JugglingPatterns/Info.plist').CFBundleURLTypes;
 
