@@ -4,7 +4,7 @@ import * as v from 'valibot';
 import { PurchaseError, type PurchaseErrorCode } from '@/services/purchase';
 
 /** Rejections are `Error` objects and listener events are plain objects; both carry `code`. */
-const storeErrorSchema = v.object({ code: v.enum(ErrorCode) });
+const StoreErrorSchema = v.object({ code: v.enum(ErrorCode) });
 
 const PURCHASE_ERROR_CODES: Partial<Record<ErrorCode, PurchaseErrorCode>> = {
   [ErrorCode.UserCancelled]: 'cancelled',
@@ -22,7 +22,7 @@ const PURCHASE_ERROR_CODES: Partial<Record<ErrorCode, PurchaseErrorCode>> = {
 };
 
 export function getStoreErrorCode(error: unknown): ErrorCode {
-  return v.is(storeErrorSchema, error) ? error.code : ErrorCode.Unknown;
+  return v.is(StoreErrorSchema, error) ? error.code : ErrorCode.Unknown;
 }
 
 export function convertStoreError(error: unknown): PurchaseError {

@@ -74,7 +74,7 @@ beforeEach(() => {
 });
 
 describe('fetchPrice', () => {
-  test("returns the store's own text", async () => {
+  test("returns the store's localized price", async () => {
     await expect(service.fetchPrice()).resolves.toBe('5,49 €');
   });
 
@@ -227,10 +227,10 @@ describe('acknowledgePurchase', () => {
   });
 
   test.each([
-    ['an unacknowledged', {}, 1],
-    ['an acknowledged', { isAcknowledgedAndroid: true }, 0],
-    ['a pending', { purchaseState: 'pending' }, 0],
-  ])('after %s purchase is found at launch (%j) makes %i calls', async (_, fields, callCount) => {
+    { state: 'unacknowledged', fields: {}, callCount: 1 },
+    { state: 'acknowledged', fields: { isAcknowledgedAndroid: true }, callCount: 0 },
+    { state: 'pending', fields: { purchaseState: 'pending' }, callCount: 0 },
+  ])('finishes a listed $state purchase $callCount times', async ({ fields, callCount }) => {
     nativeModule.getAvailableItems.mockResolvedValue([createPurchase(fields)]);
     await service.fetchOwnership();
     await service.acknowledgePurchase();
@@ -285,6 +285,13 @@ describe('restorePurchases', () => {
     nativeModule.getAvailableItems.mockResolvedValue([createPurchase()]);
 
     await expect(service.restorePurchases()).resolves.toEqual(OWNED);
+  });
+
+  test('reports a rejection without a store code as a network error', async () => {
+    const nativeMethod = isIos ? nativeModule.syncIOS : nativeModule.getAvailableItems;
+    nativeMethod.mockRejectedValue(createNativeError('ERR_UNEXPECTED'));
+
+    await expect(service.restorePurchases()).rejects.toMatchObject({ code: 'network' });
   });
 
   test('synchronizes with the App Store on iOS only', async () => {

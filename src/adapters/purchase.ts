@@ -82,6 +82,16 @@ async function recoverFromPaymentError(error: unknown): Promise<StoreReport> {
   }
 }
 
+/** On iOS, expo-iap drops the store's code from a cancelled or offline synchronization. */
+async function synchronizePurchases(): Promise<void> {
+  try {
+    await iap.restorePurchases();
+  } catch (error) {
+    if (getStoreErrorCode(error) !== iap.ErrorCode.Unknown) throw error;
+    throw new PurchaseError('network', error);
+  }
+}
+
 /** The App Store and Google Play, through expo-iap. Nothing is sent to a verification server. */
 export function createPurchaseService(): PurchaseService {
   let connection: Promise<boolean> | null = null;
@@ -99,6 +109,7 @@ export function createPurchaseService(): PurchaseService {
     }
   }
 
+  /** Retains an owned `purchase` for `acknowledgePurchase`, and returns `ownership`. */
   function trackReport({ ownership, purchase }: StoreReport): Ownership {
     if (purchase && ownership.status === 'owned') {
       const isAcknowledged = 'isAcknowledgedAndroid' in purchase && purchase.isAcknowledgedAndroid;
@@ -115,7 +126,8 @@ export function createPurchaseService(): PurchaseService {
     subscribeToOwnership(listener) {
       const subscription = iap.purchaseUpdatedListener((purchase) => {
         const report = findProReport([purchase]);
-        // A refund event can concern an earlier purchase than the one that the user now owns.
+        // A refund event can concern an earlier purchase than the one that the user now owns, so
+        // it needs a query. If the query fails, the next ownership check reports the refund.
         if (report?.ownership.status === 'revoked') fetchOwnership().then(listener, () => {});
         else if (report) listener(trackReport(report));
       });
@@ -129,7 +141,7 @@ export function createPurchaseService(): PurchaseService {
       if (status !== 'owned' && status !== 'pending') throw new PurchaseError('failed');
       return trackReport(report);
     },
-    restorePurchases: () => callStore(iap.restorePurchases).then(fetchOwnership),
+    restorePurchases: () => callStore(synchronizePurchases).then(fetchOwnership),
     async acknowledgePurchase() {
       const purchase = unacknowledgedPurchase;
       if (!purchase) return;

@@ -1,46 +1,63 @@
-import { launchPurchaseStores } from '@test/launch-purchase-stores';
+import { millisecondsInDay } from 'date-fns/constants';
 
-let app;
+import { createFakeServices } from '@test/fakes/services';
+import { enterForeground, launchStores } from '@test/launch-stores';
+
+import { selectCheckoutNotice } from './checkout-store';
+
+let services;
+let stores;
+
+function isPro() {
+  return stores.entitlement.getState().value.pro;
+}
+
+function getProgress() {
+  const state = stores.checkout.getState();
+  return { isPro: isPro(), operation: state.operation, notice: selectCheckoutNotice(state) };
+}
 
 beforeEach(async () => {
   jest.useFakeTimers();
-  app = await launchPurchaseStores();
+  services = createFakeServices();
+  stores = await launchStores(services);
 });
 
 describe('a purchase', () => {
   test('grants Pro', async () => {
-    await app.checkout.purchasePro();
+    await stores.checkout.purchasePro();
 
-    expect(app.isPro()).toBe(true);
+    expect(isPro()).toBe(true);
   });
 
-  test('is announced once, although both the event and the call report it', async () => {
-    await app.checkout.purchasePro();
+  test('shows one toast, although both the event and the call report it', async () => {
+    const showToast = jest.spyOn(stores.toasts, 'showToast');
+    await stores.checkout.purchasePro();
 
-    expect(app.toasts.getState().toast).toMatchObject({ id: 0 });
+    expect(showToast.mock.calls).toEqual([[{ message: 'All features unlocked' }]]);
   });
 
   test('is in storage before it is acknowledged', async () => {
     const storedTexts = [];
-    app.purchase.acknowledgePurchase = async () => {
-      storedTexts.push(await app.storage.getItem('entitlement'));
+    services.purchase.acknowledgePurchase = async () => {
+      storedTexts.push(await services.storage.getItem('entitlement'));
     };
-    await app.checkout.purchasePro();
+    await stores.checkout.purchasePro();
 
     expect(JSON.parse(storedTexts[0]).records).toContainEqual({ name: 'pro', value: true });
   });
 
   test('grants Pro when storage cannot be written', async () => {
-    app.storage.failingOperation = 'write';
-    await app.checkout.purchasePro();
+    services.storage.failingOperation = 'write';
+    await stores.checkout.purchasePro();
 
-    expect(app.isPro()).toBe(true);
+    expect(isPro()).toBe(true);
   });
 
   test('opens one payment dialog on a double tap', async () => {
-    await Promise.all([app.checkout.purchasePro(), app.checkout.purchasePro()]);
+    await Promise.all([stores.checkout.purchasePro(), stores.checkout.purchasePro()]);
 
-    expect(app.purchase.paymentDialogCount).toBe(1);
+    expect(services.purchase.paymentDialogCount).toBe(1);
   });
 
   test.each([
@@ -50,47 +67,60 @@ describe('a purchase', () => {
     [{ connection: 'offline' }, 'network'],
     [{ connection: 'unavailable' }, 'unavailable'],
   ])('with %j ends without Pro and with the notice %s', async (conditions, notice) => {
-    Object.assign(app.purchase, conditions);
-    await app.checkout.purchasePro();
+    Object.assign(services.purchase, conditions);
+    await stores.checkout.purchasePro();
 
-    expect(app.isPro()).toBe(false);
-    expect(app.checkout.getState()).toMatchObject({ operation: null, notice });
+    expect(getProgress()).toEqual({ isPro: false, operation: null, notice });
   });
 });
 
 describe('a pending payment', () => {
   beforeEach(() => {
-    app.purchase.paymentOutcome = 'pending';
-    return app.checkout.purchasePro();
+    services.purchase.paymentOutcome = 'pending';
+    return stores.checkout.purchasePro();
   });
 
   test('is not acknowledged', () => {
-    expect(app.purchase.isAcknowledged).toBe(false);
+    expect(services.purchase.isAcknowledged).toBe(false);
   });
 
-  test('is still shown after a relaunch', async () => {
-    const { checkout } = await launchPurchaseStores(app);
+  test('keeps its notice after a relaunch', async () => {
+    stores = await launchStores(services);
 
-    expect(checkout.getState().notice).toBe('pending');
+    expect(getProgress().notice).toBe('pending');
+  });
+
+  test('keeps its notice when the store does not list it, as with Ask to Buy', async () => {
+    services.purchase.ownershipStatus = 'unknown';
+    await enterForeground(stores);
+
+    expect(getProgress().notice).toBe('pending');
   });
 
   test('grants Pro on approval', () => {
-    app.purchase.emitOwnership('owned');
+    services.purchase.emitOwnership('owned');
 
-    expect(app.isPro()).toBe(true);
+    expect(getProgress()).toEqual({ isPro: true, operation: null, notice: null });
+  });
+
+  test('grants Pro in the foreground after an approval without an event', async () => {
+    services.purchase.ownershipStatus = 'owned';
+    await enterForeground(stores);
+
+    expect(isPro()).toBe(true);
   });
 });
 
 describe('an unresponsive store', () => {
   beforeEach(() => {
-    app.purchase.connection = 'unresponsive';
+    services.purchase.connection = 'unresponsive';
   });
 
   test('is awaited for 15 seconds', async () => {
-    void app.checkout.purchasePro();
+    void stores.checkout.purchasePro();
     await jest.advanceTimersByTimeAsync(14_999);
 
-    expect(app.checkout.getState().operation).toBe('purchase');
+    expect(getProgress().operation).toBe('purchase');
   });
 
   test.each([
@@ -98,41 +128,49 @@ describe('an unresponsive store', () => {
     ['purchasePro', 'purchase-timeout'],
     ['restorePurchases', 'network'],
   ])('ends %s with the notice %s', async (methodName, notice) => {
-    void app.checkout[methodName]();
+    void stores.checkout[methodName]();
     await jest.advanceTimersByTimeAsync(15_000);
 
-    expect(app.checkout.getState()).toMatchObject({ operation: null, notice });
+    expect(getProgress()).toMatchObject({ operation: null, notice });
   });
 
   test('still grants Pro when the payment completes after the timeout', async () => {
-    void app.checkout.purchasePro();
+    void stores.checkout.purchasePro();
     await jest.advanceTimersByTimeAsync(60_000);
-    app.purchase.emitOwnership('owned');
+    services.purchase.emitOwnership('owned');
 
-    expect(app.isPro()).toBe(true);
+    expect(isPro()).toBe(true);
   });
 
   test('does not block a restore behind the price query', async () => {
-    void app.checkout.loadPrice();
-    Object.assign(app.purchase, { connection: 'online', ownershipStatus: 'owned' });
-    await app.checkout.restorePurchases();
+    void stores.checkout.loadPrice();
+    Object.assign(services.purchase, { connection: 'online', ownershipStatus: 'owned' });
+    await stores.checkout.restorePurchases();
 
-    expect(app.isPro()).toBe(true);
+    expect(isPro()).toBe(true);
   });
 });
 
-test('a restore without a purchase says that none was found', async () => {
-  await app.checkout.restorePurchases();
+test('a restore without a purchase ends with the notice not-found', async () => {
+  await stores.checkout.restorePurchases();
 
-  expect(app.checkout.getState().notice).toBe('not-found');
+  expect(getProgress().notice).toBe('not-found');
 });
 
-describe('the launch check', () => {
+describe('the ownership check', () => {
   test('acknowledges a purchase that an earlier run did not', async () => {
-    app.purchase.ownershipStatus = 'owned';
-    await launchPurchaseStores(app);
+    services.purchase.ownershipStatus = 'owned';
+    await launchStores(services);
 
-    expect(app.purchase.isAcknowledged).toBe(true);
+    expect(services.purchase.isAcknowledged).toBe(true);
+  });
+
+  test("keeps a notice when Android's payment dialog returns to the app", async () => {
+    Object.assign(services.purchase, { paymentOutcome: 'cancelled', ownershipStatus: 'absent' });
+    await stores.checkout.purchasePro();
+    await enterForeground(stores);
+
+    expect(getProgress().notice).toBe('cancelled');
   });
 
   test.each([
@@ -142,20 +180,20 @@ describe('the launch check', () => {
     [{ ownershipStatus: 'unknown' }, true],
     [{ ownershipStatus: 'absent' }, true],
     [{ ownershipStatus: 'revoked' }, false],
-  ])('with %j leaves pro %s', async (conditions, expectedPro) => {
-    await app.checkout.purchasePro();
-    Object.assign(app.purchase, conditions);
-    const { isPro } = await launchPurchaseStores(app);
+  ])('with %j at launch leaves pro %s', async (conditions, expectedPro) => {
+    await stores.checkout.purchasePro();
+    Object.assign(services.purchase, conditions);
+    stores = await launchStores(services);
 
     expect(isPro()).toBe(expectedPro);
   });
 
   test('removes Pro when the purchase is absent on two launches 24 hours apart', async () => {
-    await app.checkout.purchasePro();
-    app.purchase.ownershipStatus = 'absent';
-    await launchPurchaseStores(app);
-    app.clock.offsetMs += 24 * 3_600_000;
-    const { isPro } = await launchPurchaseStores(app);
+    await stores.checkout.purchasePro();
+    services.purchase.ownershipStatus = 'absent';
+    await launchStores(services);
+    services.clock.offsetMs += millisecondsInDay;
+    stores = await launchStores(services);
 
     expect(isPro()).toBe(false);
   });

@@ -11,23 +11,27 @@ const STORE_TIMEOUT_MS = 15_000;
 
 type CheckoutOperation = 'price' | 'purchase' | 'restore';
 
-/** Why the last operation ended without its result. */
-export type CheckoutNotice = PurchaseErrorCode | 'pending' | 'purchase-timeout' | 'not-found';
+/** Why an operation ended without its result. */
+type CheckoutFailure = PurchaseErrorCode | 'purchase-timeout' | 'not-found';
+
+export type CheckoutNotice = CheckoutFailure | 'pending';
 
 interface CheckoutState {
   readonly price: string | null;
   readonly operation: CheckoutOperation | null;
-  readonly notice: CheckoutNotice | null;
+  readonly failure: CheckoutFailure | null;
+  readonly isPaymentPending: boolean;
 }
 
-/** Calls to the platform store and their progress. */
+/** Calls to the platform store and their progress. No method rejects. */
 export interface CheckoutStore extends ReadonlyStore<CheckoutState> {
   loadPrice(): Promise<void>;
   purchasePro(): Promise<void>;
   restorePurchases(): Promise<void>;
-  /** Clears every notice but `pending`, which lasts until the store reports again. */
-  dismissNotice(): void;
-  /** Listens for transactions and runs the launch check, whose failure keeps the cache. */
+  clearFailure(): void;
+  /** Queries the store without a prompt. A failed query keeps the cached entitlement. */
+  checkOwnership(): Promise<void>;
+  /** Listens for transactions until the returned function is called. */
   startMonitoring(): () => void;
 }
 
@@ -37,30 +41,39 @@ interface Dependencies {
   purchase: PurchaseService;
 }
 
+const INITIAL_STATE: CheckoutState = {
+  price: null,
+  operation: null,
+  failure: null,
+  isPaymentPending: false,
+};
+
+export function selectCheckoutNotice(state: CheckoutState): CheckoutNotice | null {
+  return state.failure ?? (state.isPaymentPending ? 'pending' : null);
+}
+
 export function createCheckoutStore({
   entitlement,
   toasts,
   purchase,
 }: Dependencies): CheckoutStore {
-  const store = createStore<CheckoutState>(() => ({ price: null, operation: null, notice: null }));
+  const store = createStore(() => INITIAL_STATE);
   let latestOperationId = 0;
-  let isPaymentPending = false;
 
-  function setProgress(operation: CheckoutOperation | null, notice?: CheckoutNotice | null): void {
-    const isPro = entitlement.getState().value.pro;
-    const defaultNotice = isPaymentPending ? 'pending' : null;
-    store.setState({ operation, notice: isPro ? null : (notice ?? defaultNotice) });
+  function isPro(): boolean {
+    return entitlement.getState().value.pro;
   }
 
   async function handleOwnership(ownership: Ownership): Promise<void> {
-    const { operation, notice } = store.getState();
-    const isAwaited = !entitlement.getState().value.pro && (operation !== null || notice !== null);
-    if (ownership.status === 'owned' && isAwaited) {
-      toasts.showToast({ message: 'All features unlocked' });
+    if (ownership.status === 'unknown') return;
+    if (ownership.status === 'owned' && !isPro()) {
+      const state = store.getState();
+      const isUserWaiting = state.operation !== null || selectCheckoutNotice(state) !== null;
+      if (isUserWaiting) toasts.showToast({ message: 'All features unlocked' });
+      store.setState({ failure: null });
     }
-    isPaymentPending = ownership.status === 'pending';
+    store.setState({ isPaymentPending: ownership.status === 'pending' });
     await entitlement.recordOwnership(ownership);
-    setProgress(store.getState().operation);
   }
 
   /**
@@ -74,16 +87,18 @@ export function createCheckoutStore({
     const activeOperation = store.getState().operation;
     if (activeOperation === 'purchase' || activeOperation === 'restore') return;
     const operationId = ++latestOperationId;
-    function finishOperation(notice: CheckoutNotice | null): void {
-      if (operationId === latestOperationId) setProgress(null, notice);
+    function finishOperation(failure: CheckoutFailure | null): void {
+      if (operationId !== latestOperationId) return;
+      store.setState({ operation: null, failure: isPro() ? null : failure });
     }
 
-    setProgress(operation);
-    const timeoutNotice = operation === 'purchase' ? 'purchase-timeout' : 'network';
-    const timeoutId = setTimeout(() => finishOperation(timeoutNotice), STORE_TIMEOUT_MS);
+    store.setState({ operation, failure: null });
+    const timeoutFailure = operation === 'purchase' ? 'purchase-timeout' : 'network';
+    const timeoutId = setTimeout(() => finishOperation(timeoutFailure), STORE_TIMEOUT_MS);
     try {
       await callStore();
-      finishOperation(operation === 'restore' && !isPaymentPending ? 'not-found' : null);
+      const hasPurchase = isPro() || store.getState().isPaymentPending;
+      finishOperation(operation === 'restore' && !hasPurchase ? 'not-found' : null);
     } catch (error) {
       finishOperation(error instanceof PurchaseError ? error.code : 'failed');
     } finally {
@@ -99,11 +114,8 @@ export function createCheckoutStore({
       runOperation('purchase', () => purchase.purchaseProduct().then(handleOwnership)),
     restorePurchases: () =>
       runOperation('restore', () => purchase.restorePurchases().then(handleOwnership)),
-    dismissNotice: () => setProgress(store.getState().operation),
-    startMonitoring() {
-      const unsubscribe = purchase.subscribeToOwnership(handleOwnership);
-      purchase.fetchOwnership().then(handleOwnership, () => {});
-      return unsubscribe;
-    },
+    clearFailure: () => store.setState({ failure: null }),
+    checkOwnership: () => purchase.fetchOwnership().then(handleOwnership, () => {}),
+    startMonitoring: () => purchase.subscribeToOwnership(handleOwnership),
   };
 }

@@ -30,7 +30,7 @@ export function createEntitlementStore({
     async recordOwnership(ownership) {
       const now = clock.getCurrentDate();
       await store.updateValue((entitlement) => applyOwnership(entitlement, ownership, now));
-      // The next launch check repeats a failed write or a failed acknowledgement.
+      // The next ownership check repeats a failed write or a failed acknowledgement.
       if (ownership.status === 'owned') purchase.acknowledgePurchase().catch(() => {});
     },
   };

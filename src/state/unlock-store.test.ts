@@ -1,11 +1,11 @@
-import { launchPurchaseStores } from '@test/launch-purchase-stores';
+import { launchStores } from '@test/launch-stores';
 
 let unlock;
 let checkout;
 
 beforeEach(async () => {
   jest.useFakeTimers();
-  ({ unlock, checkout } = await launchPurchaseStores());
+  ({ unlock, checkout } = await launchStores());
 });
 
 test('usage within the limits is allowed without the sheet', async () => {

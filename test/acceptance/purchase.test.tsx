@@ -1,8 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-
+import { animatePattern } from '@test/patterns-flows';
 import { pressControl, renderApp } from '@test/render-app';
 
-/** The store learns of the purchase after launch, so only Restore can grant it. */
+/** `ownershipStatus` changes after the launch check, so only Restore can grant it. */
 async function restoreOwnedPurchase() {
   const app = await renderApp({ initialUrl: '/settings' });
   app.services.purchase.ownershipStatus = 'owned';
@@ -13,8 +12,7 @@ async function restoreOwnedPurchase() {
 /** `b97531` exceeds both the object limit and the throw limit. */
 async function animateProPattern() {
   await pressControl('Patterns', 'tab');
-  fireEvent.changeText(screen.getByLabelText('Siteswap'), 'b97531');
-  await pressControl('Animate');
+  await animatePattern('b97531');
 }
 
 test('acceptance 12: restoring an owned purchase lifts the limits', async () => {

@@ -43,7 +43,12 @@ export function createFakePurchaseService(): FakePurchaseService {
       return () => listeners.delete(listener);
     },
     fetchPrice: () => connectToStore().then(() => '£4.99'),
-    fetchOwnership: () => connectToStore().then(getOwnership),
+    async fetchOwnership() {
+      // An offline store answers from its cache, which may be empty.
+      if (fake.connection === 'offline') return { status: 'unknown' };
+      await connectToStore();
+      return getOwnership();
+    },
     restorePurchases: () => connectToStore().then(getOwnership),
     async purchaseProduct() {
       await connectToStore();

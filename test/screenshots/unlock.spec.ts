@@ -7,16 +7,22 @@ function setStoreConditions(page, conditions) {
   }, conditions);
 }
 
-function openSixBallFavorite(page, configureServices) {
+function openFavorite(page, notation, configureServices) {
   return openApp(page, {
-    path: '/open-favorite?id=Six',
-    storedRecords: { favorites: [buildFavorite('Six', { notation: '6' })] },
+    path: '/open-favorite?id=Finale',
+    storedRecords: { favorites: [buildFavorite('Finale', { notation })] },
     configureServices,
   });
 }
 
-test('unlock sheet', { tag: ['@tablet'] }, async ({ page }) => {
-  await openSixBallFavorite(page, (services) => {
+test('unlock sheet for a high throw', { tag: ['@tablet', '@landscape'] }, async ({ page }) => {
+  await openFavorite(page, 'd11');
+  await expect(page.getByRole('button', { name: 'Unlock for £4.99' })).toBeInViewport();
+  await captureScreenshot(page, 'unlock-throw-limit');
+});
+
+test('unlock sheet with each store outcome', async ({ page }) => {
+  await openFavorite(page, '6', (services) => {
     services.purchase.connection = 'offline';
   });
   await expect(page.getByRole('button', { name: 'Restore purchases' })).toBeInViewport();

@@ -8,6 +8,7 @@ import type { ComponentProps, ReactNode } from 'react';
 
 import type { CheckoutNotice } from '@/state/checkout-store';
 import { Banner } from '@/ui/banner';
+import { useAnnouncement } from '@/ui/use-announcement';
 
 const NOTICE_CONTENT: Record<CheckoutNotice, ComponentProps<typeof Banner>> = {
   cancelled: {
@@ -51,5 +52,8 @@ const NOTICE_CONTENT: Record<CheckoutNotice, ComponentProps<typeof Banner>> = {
 };
 
 export function CheckoutNoticeBanner({ notice }: { notice: CheckoutNotice }): ReactNode {
-  return <Banner {...NOTICE_CONTENT[notice]} />;
+  const content = NOTICE_CONTENT[notice];
+  // `Banner` announces only errors, and every notice here is the outcome of an action.
+  useAnnouncement(content.tone === 'error' ? undefined : `${content.title}. ${content.message}`);
+  return <Banner {...content} />;
 }

@@ -3,14 +3,14 @@ import * as v from 'valibot';
 /** How long the store must keep omitting a purchase before the omission counts as a refund. */
 const ABSENCE_CONFIRMATION_MS = 24 * 60 * 60 * 1000;
 
-const nullableTimestampSchema = v.nullable(v.pipe(v.string(), v.isoTimestamp()));
+const NullableTimestampSchema = v.nullable(v.pipe(v.string(), v.isoTimestamp()));
 
 export const EntitlementSchema = v.object({
   pro: v.boolean(),
-  purchasedAt: nullableTimestampSchema,
-  lastVerifiedAt: nullableTimestampSchema,
+  purchasedAt: NullableTimestampSchema,
+  lastVerifiedAt: NullableTimestampSchema,
   /** When the store first reported a cached purchase as `absent`. */
-  absentSince: nullableTimestampSchema,
+  absentSince: NullableTimestampSchema,
 });
 
 export type Entitlement = v.InferOutput<typeof EntitlementSchema>;

@@ -7,10 +7,10 @@ import { useStores } from '@/state/stores-context';
 import { Button } from '@/ui/button';
 import { Text } from '@/ui/text';
 
-/** Offers the purchase only once the store has named its price. */
+/** Offers the purchase only once the store has returned its price. */
 export function CheckoutActions(): ReactNode {
   const { checkout } = useStores();
-  const { price, operation, notice } = useStore(checkout);
+  const { price, operation, isPaymentPending } = useStore(checkout);
   return (
     <>
       {price === null ? (
@@ -23,7 +23,7 @@ export function CheckoutActions(): ReactNode {
       ) : (
         <Button
           label={operation === 'purchase' ? 'Waiting for the store…' : `Unlock for ${price}`}
-          variant={notice === 'pending' ? 'secondary' : 'primary'}
+          variant={isPaymentPending ? 'secondary' : 'primary'}
           isBusy={operation === 'purchase'}
           isDisabled={operation === 'restore'}
           onPress={checkout.purchasePro}

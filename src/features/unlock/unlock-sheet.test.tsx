@@ -1,12 +1,12 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
+import { animatePattern } from '@test/patterns-flows';
 import { advanceTime, pressControl, renderApp } from '@test/render-app';
 
 async function animateInFreeTier(notation, storeConditions = {}) {
   const app = await renderApp();
   Object.assign(app.services.purchase, storeConditions);
-  fireEvent.changeText(screen.getByLabelText('Siteswap'), notation);
-  await pressControl('Animate');
+  await animatePattern(notation);
   return app;
 }
 
@@ -27,10 +27,10 @@ test("a purchase at the store's price continues the interrupted action", async (
   expect(getPathname()).toBe('/animation');
 });
 
-test('closing the sheet abandons the interrupted action', async () => {
+test.each(['Not now', 'Close sheet'])('%s cancels the interrupted action', async (buttonName) => {
   const { services, getPathname } = await animateInFreeTier('7');
 
-  await pressControl('Close sheet');
+  await pressControl(buttonName);
   await act(async () => services.purchase.emitOwnership('owned'));
 
   expect(getPathname()).toBe('/');

@@ -1,0 +1,17 @@
+import { createStores, refreshStores, startStores } from '@/state/stores';
+
+import { createFakeServices } from './fakes/services';
+
+/** Loads and starts the app's stores under fake timers. Pass earlier `services` to relaunch. */
+export async function launchStores(services = createFakeServices()) {
+  const stores = createStores(services);
+  await stores.persistence.waitUntilIdle();
+  startStores(stores);
+  await enterForeground(stores);
+  return stores;
+}
+
+export async function enterForeground(stores) {
+  refreshStores(stores);
+  await jest.advanceTimersByTimeAsync(0);
+}
