@@ -1,9 +1,10 @@
 import { buildFavorite } from '@test/build-favorite';
 import { createFakeServices } from '@test/fakes/services';
+import { launchStores } from '@test/launch-stores';
 import { seedFavorites } from '@test/seed-favorites';
 import { buildWorkout } from '@test/workout-fixtures';
 
-import { createStores, refreshStores, startStores } from './stores';
+import { refreshStores } from './stores';
 
 let services;
 let stores;
@@ -23,10 +24,7 @@ beforeEach(async () => {
     buildFavorite('Tower', { isWidgetFavorite: true }),
     buildFavorite('Box'),
   ]);
-  stores = createStores(services);
-  await stores.persistence.waitUntilIdle();
-  startStores(stores);
-  refreshStores(stores);
+  stores = await launchStores(services);
   await waitForUpdate();
 });
 
@@ -55,7 +53,7 @@ test('workouts beyond the three that the free tier shows are counted', async () 
 
 test('a burst of changes causes one update per widget', async () => {
   services.widgets.updateCount = 0;
-  for (const accent of ['coral', 'blue', 'teal']) stores.widgets.setOptions({ accent });
+  for (const accent of ['red', 'blue', 'teal']) stores.widgets.setOptions({ accent });
   await waitForUpdate();
 
   expect(services.widgets.updateCount).toBe(2);
@@ -88,4 +86,25 @@ test('a return to the app after midnight resets the total', async () => {
   await waitForUpdate();
 
   expect(getCard('TodaysWorkouts').value).toBe('0');
+});
+
+describe('after a launch that cannot read storage', () => {
+  beforeEach(async () => {
+    await seedFavorites(services, [buildFavorite('Shower')]);
+    services.storage.failingOperation = 'read';
+    stores = await launchStores(services);
+    await waitForUpdate();
+  });
+
+  test('the widget keeps its previous card', () => {
+    expect(getCard('TodaysFavorite').caption).toBe('Tower');
+  });
+
+  test('a successful retry updates the widget', async () => {
+    services.storage.failingOperation = 'none';
+    await stores.persistence.retryFailures();
+    await waitForUpdate();
+
+    expect(getCard('TodaysFavorite').caption).toBe('Shower');
+  });
 });

@@ -1,7 +1,7 @@
 import { subWeeks } from 'date-fns/subWeeks';
 
 import type { WidgetSource } from '@/domain/widgets';
-import { formatLocalDate, getYearMonth } from '@/domain/workout';
+import { formatLocalDate, getYearMonth, type Workout } from '@/domain/workout';
 
 import { FAVORITES_FORMAT } from './favorites-format';
 import type { KeyValueStorage } from './key-value-storage';
@@ -10,21 +10,31 @@ import { readStoredValue } from './stored-value';
 import { WIDGET_OPTIONS_FORMAT } from './widget-options-format';
 import { defineWorkoutMonthFormat } from './workout-formats';
 
-/** Reads what the widgets show on `date`, without any store. An unreadable key counts as empty. */
+/** Returns `null` after a failed read. A damaged or newer value counts as empty, as in the app. */
+async function readValue<Value>(
+  storage: KeyValueStorage,
+  format: StoredFormat<Value>,
+): Promise<Value | null> {
+  const result = await readStoredValue(storage, format);
+  if (result.status === 'read-failed') return null;
+  return result.status === 'ready' ? result.value : format.decodeRecords([]).value;
+}
+
+/** Reads what the widgets show on `date`, without any store. Returns `null` if a read fails. */
 export async function readWidgetSource(
   storage: KeyValueStorage,
   date: Date,
-): Promise<WidgetSource> {
-  async function readValue<Value>(format: StoredFormat<Value>): Promise<Value> {
-    const result = await readStoredValue(storage, format);
-    return result.status === 'ready' ? result.value : format.decodeRecords([]).value;
-  }
+): Promise<WidgetSource | null> {
+  const favorites = await readValue(storage, FAVORITES_FORMAT);
+  const options = await readValue(storage, WIDGET_OPTIONS_FORMAT);
+  if (!favorites || !options) return null;
 
+  const workouts: Workout[] = [];
   const yearMonths = new Set([subWeeks(date, 1), date].map(formatLocalDate).map(getYearMonth));
-  const [favorites, options, months] = await Promise.all([
-    readValue(FAVORITES_FORMAT),
-    readValue(WIDGET_OPTIONS_FORMAT),
-    Promise.all([...yearMonths].map(defineWorkoutMonthFormat).map(readValue)),
-  ]);
-  return { favorites, options, workouts: months.flat() };
+  for (const yearMonth of yearMonths) {
+    const monthWorkouts = await readValue(storage, defineWorkoutMonthFormat(yearMonth));
+    if (!monthWorkouts) return null;
+    workouts.push(...monthWorkouts);
+  }
+  return { favorites, options, workouts };
 }

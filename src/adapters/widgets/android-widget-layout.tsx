@@ -9,25 +9,23 @@ import { computeValueFontSize, WIDGET_STYLE } from '@/theme/widget-style';
 
 const MIN_WIDE_ASPECT_RATIO = 1.4;
 const SINGLE_LINE = { maxLines: 1, truncate: 'END' } as const;
+const COLUMN_STYLE = { flex: 1, width: 0, height: 'match_parent' } as const;
 
 interface LayoutProps {
   card: WidgetCard;
   size: Pick<WidgetInfo, 'width' | 'height'>;
 }
 
-/** Draws either widget. The library calls it as a plain function, so it can use no hook. */
-export function AndroidWidgetLayout({ card, size }: LayoutProps): ReactElement {
-  const { topColor, bottomColor, primaryColor, secondaryColor, cornerRadius } = WIDGET_STYLE;
-  const isWide = size.width > size.height * MIN_WIDE_ASPECT_RATIO;
-  const { paddingVertical, paddingHorizontal, headingSize, valueSize, captionSize } =
-    WIDGET_STYLE[isWide ? 'wide' : 'small'];
-  const picture = (
-    <SvgWidget
-      svg={formatPictureSvg(card.picture)}
-      style={{ width: 'match_parent', height: 'match_parent' }}
-    />
-  );
+interface PartProps {
+  card: WidgetCard;
+  sizeName: 'small' | 'wide';
+}
 
+/** Draws either widget. The library calls components as plain functions, so they can use no hook. */
+export function AndroidWidgetLayout({ card, size }: LayoutProps): ReactElement {
+  const { topColor, bottomColor, cornerRadius } = WIDGET_STYLE;
+  const sizeName = size.width > size.height * MIN_WIDE_ASPECT_RATIO ? 'wide' : 'small';
+  const { paddingVertical, paddingHorizontal } = WIDGET_STYLE[sizeName];
   return (
     <FlexWidget
       clickAction="OPEN_URI"
@@ -43,50 +41,73 @@ export function AndroidWidgetLayout({ card, size }: LayoutProps): ReactElement {
         backgroundGradient: { from: topColor, to: bottomColor, orientation: 'TOP_BOTTOM' },
       }}
     >
-      <FlexWidget style={{ flex: 1, width: 0, height: 'match_parent' }}>
-        <TextWidget
-          {...SINGLE_LINE}
-          text={card.heading}
-          style={{ fontSize: headingSize, fontWeight: '600', color: card.accentColor }}
-        />
-        <FlexWidget style={{ flex: 1, width: 'match_parent', height: 0 }}>
-          {!isWide && picture}
+      <MainColumn card={card} sizeName={sizeName} />
+      {sizeName === 'wide' && (
+        <FlexWidget style={COLUMN_STYLE}>
+          <Picture card={card} />
         </FlexWidget>
-        {card.value !== '' && (
-          <FlexWidget style={{ flexDirection: 'row', flexGap: 4 }}>
-            <TextWidget
-              {...SINGLE_LINE}
-              text={card.value}
-              allowFontScaling={false}
-              style={{
-                fontFamily: DISPLAY_FONT_FAMILY,
-                fontSize: computeValueFontSize(card.value, valueSize),
-                color: primaryColor,
-              }}
-            />
-            <TextWidget
-              {...SINGLE_LINE}
-              text={card.unit}
-              style={{ fontSize: captionSize, color: secondaryColor }}
-            />
-          </FlexWidget>
-        )}
-        <TextWidget
-          {...SINGLE_LINE}
-          text={card.caption}
-          style={{ fontSize: captionSize, color: primaryColor }}
-        />
-        {isWide && (
-          <TextWidget
-            {...SINGLE_LINE}
-            text={card.detail}
-            style={{ fontSize: headingSize, color: secondaryColor }}
-          />
-        )}
-      </FlexWidget>
-      {isWide && (
-        <FlexWidget style={{ flex: 1, width: 0, height: 'match_parent' }}>{picture}</FlexWidget>
       )}
     </FlexWidget>
+  );
+}
+
+function MainColumn({ card, sizeName }: PartProps): ReactElement {
+  const { headingSize, captionSize } = WIDGET_STYLE[sizeName];
+  return (
+    <FlexWidget style={COLUMN_STYLE}>
+      <TextWidget
+        {...SINGLE_LINE}
+        text={card.heading}
+        style={{ fontSize: headingSize, fontWeight: '600', color: card.accentColor }}
+      />
+      <FlexWidget style={{ flex: 1, width: 'match_parent', height: 0 }}>
+        {sizeName === 'small' && <Picture card={card} />}
+      </FlexWidget>
+      {card.value !== '' && <ValueRow card={card} sizeName={sizeName} />}
+      <TextWidget
+        {...SINGLE_LINE}
+        text={card.caption}
+        style={{ fontSize: captionSize, color: WIDGET_STYLE.primaryColor }}
+      />
+      {sizeName === 'wide' && (
+        <TextWidget
+          {...SINGLE_LINE}
+          text={card.detail}
+          style={{ fontSize: headingSize, color: WIDGET_STYLE.secondaryColor }}
+        />
+      )}
+    </FlexWidget>
+  );
+}
+
+function ValueRow({ card, sizeName }: PartProps): ReactElement {
+  const { valueSize, captionSize } = WIDGET_STYLE[sizeName];
+  return (
+    <FlexWidget style={{ flexDirection: 'row', flexGap: WIDGET_STYLE.unitGap }}>
+      <TextWidget
+        {...SINGLE_LINE}
+        text={card.value}
+        allowFontScaling={false}
+        style={{
+          fontFamily: DISPLAY_FONT_FAMILY,
+          fontSize: computeValueFontSize(card.value, valueSize),
+          color: WIDGET_STYLE.primaryColor,
+        }}
+      />
+      <TextWidget
+        {...SINGLE_LINE}
+        text={card.unit}
+        style={{ fontSize: captionSize, color: WIDGET_STYLE.secondaryColor }}
+      />
+    </FlexWidget>
+  );
+}
+
+function Picture({ card }: { card: WidgetCard }): ReactElement {
+  return (
+    <SvgWidget
+      svg={formatPictureSvg(card.picture)}
+      style={{ width: 'match_parent', height: 'match_parent' }}
+    />
   );
 }

@@ -59,8 +59,9 @@ export function IosWidgetLayout(props: LayoutProps, environment: WidgetEnvironme
 
   function renderText(text: string, size: number, color: string): ReactElement | null {
     if (text === '') return null;
-    const textFont = font({ size, weight: size > 16 ? 'bold' : 'semibold', design: 'rounded' });
-    const minScale = minimumScaleFactor(size > 16 ? 0.6 : 0.85);
+    const isLarge = size > style.wide.captionSize;
+    const textFont = font({ size, weight: isLarge ? 'bold' : 'semibold', design: 'rounded' });
+    const minScale = minimumScaleFactor(isLarge ? 0.6 : 0.85);
     return (
       <Text modifiers={[textFont, foregroundStyle(color), lineLimit(1), minScale]}>{text}</Text>
     );
@@ -68,7 +69,7 @@ export function IosWidgetLayout(props: LayoutProps, environment: WidgetEnvironme
 
   function renderValue(valueSize: number, unitSize: number): ReactElement {
     return (
-      <HStack alignment="firstTextBaseline" spacing={4}>
+      <HStack alignment="firstTextBaseline" spacing={style.unitGap}>
         {renderText(card.value, valueSize, style.primaryColor)}
         {renderText(card.unit, unitSize, style.secondaryColor)}
       </HStack>
@@ -100,7 +101,7 @@ export function IosWidgetLayout(props: LayoutProps, environment: WidgetEnvironme
     const fill = frame({ maxWidth: Infinity, maxHeight: Infinity, alignment: 'leading' });
     const inset = padding({ vertical: sizes.paddingVertical, horizontal: sizes.paddingHorizontal });
     return (
-      <HStack spacing={8} modifiers={[inset]}>
+      <HStack spacing={style.columnGap} modifiers={[inset]}>
         <VStack alignment="leading" spacing={0} modifiers={[fill]}>
           {renderText(card.heading, sizes.headingSize, card.accentColor)}
           {isWide ? (
@@ -119,28 +120,45 @@ export function IosWidgetLayout(props: LayoutProps, environment: WidgetEnvironme
     );
   }
 
-  function renderLockScreen(): ReactElement {
-    if (environment.widgetFamily === 'accessoryInline') return <Text>{card.summary}</Text>;
-    if (environment.widgetFamily === 'accessoryCircular') {
-      return (
-        <ZStack>
-          <AccessoryWidgetBackground />
-          <VStack spacing={0} modifiers={[padding({ all: 6 })]}>
-            {card.unit === '' && <Image systemName="heart.fill" size={card.value ? 11 : 22} />}
-            {renderText(card.value, 19, style.primaryColor)}
-            {renderText(card.unit, 10, style.primaryColor)}
-          </VStack>
-        </ZStack>
-      );
-    }
+  function renderCircular(): ReactElement {
+    const circular = style.circular;
+    const isFavorite = card.unit === '';
+    const iconSize = card.value === '' ? circular.largeIconSize : circular.smallIconSize;
+    return (
+      <ZStack>
+        <AccessoryWidgetBackground />
+        <VStack spacing={0} modifiers={[padding({ all: circular.padding })]}>
+          {isFavorite && <Image systemName="heart.fill" size={iconSize} />}
+          {renderText(card.value, circular.valueSize, style.primaryColor)}
+          {renderText(card.unit, circular.unitSize, style.primaryColor)}
+        </VStack>
+      </ZStack>
+    );
+  }
+
+  function renderRectangular(): ReactElement {
+    const rectangular = style.rectangular;
     const fill = frame({ maxWidth: Infinity, alignment: 'leading' });
     return (
       <VStack alignment="leading" spacing={0} modifiers={[fill]}>
-        {renderText(card.heading, 12, style.primaryColor)}
-        {renderValue(20, 13)}
-        {renderText(card.caption, 13, style.primaryColor)}
+        {renderText(card.heading, rectangular.headingSize, style.primaryColor)}
+        {renderValue(rectangular.valueSize, rectangular.captionSize)}
+        {renderText(card.caption, rectangular.captionSize, style.primaryColor)}
       </VStack>
     );
+  }
+
+  function renderFamily(): ReactElement {
+    switch (environment.widgetFamily) {
+      case 'accessoryInline':
+        return <Text>{card.summary}</Text>;
+      case 'accessoryCircular':
+        return renderCircular();
+      case 'accessoryRectangular':
+        return renderRectangular();
+      default:
+        return renderHomeScreen();
+    }
   }
 
   const isLockScreen = environment.widgetFamily.startsWith('accessory');
@@ -160,9 +178,5 @@ export function IosWidgetLayout(props: LayoutProps, environment: WidgetEnvironme
     accessibilityElement('ignore'),
     accessibilityLabel(card.heading + ', ' + card.summary),
   ];
-  return (
-    <ZStack modifiers={rootModifiers}>
-      {isLockScreen ? renderLockScreen() : renderHomeScreen()}
-    </ZStack>
-  );
+  return <ZStack modifiers={rootModifiers}>{renderFamily()}</ZStack>;
 }

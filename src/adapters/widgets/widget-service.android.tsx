@@ -16,7 +16,10 @@ export function createWidgetService({
     const name = WIDGET_NAMES.find((candidate) => candidate === widgetInfo.widgetName);
     if (!name || widgetAction === 'WIDGET_DELETED') return;
     const now = clock.getCurrentDate();
-    const card = createWidgetCard(name, await readWidgetSource(storage, now), now);
+    const source = await readWidgetSource(storage, now);
+    // After a failed read, the widget keeps its last image until the next update.
+    if (!source) return;
+    const card = createWidgetCard(name, source, now);
     renderWidget(<AndroidWidgetLayout card={card} size={widgetInfo} />);
   });
 

@@ -20,7 +20,7 @@ export interface WidgetCard {
   readonly caption: string;
   /** A second caption, for wide widgets. */
   readonly detail: string;
-  /** One line that stands for the whole card. */
+  /** The card in one line, for the inline widget and screen readers. */
   readonly summary: string;
   readonly accentColor: `#${string}`;
   readonly picture: WidgetPicture;

@@ -2,6 +2,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
 import { describeObjects, type Favorite, getCustomName } from '@/domain/favorites';
 import { requireSiteswap } from '@/domain/siteswap';
+import { formatTempo } from '@/domain/text';
 
 import type { WidgetCard, WidgetSource } from './card';
 import { WIDGET_ACCENT_COLORS } from './options';
@@ -35,7 +36,7 @@ function createEmptyContent(): FavoriteContent {
 function createFavoriteContent(favorite: Favorite): FavoriteContent {
   const { id, name, notation, settings } = favorite;
   const objects = describeObjects(favorite);
-  const tempo = `${settings.bpm} bpm`;
+  const tempo = formatTempo(settings.bpm);
   const isNamed = getCustomName(favorite) !== null;
   return {
     value: notation,
@@ -48,7 +49,7 @@ function createFavoriteContent(favorite: Favorite): FavoriteContent {
 }
 
 /** Drawing a week of favorites takes longer than a frame, and an edit changes only one. */
-function getFavoriteContent(favorite: Favorite): FavoriteContent {
+function getCachedContent(favorite: Favorite): FavoriteContent {
   const content = contentCache.get(favorite) ?? createFavoriteContent(favorite);
   contentCache.set(favorite, content);
   return content;
@@ -60,6 +61,6 @@ export function createFavoriteCard({ favorites, options }: WidgetSource, date: D
     heading: 'Today’s Favourite',
     unit: '',
     accentColor: WIDGET_ACCENT_COLORS[options.accent],
-    ...(favorite ? getFavoriteContent(favorite) : createEmptyContent()),
+    ...(favorite ? getCachedContent(favorite) : createEmptyContent()),
   };
 }

@@ -6,6 +6,6 @@ export {
   WidgetOptionsSchema,
 } from './options';
 export type { WidgetAccent, WidgetOptions } from './options';
-export { formatPictureSvg } from './picture';
+export { formatPictureSvg } from './picture-svg';
 export { createTimeline, createWidgetCard, WIDGET_NAMES } from './timeline';
 export type { TimelineEntry, WidgetName } from './timeline';

@@ -1,15 +1,15 @@
 import * as v from 'valibot';
 
-export const WIDGET_ACCENTS = ['amber', 'coral', 'teal', 'blue', 'violet'] as const;
+export const WIDGET_ACCENTS = ['yellow', 'red', 'teal', 'blue', 'purple'] as const;
 
 export type WidgetAccent = (typeof WIDGET_ACCENTS)[number];
 
 export const WIDGET_ACCENT_COLORS: Readonly<Record<WidgetAccent, `#${string}`>> = {
-  amber: '#FFC53D',
-  coral: '#FF8585',
+  yellow: '#FFC53D',
+  red: '#FF8585',
   teal: '#2DD4BF',
   blue: '#6FAAFF',
-  violet: '#C99AFD',
+  purple: '#C99AFD',
 };
 
 /** The favorite that the widget shows is marked on the favorite itself. */
@@ -20,4 +20,4 @@ export const WidgetOptionsSchema = v.object({
 
 export type WidgetOptions = v.InferOutput<typeof WidgetOptionsSchema>;
 
-export const DEFAULT_WIDGET_OPTIONS: WidgetOptions = { workoutMetric: 'minutes', accent: 'amber' };
+export const DEFAULT_WIDGET_OPTIONS: WidgetOptions = { workoutMetric: 'minutes', accent: 'yellow' };

@@ -58,18 +58,3 @@ export function createPolyline(
     ),
   );
 }
-
-/** Returns an SVG document. Android's renderer is imprecise in a unit view box, so it is scaled. */
-export function formatPictureSvg({ aspectRatio, capsules }: WidgetPicture): string {
-  function scaleValue(value: number): number {
-    return Math.round(value * COORDINATE_PRECISION);
-  }
-  const elements = capsules.map(({ x, y, length, thickness, angleDegrees, color }) => {
-    const width = scaleValue(length);
-    const height = scaleValue(thickness);
-    const transform = `translate(${scaleValue(x)} ${scaleValue(y)}) rotate(${angleDegrees})`;
-    return `<rect x="${-width / 2}" y="${-height / 2}" width="${width}" height="${height}" rx="${height / 2}" fill="${color}" transform="${transform}"/>`;
-  });
-  const viewBox = `0 0 ${scaleValue(aspectRatio)} ${scaleValue(1)}`;
-  return `<svg xmlns="http://www.w3.org/2000/svg" width="${scaleValue(aspectRatio)}" height="${scaleValue(1)}" viewBox="${viewBox}">${elements.join('')}</svg>`;
-}

@@ -57,7 +57,10 @@ describe('Today’s Workouts', () => {
     ['minutes', { value: '20', unit: 'min', caption: '2 workouts', detail: '30 min in 7 days' }],
     ['count', { value: '2', unit: 'workouts', caption: '20 min', detail: '3 workouts in 7 days' }],
   ])('totals the workouts that started today, in %s', (workoutMetric, expectedText) => {
-    const source = createSource({ workouts, options: { accent: 'amber', workoutMetric } });
+    const source = createSource({
+      workouts,
+      options: { ...DEFAULT_WIDGET_OPTIONS, workoutMetric },
+    });
 
     expect(createWidgetCard('TodaysWorkouts', source, NOW)).toMatchObject(expectedText);
   });

@@ -23,7 +23,7 @@ async function launchFromWidget(widgetName, favorites = FAVORITES) {
   return app;
 }
 
-async function followLink(href) {
+async function openLink(href) {
   act(() => router.navigate(href));
   await advanceTime();
 }
@@ -35,7 +35,7 @@ test('the favorite widget opens that favorite in Animation', async () => {
   expect(screen.getByText('Tower')).toBeOnTheScreen();
 });
 
-test('Back from that Animation leads to Favourites', async () => {
+test('Back from the linked Animation returns to Favourites', async () => {
   const { getPathname } = await launchFromWidget('TodaysFavorite');
 
   await pressControl('Back');
@@ -46,16 +46,30 @@ test('Back from that Animation leads to Favourites', async () => {
 test('a link replaces the pattern that is already playing', async () => {
   const { getPathname } = await launchFromWidget('TodaysFavorite');
 
-  await followLink('/open-favorite?id=Box');
+  await openLink('/open-favorite?id=Box');
 
   expect(getPathname()).toBe('/animation');
   expect(screen.getByText('Box')).toBeOnTheScreen();
 });
 
-test('a link to a deleted favorite says so', async () => {
+test('a link to a deleted favorite shows a toast', async () => {
   await renderApp({ initialUrl: '/open-favorite?id=deleted' });
 
   expect(screen.getByText('That favourite is no longer saved')).toBeOnTheScreen();
+});
+
+test('a link does not report a deletion when storage cannot be read', async () => {
+  const services = createFakeServices();
+  services.storage.failingOperation = 'read';
+  await renderApp({ services, initialUrl: '/open-favorite?id=Tower' });
+
+  expect(screen.queryByText('That favourite is no longer saved')).toBeNull();
+});
+
+test('a favorite over a free limit opens the unlock sheet', async () => {
+  await launchFromWidget('TodaysFavorite', [buildFavorite('Six', { notation: '6' })]);
+
+  expect(screen.getByRole('heading', { name: 'Unlock all features' })).toBeOnTheScreen();
 });
 
 test.each([

@@ -5,6 +5,8 @@ import { useOpenPattern } from '@/components/player/use-open-pattern';
 import { findFavorite } from '@/domain/favorites';
 import { useStores } from '@/state/stores-context';
 
+const NOT_FOUND_TOAST = { message: 'That favourite is no longer saved', tone: 'info' } as const;
+
 /** The target of the favorite widget. It forwards to Animation, with Favourites underneath. */
 export function OpenFavoriteScreen(): ReactNode {
   const { id = null } = useLocalSearchParams<{ id?: string }>();
@@ -13,10 +15,11 @@ export function OpenFavoriteScreen(): ReactNode {
 
   useFocusEffect(
     useCallback(() => {
-      const favorite = findFavorite(favorites.getState().value, id);
+      const { value, loadStatus } = favorites.getState();
+      const favorite = findFavorite(value, id);
       router.dismissTo('/favorites');
       if (favorite) void openPattern({ ...favorite, favoriteId: favorite.id });
-      else toasts.showToast({ message: 'That favourite is no longer saved', tone: 'info' });
+      else if (loadStatus === 'ready') toasts.showToast(NOT_FOUND_TOAST);
     }, [id, favorites, toasts, openPattern]),
   );
 
