@@ -11,6 +11,11 @@ test('settings on first use', async ({ page }) => {
   await captureScreenshot(page, 'settings-free');
   await page.getByRole('button', { name: 'Restore purchases' }).click();
   await captureScreenshot(page, 'settings-restore-not-found');
+  await page.evaluate(() => {
+    globalThis.devServices.purchase.ownershipStatus = 'owned';
+  });
+  await page.getByRole('button', { name: 'Restore purchases' }).click();
+  await captureScreenshot(page, 'settings-restored');
   await scrollToHeading(page, 'Widgets');
   await captureScreenshot(page, 'settings-widgets-empty');
   await page.getByRole('button', { name: 'Favourite to show' }).click();
@@ -37,7 +42,7 @@ test('settings in use', { tag: ['@tablet'] }, async ({ page }) => {
   await page.getByRole('radio', { name: 'Teal' }).click();
   await scrollToHeading(page, 'Widgets');
   await captureScreenshot(page, 'settings-widgets-customized');
-  await page.getByRole('button', { name: 'Tap to connect' }).click();
+  await page.getByRole('button', { name: 'Not connected' }).click();
   await scrollToHeading(page, 'Your data');
   await captureScreenshot(page, 'settings-data');
   await page.getByRole('button', { name: 'Privacy' }).click();

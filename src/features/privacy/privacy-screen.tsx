@@ -17,7 +17,7 @@ export function PrivacyScreen(): ReactNode {
   return (
     <Screen>
       <NavigationBar title="Privacy" />
-      <ScreenScrollView>
+      <ScreenScrollView reachesBottomEdge>
         <View style={styles.introduction}>
           <IconTile icon={ShieldCheck} size={64} isHighlighted />
           <Text variant="title" align="center">

@@ -16,7 +16,12 @@ const ARCORE_DISCLOSURE =
   'AR runs on Google Play Services for AR. That service, which belongs to Google, sends identifiers and diagnostics to Google under the Google Privacy Policy.';
 
 /** Widget props are in the app group's `UserDefaults`, which cannot be excluded from a backup. */
-const ICLOUD_DISCLOSURE = 'Your own iCloud backup can include the little that the widgets show.';
+const IOS_WIDGET_DISCLOSURE =
+  'One exception: your iCloud backup may include what the widgets show.';
+
+/** The launcher reads widget images from an exported content provider that checks no caller. */
+const ANDROID_WIDGET_DISCLOSURE =
+  'Other apps on this device can see what a widget on your home screen shows.';
 
 export function listPrivacyTopics(healthStoreName: string): PrivacyTopic[] {
   const isAndroid = Platform.OS === 'android';
@@ -27,7 +32,7 @@ export function listPrivacyTopics(healthStoreName: string): PrivacyTopic[] {
       paragraphs: [
         'Favourites, workouts, recent patterns and settings are stored on this device. Deleting the app deletes them.',
         'They are left out of cloud backups, so export a backup in Settings before you change phones.',
-        ...(isAndroid ? [] : [ICLOUD_DISCLOSURE]),
+        isAndroid ? ANDROID_WIDGET_DISCLOSURE : IOS_WIDGET_DISCLOSURE,
       ],
     },
     {
@@ -35,14 +40,14 @@ export function listPrivacyTopics(healthStoreName: string): PrivacyTopic[] {
       title: 'Health',
       paragraphs: [
         `If you allow it, the app writes the time and estimated energy of each saved workout to ${healthStoreName}. It reads only your latest weight, to make that estimate.`,
-        'Deleting a workout removes it there too. The app passes health data to nobody.',
+        'Deleting a workout removes it there too. The app never uploads health data.',
       ],
     },
     {
       icon: Scan,
       title: 'Camera and photos',
       paragraphs: [
-        'The camera is on only while AR is open. The app can add the pictures you save to your photos, and cannot see the rest.',
+        'The camera is on only while AR is open. The app can add the pictures you save to your photos, and never looks at the rest.',
         ...(isAndroid ? [ARCORE_DISCLOSURE] : []),
       ],
     },

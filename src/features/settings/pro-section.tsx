@@ -1,12 +1,13 @@
 import { useFocusEffect } from 'expo-router';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import { type ReactNode, useCallback } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { CheckoutNoticeBanner } from '@/components/purchase/checkout-notice-banner';
 import { PatternThumbnail } from '@/components/pattern-thumbnail';
 import { RestorePurchasesButton } from '@/components/purchase/restore-purchases-button';
+import { selectCheckoutNotice } from '@/state/checkout-store';
 import { useStores } from '@/state/stores-context';
 import { useIsPro } from '@/state/use-is-pro';
 import { SPACING } from '@/theme/metrics';
@@ -14,48 +15,72 @@ import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
+import { ColorSchemeContext } from '@/ui/theme';
+
+import { StageGradient } from './stage-gradient';
+
+const THUMBNAIL_SIZE = 56;
+/** Larger text needs the whole width of the card. */
+const MAX_THUMBNAIL_FONT_SCALE = 1.3;
 
 export function ProSection(): ReactNode {
+  const { unlock } = useStores();
   const isPro = useIsPro();
   return (
-    <Card>
-      <View style={styles.header}>
-        <PatternThumbnail notation="7" size={64} />
-        <View style={styles.labels}>
-          <Text role="heading" variant="heading">
-            {isPro ? 'Pro is unlocked' : 'Go further with Pro'}
-          </Text>
-          <Text variant="caption" color="textSecondary">
-            {isPro
-              ? 'Every limit is lifted. Thank you for your support.'
-              : 'More objects, higher throws, unlimited favourites and more.'}
-          </Text>
-        </View>
-        {isPro && <Icon icon={BadgeCheck} color="success" size={26} />}
-      </View>
-      {!isPro && <ProOffer />}
-    </Card>
-  );
-}
-
-function ProOffer(): ReactNode {
-  const { checkout, unlock } = useStores();
-  const notice = useStore(checkout, (state) => state.notice);
-  const isSheetOpen = useStore(unlock, (state) => state.isOpen);
-  useFocusEffect(useCallback(() => checkout.dismissNotice, [checkout]));
-  return (
     <>
-      {notice && !isSheetOpen && <CheckoutNoticeBanner notice={notice} />}
-      <View style={styles.actions}>
-        <Button label="Unlock all features" onPress={unlock.openSheet} />
-        <RestorePurchasesButton />
-      </View>
+      <ColorSchemeContext value="dark">
+        <Card>
+          <StageGradient />
+          <ProSummary isPro={isPro} />
+          {!isPro && (
+            <View style={styles.actions}>
+              <Button label="Unlock all features" onPress={unlock.openSheet} />
+              <RestorePurchasesButton />
+            </View>
+          )}
+        </Card>
+      </ColorSchemeContext>
+      {!isPro && <CheckoutStatus />}
     </>
   );
 }
 
+function ProSummary({ isPro }: { isPro: boolean }): ReactNode {
+  const hasThumbnail = useWindowDimensions().fontScale <= MAX_THUMBNAIL_FONT_SCALE;
+  return (
+    <View style={styles.summary}>
+      {hasThumbnail && <PatternThumbnail notation="7" size={THUMBNAIL_SIZE} />}
+      <View style={styles.labels}>
+        <View style={styles.titleRow}>
+          <Text role="heading" variant="heading" style={styles.title}>
+            {isPro ? 'Pro is unlocked' : 'Go further with Pro'}
+          </Text>
+          {isPro && <Icon icon={BadgeCheck} color="success" />}
+        </View>
+        <Text variant="caption" color="textSecondary">
+          {isPro
+            ? 'Every limit is lifted. Thank you for your support.'
+            : 'More objects, higher throws and unlimited favourites.'}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+/** The notice of a restore or a pending payment. The unlock sheet shows it instead while open. */
+function CheckoutStatus(): ReactNode {
+  const { checkout, unlock } = useStores();
+  const notice = useStore(checkout, selectCheckoutNotice);
+  const isSheetOpen = useStore(unlock, (state) => state.isOpen);
+  // The effect has only a cleanup, which runs when the tab loses focus.
+  useFocusEffect(useCallback(() => checkout.clearFailure, [checkout]));
+  return notice && !isSheetOpen && <CheckoutNoticeBanner notice={notice} />;
+}
+
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   labels: { flex: 1 },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  title: { flexShrink: 1 },
   actions: { gap: SPACING.xs, marginTop: SPACING.xs, marginBottom: -SPACING.sm },
 });

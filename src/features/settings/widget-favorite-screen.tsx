@@ -1,27 +1,27 @@
 import { FlashList } from '@shopify/flash-list';
-import Check from 'lucide-react-native/icons/check';
+import Heart from 'lucide-react-native/icons/heart';
 import Shuffle from 'lucide-react-native/icons/shuffle';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { PatternSummary } from '@/components/pattern-summary';
+import { PatternSummary, SUMMARY_THUMBNAIL_SIZE } from '@/components/pattern-summary';
 import { useStores } from '@/state/stores-context';
 import { SPACING } from '@/theme/metrics';
 import { Card, CardSegment } from '@/ui/card';
-import { Icon } from '@/ui/icon';
+import { EmptyState } from '@/ui/empty-state';
 import { IconTile } from '@/ui/icon-tile';
 import { NavigationBar } from '@/ui/navigation-bar';
+import { OptionRow } from '@/ui/option-row';
 import { CONTENT_COLUMN_STYLE, Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
-import { Touchable } from '@/ui/touchable';
 
-const ROTATION_LABEL = 'A different one each day';
+import { DAILY_ROTATION_LABEL } from './widget-text';
 
 /** Chooses what the Today's Favourite widget shows. */
 export function WidgetFavoriteScreen(): ReactNode {
-  const { favorites: store } = useStores();
-  const favorites = useStore(store, (state) => state.value);
+  const { favorites: favoritesStore } = useStores();
+  const favorites = useStore(favoritesStore, (state) => state.value);
   return (
     <Screen>
       <NavigationBar title="Favourite to show" />
@@ -32,25 +32,23 @@ export function WidgetFavoriteScreen(): ReactNode {
         ListHeaderComponent={
           <Card isPadded={false} style={styles.header}>
             <OptionRow
-              label={ROTATION_LABEL}
+              label={DAILY_ROTATION_LABEL}
               isSelected={!favorites.some((favorite) => favorite.isWidgetFavorite)}
-              onPress={() => store.setWidgetFavorite(null)}
+              onPress={() => favoritesStore.setWidgetFavorite(null)}
+              style={styles.option}
             >
               <RotationSummary />
             </OptionRow>
           </Card>
         }
-        ListEmptyComponent={
-          <Text color="textSecondary" align="center" style={styles.emptyHint}>
-            No favourites yet. Tap the heart on a pattern, and you can choose it here.
-          </Text>
-        }
+        ListEmptyComponent={NoFavorites}
         renderItem={({ item: favorite, index }) => (
           <CardSegment isFirst={index === 0} isLast={index === favorites.length - 1}>
             <OptionRow
               label={favorite.name}
               isSelected={favorite.isWidgetFavorite}
-              onPress={() => store.setWidgetFavorite(favorite.id)}
+              onPress={() => favoritesStore.setWidgetFavorite(favorite.id)}
+              style={styles.option}
             >
               <PatternSummary pattern={favorite} />
             </OptionRow>
@@ -64,9 +62,9 @@ export function WidgetFavoriteScreen(): ReactNode {
 function RotationSummary(): ReactNode {
   return (
     <View style={styles.row}>
-      <IconTile icon={Shuffle} size={60} />
+      <IconTile icon={Shuffle} size={SUMMARY_THUMBNAIL_SIZE} />
       <View style={styles.fill}>
-        <Text variant="bodyStrong">{ROTATION_LABEL}</Text>
+        <Text variant="bodyStrong">{DAILY_ROTATION_LABEL}</Text>
         <Text variant="caption" color="textSecondary">
           Your favourites take turns
         </Text>
@@ -75,36 +73,23 @@ function RotationSummary(): ReactNode {
   );
 }
 
-interface OptionRowProps {
-  label: string;
-  isSelected: boolean;
-  onPress: () => void;
-  children: ReactNode;
-}
-
-function OptionRow({ isSelected, children, ...touchableProps }: OptionRowProps): ReactNode {
+function NoFavorites(): ReactNode {
   return (
-    <Touchable
-      role="radio"
-      aria-checked={isSelected}
-      pressEffect="opacity"
-      style={[styles.row, styles.option]}
-      {...touchableProps}
-    >
-      <View style={styles.fill}>{children}</View>
-      <View style={!isSelected && styles.hidden}>
-        <Icon icon={Check} color="accentText" />
-      </View>
-    </Touchable>
+    <View style={styles.emptyState}>
+      <EmptyState
+        illustration={<IconTile icon={Heart} size={88} />}
+        title="No favourites yet"
+        message="Tap the heart on a pattern to save it. You can then choose it for the widget."
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   content: { ...CONTENT_COLUMN_STYLE, paddingBottom: SPACING.xl },
   header: { marginVertical: SPACING.md },
-  emptyHint: { padding: SPACING.xl },
+  emptyState: { marginTop: SPACING.xxl },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   option: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
   fill: { flex: 1 },
-  hidden: { opacity: 0 },
 });

@@ -1,18 +1,19 @@
-import { type ReactNode, useId } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Defs, LinearGradient, Rect, Stop, SvgXml } from 'react-native-svg';
+import { SvgXml } from 'react-native-svg';
 
 import { formatPictureSvg, type WidgetCard } from '@/domain/widgets';
 import { SPACING } from '@/theme/metrics';
 import { computeValueFontSize, WIDGET_STYLE } from '@/theme/widget-style';
 import { Text } from '@/ui/text';
 
+import { StageGradient } from './stage-gradient';
+
 const MAX_SIZE = 200;
 const SINGLE_LINE = { numberOfLines: 1, allowFontScaling: false };
 
 /** A picture of a small home-screen widget. */
 export function WidgetPreview({ card }: { card: WidgetCard }): ReactNode {
-  const gradientId = useId();
   const valueSize = computeValueFontSize(card.value, WIDGET_STYLE.small.valueSize);
   return (
     <View
@@ -21,15 +22,7 @@ export function WidgetPreview({ card }: { card: WidgetCard }): ReactNode {
       aria-label={`${card.heading} widget, ${card.summary}`}
       style={styles.widget}
     >
-      <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
-        <Defs>
-          <LinearGradient id={gradientId} x2="0%" y2="100%">
-            <Stop offset={0} stopColor={WIDGET_STYLE.topColor} />
-            <Stop offset={1} stopColor={WIDGET_STYLE.bottomColor} />
-          </LinearGradient>
-        </Defs>
-        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
-      </Svg>
+      <StageGradient />
       <View style={styles.content}>
         <Text
           {...SINGLE_LINE}

@@ -1,29 +1,34 @@
-import type { ReactNode } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { type ReactNode, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 
-import { useIsScreenVisible } from '@/components/player/use-is-screen-visible';
-import { createWidgetCard, WIDGET_NAMES } from '@/domain/widgets';
-import { useServices } from '@/services/services-context';
+import { useToday } from '@/components/use-today';
+import { createWidgetCard, WIDGET_NAMES, type WidgetSource } from '@/domain/widgets';
 import { useStores } from '@/state/stores-context';
 import { SPACING } from '@/theme/metrics';
 
 import { WidgetPreview } from './widget-preview';
 
+/** Subscribes only while the screen has focus, so that an edit in Animation redraws no preview. */
+function useWidgetSource(): WidgetSource {
+  const { widgets } = useStores();
+  const [source, setSource] = useState(widgets.getSource);
+  useFocusEffect(
+    useCallback(() => {
+      setSource(widgets.getSource());
+      return widgets.subscribeToSource(() => setSource(widgets.getSource()));
+    }, [widgets]),
+  );
+  return source;
+}
+
 export function WidgetPreviews(): ReactNode {
-  const { favorites, widgets, workouts } = useStores();
-  const source = {
-    favorites: useStore(favorites, (state) => state.value),
-    workouts: useStore(workouts, (state) => state.workouts),
-    options: useStore(widgets, (state) => state.value),
-  };
-  // Renders again on each return to the screen, when the day may have changed.
-  useIsScreenVisible();
-  const now = useServices().clock.getCurrentDate();
+  const source = useWidgetSource();
+  const today = useToday();
   return (
     <View style={styles.row}>
       {WIDGET_NAMES.map((name) => (
-        <WidgetPreview key={name} card={createWidgetCard(name, source, now)} />
+        <WidgetPreview key={name} card={createWidgetCard(name, source, today)} />
       ))}
     </View>
   );

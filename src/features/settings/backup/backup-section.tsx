@@ -53,7 +53,7 @@ export function BackupSection(): ReactNode {
       <ListRow
         leading={<IconTile icon={Upload} />}
         title="Export backup"
-        subtitle="Favourites, workouts, lessons and settings in one file"
+        subtitle="Your data in one file"
         trailing={activeOperation === 'export' ? spinner : undefined}
         onPress={() => runOperation('export')}
       />
@@ -61,7 +61,7 @@ export function BackupSection(): ReactNode {
       <ListRow
         leading={<IconTile icon={Download} />}
         title="Import backup"
-        subtitle="Adds to what you already have"
+        subtitle="Adds to your data"
         trailing={activeOperation === 'import' ? spinner : undefined}
         onPress={() => runOperation('import')}
       />
