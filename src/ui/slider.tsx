@@ -8,6 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { clampValue } from '@/domain/simulation';
 import { MIN_TOUCH_SIZE, SPACING } from '@/theme/metrics';
 
 import { Text } from './text';
@@ -30,7 +31,7 @@ interface SliderProps {
 /** The native sliders report 32-bit floats: 0.8 arrives as 0.800000011920929, outside its range. */
 function snapToRange(value: number, { min, max, step }: SliderProps['range']): number {
   const snappedValue = min + Math.round((value - min) / step) * step;
-  return Math.min(max, Math.max(min, Number(snappedValue.toFixed(6))));
+  return clampValue(Number(snappedValue.toFixed(6)), min, max);
 }
 
 export function Slider({
@@ -43,6 +44,7 @@ export function Slider({
   style,
 }: SliderProps): ReactNode {
   const colors = useColors();
+  const maxFontScale = isCompact ? 1.3 : 2;
   // Writing the value back during a drag would move the native thumb to an outdated position.
   const [dragStartValue, setDragStartValue] = useState<number | null>(null);
 
@@ -66,11 +68,16 @@ export function Slider({
         <Text
           variant={isCompact ? 'caption' : 'body'}
           color={isCompact ? 'textSecondary' : 'textPrimary'}
+          maxFontSizeMultiplier={maxFontScale}
           style={styles.label}
         >
           {label}
         </Text>
-        <Text variant="figure" color={isCompact ? 'textPrimary' : 'textSecondary'}>
+        <Text
+          variant="figure"
+          maxFontSizeMultiplier={maxFontScale}
+          color={isCompact ? 'textPrimary' : 'textSecondary'}
+        >
           {valueText}
         </Text>
       </View>
