@@ -23,8 +23,9 @@ const INITIAL_CONDITIONS: ViewConditions = {
 /** The fake AR service with a view that shows the exported model in a drawn room. */
 export function createRoomArService(viewCapture: ViewCapture): RoomArService {
   async function readModelFile(fileUri: string): Promise<ArrayBuffer> {
-    if (service.isModelFailing)
+    if (service.isModelFailing) {
       throw new Error('readModelFile failed because isModelFailing is true');
+    }
     const file = Platform.OS === 'web' ? await fetch(fileUri) : new File(fileUri);
     return file.arrayBuffer();
   }

@@ -31,23 +31,32 @@ interface Viewpoint {
 interface RoomRenderer {
   attachContext(gl: GlContext): void;
   showModel(model: Object3D | null): void;
-  /** Takes a point in clip space, and returns whether a highlighted surface is there. */
+  /** Moves the model to the surface under `x`, `y` in clip space. Returns false without one. */
   placeModel(x: number, y: number): boolean;
   drawFrame(frame: RoomFrame): void;
 }
 
 const FIELD_OF_VIEW_DEGREES = 56;
 const CAMERA_EASING_PER_SECOND = 7;
+/** Of a placed model, in metres. */
+const FRAMING = {
+  minDistance: 0.2,
+  distancePerScale: 4.1,
+  targetHeightPerScale: 0.95,
+  minElevation: 0.08,
+  elevationPerDistance: 0.13,
+};
 const SCAN_VIEWPOINT: Viewpoint = {
   position: new Vector3(0, 1.6, 2.7),
   target: new Vector3(0, 0.1, -0.2),
 };
 
-/** Stands in for a user, who leans toward a figurine and steps back from a full-size juggler. */
+/** Simulates a user, who moves close to a figurine and away from a full-size juggler. */
 function computeViewpoint(modelPosition: Vector3, modelScale: number): Viewpoint {
-  const distance = 0.2 + 4.1 * modelScale;
-  const target = new Vector3(0, 0.95 * modelScale, 0).add(modelPosition);
-  return { target, position: new Vector3(0, 0.08 + 0.13 * distance, distance).add(target) };
+  const distance = FRAMING.minDistance + FRAMING.distancePerScale * modelScale;
+  const target = new Vector3(0, FRAMING.targetHeightPerScale * modelScale, 0).add(modelPosition);
+  const elevation = FRAMING.minElevation + FRAMING.elevationPerDistance * distance;
+  return { target, position: new Vector3(0, elevation, distance).add(target) };
 }
 
 function createLights(): Group {

@@ -35,7 +35,7 @@ test('placing and resizing with Pro', { tag: ['@tablet', '@landscape'] }, async 
   await captureMessage(page, 'Save to Photos', 'ar-snapshot');
 });
 
-test('obstacles and the free limit', async ({ page }) => {
+test('denied permission, limited tracking and the free limit', async ({ page }) => {
   await openAr(page, '(4,2x)(2x,4)(4,2x)(2x,4)', {
     configureServices: ({ ar }) => Object.assign(ar, { permission: 'denied', hasSurface: false }),
   });

@@ -50,7 +50,7 @@ describeOnAndroid('ARCore', () => {
     ['UNSUPPORTED', false],
     ['UNKNOWN', false],
     ['TRANSIENT', false],
-  ])('a lasting availability of %s gives %s', async (availability, expected) => {
+  ])('a constant availability of %s resolves %s', async (availability, expected) => {
     arModule.isARSupportedOnDevice.mockImplementation((callback) => callback(availability));
     await expect(checkSupport()).resolves.toBe(expected);
   });
@@ -67,7 +67,7 @@ describe.each([
   ['requestCameraPermission', 'requestRequiredPermissions'],
   ['checkCameraPermission', 'checkPermissions'],
 ])('%s', (methodName, nativeMethodName) => {
-  test('names only the camera', async () => {
+  test('passes only the camera permission', async () => {
     arModule[nativeMethodName].mockResolvedValue({ camera: true });
     await service[methodName]();
     expect(arModule[nativeMethodName].mock.calls).toEqual([[['camera']]]);

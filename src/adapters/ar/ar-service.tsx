@@ -14,15 +14,15 @@ function loadViro(): Promise<typeof import('@reactvision/react-viro')> {
 }
 
 /** Android rejects with ARCore's availability, which is `TRANSIENT` while ARCore is checking. */
-async function querySupport(retryCount: number): Promise<boolean> {
+async function querySupport(remainingRetryCount: number): Promise<boolean> {
   try {
     const viro = await loadViro();
     return (await viro.isARSupportedOnDevice()).isARSupported;
   } catch (error) {
     const isTransient = error instanceof Error && error.message === 'TRANSIENT';
-    if (!isTransient || retryCount === 0) return false;
+    if (!isTransient || remainingRetryCount === 0) return false;
     await new Promise((resolve) => setTimeout(resolve, SUPPORT_RETRY_DELAY_MS));
-    return querySupport(retryCount - 1);
+    return querySupport(remainingRetryCount - 1);
   }
 }
 
@@ -37,7 +37,7 @@ function ArView(props: ArViewProps): ReactNode {
 export function createArService(): ArService {
   return {
     async checkSupport() {
-      // A simulator build omits Viro's native code.
+      // A build with `JUGGLING_OMIT_AR` omits Viro's native code.
       if (!NativeModules.VRTARSceneNavigatorModule) return false;
       return querySupport(MAX_SUPPORT_RETRY_COUNT);
     },

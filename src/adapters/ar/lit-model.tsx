@@ -13,14 +13,14 @@ const KEY_LIGHT_MASK = 2;
 const KEY_LIGHT_INTENSITY = 2000;
 const KEY_LIGHT_DIRECTION: Point = [-0.25, -1, -0.45];
 
-/** Lengths are in the model's metres. The camera looks at the floor just behind the juggler. */
+/** Lengths are in the model's metres. The shadow camera looks at the floor behind the juggler. */
 const SHADOW_CAMERA_POSITION: Point = [1.25, 6, 2.25];
 const SHADOW = { size: 4, nearDistance: 0.5, farDistance: 9, mapSize: 2048, opacity: 0.45 };
 const FLOOR_SIZE = 5;
 
-type LitModelProps = Omit<
+type LitModelProps = Pick<
   ArSceneProps,
-  'isPlaced' | 'onTrackingChange' | 'onSurfaceChange' | 'onPlace'
+  'modelUri' | 'modelScale' | 'isPlaying' | 'onModelLoad' | 'onModelError' | 'onClipStart'
 >;
 
 /** The model with its key light, on an invisible floor that shows its shadow. */

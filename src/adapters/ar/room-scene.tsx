@@ -28,8 +28,9 @@ const AMBIENT_INTENSITY = 700;
 function classifyTracking(state: TrackingState, reason: TrackingReason): ArTracking {
   if (state === TrackingState.TRACKING_NORMAL) return 'normal';
   if (reason === TrackingReason.TRACKING_REASON_EXCESSIVE_MOTION) return 'excessive-motion';
-  if (reason === TrackingReason.TRACKING_REASON_INSUFFICIENT_FEATURES)
+  if (reason === TrackingReason.TRACKING_REASON_INSUFFICIENT_FEATURES) {
     return 'insufficient-features';
+  }
   return 'unavailable';
 }
 

@@ -5,7 +5,7 @@ import { AR_SURFACE_STYLE } from '@/theme/ar-style';
 
 export type Point = [x: number, y: number, z: number];
 
-/** Turns a shape from its xy plane onto the ground, so that its +y becomes -z. */
+/** Rotates a shape from its xy plane onto the ground, so that its +y becomes -z. */
 export const HORIZONTAL_ROTATION: Point = [-90, 0, 0];
 
 const MATERIAL_NAME = 'surface';
@@ -45,7 +45,7 @@ function registerMaterial(): void {
 
 /**
  * Highlights the detected planes. It replaces `ViroARPlaneSelector`, which mirrors their outlines,
- * reloads its children on every placement and, on iOS, has no material on a second visit.
+ * reloads its children on every placement and, on iOS, has no material on a second mount.
  */
 export function Surfaces({ anchors, onTap }: SurfacesProps): ReactNode {
   // iOS deletes every material when a navigator unmounts, so each mount registers it again.

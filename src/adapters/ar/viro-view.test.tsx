@@ -57,7 +57,7 @@ function emitAnchorFound(anchor) {
 afterEach(() => jest.clearAllMocks());
 
 describe('privacy', () => {
-  test('both cloud providers are off', async () => {
+  test('both cloud providers are disabled', async () => {
     await renderView();
     expect(getNativeProps('VRTARSceneNavigator')).toMatchObject({
       cloudAnchorProvider: 'none',
@@ -72,7 +72,7 @@ describe('privacy', () => {
   });
 
   // When an upgrade fails this test, call `ViroTelemetry.setEnabled(false)` before mounting.
-  test('the installed Viro has no telemetry to switch off', async () => {
+  test('the installed Viro has no telemetry export', async () => {
     const exportNames = Object.keys(await import('@reactvision/react-viro'));
     expect(exportNames.filter((name) => /telemetry/i.test(name))).toEqual([]);
   });
@@ -114,7 +114,7 @@ describe('surfaces', () => {
     expect(Math.max(...errors)).toBeCloseTo(0);
   });
 
-  test('the material of the highlight is registered again on a second visit', async () => {
+  test('the material of the highlight is registered again on a second mount', async () => {
     await renderView();
     screen.unmount();
     materialManager.setJSMaterials.mockClear();
@@ -191,7 +191,7 @@ describe('captureImage', () => {
   test.each([
     ['/private/tmp/viro_media/ar-snapshot.png', 'png'],
     ['/storage/files/Pictures/ar-snapshot.jpg', 'jpeg'],
-  ])('turns the path %s into a %s file URI', async (url, format) => {
+  ])('converts the path %s to a %s file URI', async (url, format) => {
     arModule.takeScreenshot.mockResolvedValue({ success: true, url, errorCode: -1 });
     const { props } = await renderView();
     await expect(props.ref.current.captureImage()).resolves.toEqual({

@@ -1,14 +1,14 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Move from 'lucide-react-native/icons/move';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/theme/metrics';
+import { STAGE_COLORS } from '@/theme/colors';
+import { RADII, SPACING } from '@/theme/metrics';
 import { Button } from '@/ui/button';
 import { IconButton } from '@/ui/icon-button';
 import { navigateBack } from '@/ui/navigate-back';
 import { Text } from '@/ui/text';
-import { createThemedStyles } from '@/ui/theme';
 
 const MAX_FONT_SCALE = 1.3;
 
@@ -18,16 +18,15 @@ interface ArHeaderProps {
   onMove: () => void;
 }
 
-/** Every part is opaque, because the camera image behind it can have any colour. */
+/** Every part has a background, because the camera image behind it can have any color. */
 export function ArHeader({ title, canMove, onMove }: ArHeaderProps): ReactNode {
-  const styles = useStyles();
   return (
     <View style={styles.bar}>
       <IconButton icon={ChevronLeft} label="Back" onPress={navigateBack} />
       <View style={styles.title}>
         <Text
           role="heading"
-          variant="heading"
+          variant="figure"
           numberOfLines={1}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
         >
@@ -49,15 +48,14 @@ export function ArHeader({ title, canMove, onMove }: ArHeaderProps): ReactNode {
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, pointerEvents: 'box-none' },
   title: {
     flexShrink: 1,
-    minHeight: MIN_TOUCH_SIZE,
-    justifyContent: 'center',
-    paddingHorizontal: SPACING.lg,
-    borderRadius: RADII.pill,
-    backgroundColor: colors.surfaceRaised,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADII.control,
+    backgroundColor: STAGE_COLORS.control,
   },
   moveButton: { marginLeft: 'auto' },
-}));
+});

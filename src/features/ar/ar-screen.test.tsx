@@ -4,12 +4,16 @@ import { DeviceEventEmitter, Platform } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { setAppState } from '@test/animation-flows';
+import { buildFavorite } from '@test/build-favorite';
 import { createFakeServices } from '@test/fakes/services';
 import { animatePattern } from '@test/patterns-flows';
 import { advanceTime, pressControl, renderApp } from '@test/render-app';
+import { seedFavorites } from '@test/seed-favorites';
 
 const FULL_HEIGHT_METERS = 1.8;
 const SHEET_ANIMATION_MS = 1000;
+const GLB_JSON_LENGTH_OFFSET = 12;
+const GLB_JSON_OFFSET = 20;
 const testOnAndroid = Platform.OS === 'android' ? test : test.skip;
 
 let services;
@@ -30,12 +34,12 @@ async function openAr() {
   await pressControl('View in AR');
 }
 
-function findView() {
+function queryArView() {
   return screen.UNSAFE_queryByType(services.ar.ArView);
 }
 
 async function emitViewEvent(callbackName, ...callbackArguments) {
-  await act(async () => findView().props[callbackName](...callbackArguments));
+  await act(async () => queryArView().props[callbackName](...callbackArguments));
 }
 
 async function placeJuggler() {
@@ -50,20 +54,29 @@ async function showJuggler({ isPro = false } = {}) {
   await placeJuggler();
 }
 
-async function pinchBy(scale) {
+async function pinchJuggler(scale) {
   const events = [1, 1, scale, scale].map((eventScale) => ({ scale: eventScale }));
   await act(async () => fireGestureHandler(getByGestureTestId('resize-juggler'), events));
 }
 
 function getHeightMeters() {
-  return findView().props.modelScale * FULL_HEIGHT_METERS;
+  return queryArView().props.modelScale * FULL_HEIGHT_METERS;
 }
 
 function readClipSeconds() {
-  const bytes = Buffer.from(services.files.temporaryFiles.get(findView().props.modelUri));
-  const gltf = JSON.parse(bytes.subarray(20, 20 + bytes.readUInt32LE(12)).toString());
+  const bytes = Buffer.from(services.files.temporaryFiles.get(queryArView().props.modelUri));
+  const jsonEndOffset = GLB_JSON_OFFSET + bytes.readUInt32LE(GLB_JSON_LENGTH_OFFSET);
+  const gltf = JSON.parse(bytes.toString('utf8', GLB_JSON_OFFSET, jsonEndOffset));
   return gltf.accessors[gltf.animations[0].samplers[0].input].max[0];
 }
+
+test('the title is the name of the open favorite', async () => {
+  await seedFavorites(services, [buildFavorite('Tower')]);
+  await renderApp({ services, initialUrl: '/favorites' });
+  await pressControl(/^Tower,/);
+  await pressControl('View in AR');
+  expect(screen.getByRole('heading', { name: 'Tower' })).toBeOnTheScreen();
+});
 
 describe('access', () => {
   test('Animation hides the AR button without support', async () => {
@@ -79,7 +92,7 @@ describe('access', () => {
     expect(screen.getByText('AR is not available')).toBeOnTheScreen();
   });
 
-  test('a link without an open pattern leads to Patterns', async () => {
+  test('a link without an open pattern redirects to Patterns', async () => {
     await renderApp({ services, initialUrl: '/ar' });
     expect(screen.getByRole('heading', { name: 'Patterns' })).toBeOnTheScreen();
   });
@@ -87,15 +100,20 @@ describe('access', () => {
   test('the camera stays off while the permission prompt is open', async () => {
     services.ar.requestCameraPermission = () => new Promise(() => {});
     await openAr();
-    expect(findView()).toBeNull();
+    expect(queryArView()).toBeNull();
   });
 
-  test('a denied permission leads to system settings', async () => {
+  test('a denied permission shows a notice', async () => {
     services.ar.permission = 'denied';
     await openAr();
     expect(screen.getByText('Camera access is off')).toBeOnTheScreen();
+  });
+
+  test('a permission granted through Open Settings starts the camera', async () => {
+    services.ar.permission = 'denied';
+    await openAr();
     await pressControl('Open Settings');
-    expect(findView()).not.toBeNull();
+    expect(queryArView()).not.toBeNull();
   });
 
   test('a permission granted in the background starts the camera without a second prompt', async () => {
@@ -104,7 +122,7 @@ describe('access', () => {
     await setAppState('background');
     services.ar.permission = 'granted';
     await setAppState('active');
-    expect(findView()).not.toBeNull();
+    expect(queryArView()).not.toBeNull();
     expect(services.ar.permissionRequestCount).toBe(1);
   });
 });
@@ -126,7 +144,7 @@ describe('guidance', () => {
   test('asks for a new tap after Move', async () => {
     await showJuggler();
     await pressControl('Move the juggler');
-    expect(findView().props.isPlaced).toBe(false);
+    expect(queryArView().props.isPlaced).toBe(false);
     expect(screen.getByText('Tap to place the juggler')).toBeOnTheScreen();
   });
 
@@ -150,7 +168,7 @@ describe('guidance', () => {
 });
 
 describe('model', () => {
-  test('is announced as warming up when it is placed before its export ends', async () => {
+  test('shows the preparing guidance when it is placed before its export ends', async () => {
     services.files.writeTemporaryFile = () => new Promise(() => {});
     await openAr();
     await emitViewEvent('onPlace');
@@ -160,7 +178,7 @@ describe('model', () => {
   test('does not play before it has loaded', async () => {
     await openAr();
     await emitViewEvent('onPlace');
-    expect(findView().props.isPlaying).toBe(false);
+    expect(queryArView().props.isPlaying).toBe(false);
   });
 
   test('reports an error that follows the end of loading, as on iOS', async () => {
@@ -176,7 +194,7 @@ describe('model', () => {
     services.files.isFailing = false;
     await pressControl('Try again');
     await placeJuggler();
-    expect(findView().props.isPlaying).toBe(true);
+    expect(queryArView().props.isPlaying).toBe(true);
   });
 });
 
@@ -184,15 +202,15 @@ describe('playback', () => {
   test('Pause stops the clip', async () => {
     await showJuggler();
     await pressControl('Pause');
-    expect(findView().props.isPlaying).toBe(false);
+    expect(queryArView().props.isPlaying).toBe(false);
   });
 
   test('the clip runs only in the foreground', async () => {
     await showJuggler();
     await setAppState('background');
-    expect(findView().props.isPlaying).toBe(false);
+    expect(queryArView().props.isPlaying).toBe(false);
     await setAppState('active');
-    expect(findView().props.isPlaying).toBe(true);
+    expect(queryArView().props.isPlaying).toBe(true);
   });
 
   test('half speed doubles the clip of 12 beats at 180 bpm to 8 seconds', async () => {
@@ -242,13 +260,13 @@ describe('size with Pro', () => {
     [20, 1.8],
   ])('a pinch by %d makes the figurine %d m tall', async (scale, expectedMeters) => {
     await showJuggler({ isPro: true });
-    await pinchBy(scale);
+    await pinchJuggler(scale);
     expect(getHeightMeters()).toBeCloseTo(expectedMeters);
   });
 
   test('a height between the two sizes is shown', async () => {
     await showJuggler({ isPro: true });
-    await pinchBy(4);
+    await pinchJuggler(4);
     expect(screen.getByText('60 cm tall')).toBeOnTheScreen();
   });
 });
@@ -256,20 +274,20 @@ describe('size with Pro', () => {
 describe('size in the free tier', () => {
   test('the switch opens the unlock sheet instead of resizing', async () => {
     await showJuggler();
-    await pressControl('Full size', 'radio');
+    await pressControl('Full size · Pro', 'radio');
     expect(screen.getByText(/stays at figurine size/)).toBeOnTheScreen();
     expect(getHeightMeters()).toBeCloseTo(0.15);
   });
 
   test('a pinch leaves the figurine unchanged', async () => {
     await showJuggler();
-    await pinchBy(4);
+    await pinchJuggler(4);
     expect(getHeightMeters()).toBeCloseTo(0.15);
   });
 
-  test('the hint after a pinch leads through the purchase to full size', async () => {
+  test('a purchase from the pinch hint sets full size', async () => {
     await showJuggler();
-    await pinchBy(4);
+    await pinchJuggler(4);
     await pressControl('Unlock');
     await pressControl(/^Unlock for/);
     await advanceTime(SHEET_ANIMATION_MS);
@@ -278,6 +296,13 @@ describe('size in the free tier', () => {
 });
 
 describe('camera button', () => {
+  test('is absent until the model is exported', async () => {
+    services.files.writeTemporaryFile = () => new Promise(() => {});
+    await openAr();
+    await emitViewEvent('onPlace');
+    expect(screen.queryByRole('button', { name: 'Take a snapshot' })).toBeNull();
+  });
+
   test('opens Snapshot Preview with the captured format', async () => {
     await showJuggler();
     await pressControl('Take a snapshot');
@@ -289,7 +314,7 @@ describe('camera button', () => {
     await showJuggler();
     await pressControl('Take a snapshot');
     await pressControl('Discard');
-    expect(findView().props).toMatchObject({ isPlaced: true, isPlaying: true });
+    expect(queryArView().props).toMatchObject({ isPlaced: true, isPlaying: true });
   });
 
   test('reports a failed capture', async () => {
@@ -304,7 +329,7 @@ describe('cleanup', () => {
   test('a change of speed deletes the previous model file', async () => {
     await showJuggler();
     await pressControl('Speed, 1×');
-    expect([...services.files.temporaryFiles.keys()]).toEqual([findView().props.modelUri]);
+    expect([...services.files.temporaryFiles.keys()]).toEqual([queryArView().props.modelUri]);
   });
 
   test('Back deletes the model file', async () => {
@@ -329,7 +354,7 @@ describe('cleanup', () => {
   test('another screen on top turns the camera off', async () => {
     await showJuggler();
     await act(async () => router.push('/privacy'));
-    expect(findView()).toBeNull();
+    expect(queryArView()).toBeNull();
   });
 
   testOnAndroid("Android's back button returns to Animation", async () => {

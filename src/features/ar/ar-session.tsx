@@ -4,12 +4,12 @@ import { GestureDetector } from 'react-native-gesture-handler';
 
 import { useIsScreenVisible } from '@/components/player/use-is-screen-visible';
 import { useKeepAwakeWhile } from '@/components/player/use-keep-awake-while';
-import { useSnapshotCapture } from '@/components/use-take-snapshot';
-import { findTrick } from '@/domain/library';
+import { useTakeSnapshot } from '@/components/use-take-snapshot';
 import { BODY } from '@/domain/simulation';
 import type { ArViewHandle } from '@/services/ar';
 import { useServices } from '@/services/services-context';
-import type { CurrentPattern } from '@/state/current-pattern-store';
+import type { CurrentPattern } from '@/state/current-pattern';
+import { usePatternTitle } from '@/state/use-pattern-title';
 
 import { ArHeader } from './ar-header';
 import { ArOverlay } from './ar-overlay';
@@ -26,7 +26,7 @@ import { useRoomStatus } from './use-room-status';
 /** The camera and its controls, from scanning the room to watching the juggler. */
 export function ArSession({ pattern }: { pattern: CurrentPattern }): ReactNode {
   const { ArView } = useServices().ar;
-  const { notation } = pattern.siteswap;
+  const title = usePatternTitle(pattern);
   const viewRef = useRef<ArViewHandle>(null);
   const [isPlaced, setIsPlaced] = useState(false);
   const [speed, setSpeed] = useState(1);
@@ -35,15 +35,14 @@ export function ArSession({ pattern }: { pattern: CurrentPattern }): ReactNode {
   const model = useModelFile(pattern, speed);
   const isModelShown = isPlaced && model.status === 'ready';
   const playback = useModelPlayback(pattern, { speed, isModelShown });
-  const takeSnapshot = useSnapshotCapture(() => {
+  const takeSnapshot = useTakeSnapshot(() => {
     if (!viewRef.current) throw new Error('captureImage requires a mounted ArView');
     return viewRef.current.captureImage();
-  }, notation);
+  }, pattern.siteswap.notation);
   useKeepAwakeWhile(useIsScreenVisible());
 
-  const title = pattern.name ?? findTrick(notation, pattern.settings.handStyle)?.name ?? notation;
   const guidance = selectGuidance(room, model, isPlaced);
-  const hasModel = model.status !== 'failed';
+  const hasFailed = model.status === 'failed';
   return (
     <>
       <View accessible role="img" aria-label="Camera view" style={StyleSheet.absoluteFill}>
@@ -71,15 +70,15 @@ export function ArSession({ pattern }: { pattern: CurrentPattern }): ReactNode {
         header={
           <ArHeader
             title={title}
-            canMove={isPlaced && hasModel}
+            canMove={isPlaced && !hasFailed}
             onMove={() => setIsPlaced(false)}
           />
         }
         illustration={(guidance === 'scanning' || guidance === 'no-surface') && <ScanIndicator />}
       >
         {guidance && <GuidanceCard guidance={guidance} onRetry={model.retryExport} />}
-        {hasModel && <SizeSwitch heightMeters={size.heightMeters} onChange={size.requestHeight} />}
-        {isPlaced && hasModel && (
+        {!hasFailed && <SizeSwitch size={size} />}
+        {isPlaced && model.fileUri !== null && (
           <CaptureControls
             isPlaying={playback.isPlaying}
             speed={speed}

@@ -18,7 +18,7 @@ const NOTICES = {
     icon: CameraOff,
     title: 'Camera access is off',
     message:
-      'Allow the camera in Settings to see the juggler in your room. Nothing is recorded unless you take a snapshot.',
+      'Allow the camera in your phone’s settings to see the juggler in your room. Nothing is recorded unless you take a snapshot.',
   },
   unsupported: {
     icon: Scan,

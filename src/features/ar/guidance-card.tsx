@@ -7,14 +7,15 @@ import Pointer from 'lucide-react-native/icons/pointer';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import ScanSearch from 'lucide-react-native/icons/scan-search';
 import Turtle from 'lucide-react-native/icons/turtle';
-import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/theme/metrics';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { IconTile } from '@/ui/icon-tile';
 import { Text } from '@/ui/text';
+import { useAnnouncement } from '@/ui/use-announcement';
 
 import type { Guidance } from './guidance';
 
@@ -72,10 +73,7 @@ interface GuidanceCardProps {
 
 export function GuidanceCard({ guidance, onRetry }: GuidanceCardProps): ReactNode {
   const { icon, title, message } = CONTENT[guidance];
-  useEffect(
-    () => AccessibilityInfo.announceForAccessibility(`${title}. ${message}`),
-    [title, message],
-  );
+  useAnnouncement(`${title}. ${message}`);
   return (
     <Card>
       <View style={styles.row}>

@@ -11,7 +11,7 @@ export type Guidance =
   | 'preparing'
   | 'placing';
 
-/** Returns the most urgent thing to tell the user, or `null` when the juggler is simply showing. */
+/** Returns the applicable guidance of highest priority, or `null` when the user needs none. */
 export function selectGuidance(
   room: RoomStatus,
   model: ModelFile,

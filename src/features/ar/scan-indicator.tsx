@@ -13,10 +13,10 @@ import Svg, { Path } from 'react-native-svg';
 import { RADII, SPACING } from '@/theme/metrics';
 import { createThemedStyles, useColors } from '@/ui/theme';
 
-const WIDTH = 184;
-const HEIGHT = 132;
+const TILE_SIZE = { width: 184, height: 132 };
 const SWEEP_DISTANCE = 38;
 const SWEEP_TIMING = { duration: 3200, easing: Easing.linear };
+const INFINITE_REPETITIONS = -1;
 
 /** A surface in perspective, and the lines of its grid. */
 const OUTLINE_PATH = 'M52 28H132L164 82H20Z';
@@ -32,13 +32,13 @@ export function ScanIndicator(): ReactNode {
   }));
 
   useEffect(() => {
-    phaseRadians.set(withRepeat(withTiming(2 * Math.PI, SWEEP_TIMING), -1));
+    phaseRadians.set(withRepeat(withTiming(2 * Math.PI, SWEEP_TIMING), INFINITE_REPETITIONS));
     return () => cancelAnimation(phaseRadians);
   }, [phaseRadians]);
 
   return (
     <View aria-hidden style={styles.tile}>
-      <Svg width={WIDTH} height={HEIGHT} fill="none" stroke={colors.accent} strokeLinejoin="round">
+      <Svg {...TILE_SIZE} fill="none" stroke={colors.accent} strokeLinejoin="round">
         <Path d={GRID_PATH} strokeOpacity={0.45} />
         <Path d={OUTLINE_PATH} strokeWidth={2} fill={colors.accent} fillOpacity={0.14} />
       </Svg>

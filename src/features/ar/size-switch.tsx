@@ -7,23 +7,19 @@ import { Text } from '@/ui/text';
 import { createThemedStyles } from '@/ui/theme';
 
 import { formatHeight, HEIGHTS_METERS } from './juggler-height';
+import type { JugglerSize } from './use-juggler-size';
 
-const SWITCH_WIDTH = 232;
-
-const OPTIONS = [
-  { value: String(HEIGHTS_METERS.figurine), label: 'Figurine' },
-  { value: String(HEIGHTS_METERS.fullSize), label: 'Full size' },
-];
-
-interface SizeSwitchProps {
-  heightMeters: number;
-  onChange: (heightMeters: number) => void;
-}
+const SWITCH_WIDTH = 248;
 
 /** Between the two sizes neither is selected, and the height shows above the switch. */
-export function SizeSwitch({ heightMeters, onChange }: SizeSwitchProps): ReactNode {
+export function SizeSwitch({ size }: { size: JugglerSize }): ReactNode {
+  const { heightMeters, isLocked, requestHeight } = size;
   const styles = useStyles();
   const isBetweenSizes = !Object.values(HEIGHTS_METERS).includes(heightMeters);
+  const options = [
+    { value: String(HEIGHTS_METERS.figurine), label: 'Figurine' },
+    { value: String(HEIGHTS_METERS.fullSize), label: isLocked ? 'Full size · Pro' : 'Full size' },
+  ];
   return (
     <View style={styles.container}>
       {isBetweenSizes && (
@@ -35,9 +31,9 @@ export function SizeSwitch({ heightMeters, onChange }: SizeSwitchProps): ReactNo
       )}
       <SegmentedControl
         label="Size"
-        options={OPTIONS}
+        options={options}
         value={String(heightMeters)}
-        onChange={(value) => onChange(Number(value))}
+        onChange={(value) => requestHeight(Number(value))}
       />
     </View>
   );

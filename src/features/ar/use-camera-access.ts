@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { useIsScreenVisible } from '@/components/player/use-is-screen-visible';
 import type { ArService } from '@/services/ar';
@@ -9,7 +9,7 @@ export type CameraAccessStatus = 'pending' | 'unsupported' | 'denied' | 'granted
 
 interface CameraAccess {
   status: CameraAccessStatus;
-  openSettings(): void;
+  openSettings(): Promise<void>;
 }
 
 async function requestCameraAccess(ar: ArService): Promise<CameraAccessStatus> {
@@ -18,33 +18,33 @@ async function requestCameraAccess(ar: ArService): Promise<CameraAccessStatus> {
   return isGranted ? 'granted' : 'denied';
 }
 
-/** Requests the camera once, and notices a permission that is later granted in system settings. */
+async function checkCameraAccess(ar: ArService): Promise<CameraAccessStatus> {
+  const isGranted = await ar.checkCameraPermission().catch(() => false);
+  return isGranted ? 'granted' : 'denied';
+}
+
+/** Requests the camera once, and detects a permission that is later granted in system settings. */
 export function useCameraAccess(): CameraAccess {
   const { ar } = useServices();
   const { toasts } = useStores();
   const isVisible = useIsScreenVisible();
   const [status, setStatus] = useState<CameraAccessStatus>('pending');
 
-  const refreshPermission = useCallback(() => {
-    // A failed check leaves the status denied.
-    ar.checkCameraPermission().then(
-      (isGranted) => isGranted && setStatus('granted'),
-      () => undefined,
-    );
-  }, [ar]);
-
   useEffect(() => {
     void requestCameraAccess(ar).then(setStatus);
   }, [ar]);
 
   useEffect(() => {
-    if (isVisible && status === 'denied') refreshPermission();
-  }, [isVisible, refreshPermission, status]);
+    if (isVisible && status === 'denied') void checkCameraAccess(ar).then(setStatus);
+  }, [ar, isVisible, status]);
 
-  function openSettings(): void {
-    ar.openSettings().then(refreshPermission, () => {
-      toasts.showToast({ message: 'Settings could not be opened', tone: 'error' });
-    });
+  async function openSettings(): Promise<void> {
+    try {
+      await ar.openSettings();
+      setStatus(await checkCameraAccess(ar));
+    } catch {
+      toasts.showToast({ message: 'Allow camera access in your phone’s settings.', tone: 'info' });
+    }
   }
 
   return { status, openSettings };

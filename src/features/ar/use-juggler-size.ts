@@ -1,14 +1,15 @@
 import { useCallback, useMemo, useState } from 'react';
 import { Gesture, type PinchGesture } from 'react-native-gesture-handler';
 
-import { findExceededLimit } from '@/domain/entitlement';
 import { useStores } from '@/state/stores-context';
-import { useIsPro } from '@/state/use-is-pro';
+import { useIsLocked } from '@/state/use-is-locked';
 
 import { clampHeight, HEIGHTS_METERS } from './juggler-height';
 
-interface JugglerSize {
+export interface JugglerSize {
   heightMeters: number;
+  /** True in the free tier, where the juggler stays a figurine. */
+  isLocked: boolean;
   /** Opens the unlock sheet when `heightMeters` is over the free limit. */
   requestHeight(heightMeters: number): Promise<void>;
   pinchGesture: PinchGesture;
@@ -16,8 +17,7 @@ interface JugglerSize {
 
 export function useJugglerSize(): JugglerSize {
   const { toasts, unlock } = useStores();
-  const canResize =
-    findExceededLimit({ arHeightMeters: HEIGHTS_METERS.fullSize }, useIsPro()) === null;
+  const isLocked = useIsLocked({ arHeightMeters: HEIGHTS_METERS.fullSize });
   const [chosenHeightMeters, setChosenHeightMeters] = useState(HEIGHTS_METERS.figurine);
 
   const requestHeight = useCallback(
@@ -38,12 +38,12 @@ export function useJugglerSize(): JugglerSize {
     }
 
     const pinch = Gesture.Pinch().withTestId('resize-juggler').runOnJS(true);
-    if (!canResize) return pinch.onStart(showLimitHint);
+    if (isLocked) return pinch.onStart(showLimitHint);
     return pinch.onChange(({ scaleChange }) =>
       setChosenHeightMeters((heightMeters) => clampHeight(heightMeters * scaleChange)),
     );
-  }, [canResize, requestHeight, toasts]);
+  }, [isLocked, requestHeight, toasts]);
 
-  const heightMeters = canResize ? chosenHeightMeters : HEIGHTS_METERS.figurine;
-  return { heightMeters, requestHeight, pinchGesture };
+  const heightMeters = isLocked ? HEIGHTS_METERS.figurine : chosenHeightMeters;
+  return { heightMeters, isLocked, requestHeight, pinchGesture };
 }

@@ -4,9 +4,9 @@ import { useIsScreenVisible } from '@/components/player/use-is-screen-visible';
 import { type Playback, usePlayback } from '@/components/player/use-playback';
 import { createSimulation } from '@/domain/simulation';
 import { findGlbLoop } from '@/scene';
-import type { CurrentPattern } from '@/state/current-pattern-store';
+import type { CurrentPattern } from '@/state/current-pattern';
 
-/** Seeking just past a release keeps a cue that has already played from playing again. */
+/** The cue of the clip's first beat has already played, so the clock seeks just past that beat. */
 const CLIP_START_OFFSET_BEATS = 0.001;
 
 interface ModelPlaybackOptions {
@@ -22,7 +22,7 @@ interface ModelPlayback extends Pick<Playback, 'isPlaying' | 'togglePlayback'> {
   alignCues(): void;
 }
 
-/** The AR view plays the clip on its own clock. This runs a second clock beside it for the cues. */
+/** The AR view plays the clip on its own clock. This hook runs a second clock for the cues. */
 export function useModelPlayback(
   { siteswap, settings }: CurrentPattern,
   { speed, isModelShown }: ModelPlaybackOptions,
