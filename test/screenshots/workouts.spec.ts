@@ -80,7 +80,7 @@ test('first workout', async ({ page }) => {
   await pressButton(page, 'Discard');
   await captureScreenshot(page, 'workouts-discard');
   await pressButton(page, 'Cancel');
-  await pressButton(page, 'Back');
+  await pressButton(page, 'Minimise');
   await captureScreenshot(page, 'workouts-health-denied');
 });
 
@@ -100,7 +100,7 @@ test('live workout', { tag: ['@tablet'] }, async ({ page }) => {
   await captureScreenshot(page, 'workouts-best-run');
   await pressButton(page, 'Done');
   await captureScreenshot(page, 'workouts-live');
-  await pressButton(page, 'Back');
+  await pressButton(page, 'Minimise');
   await captureScreenshot(page, 'workouts-live-bar');
   await pressButton(page, 'Back to workout');
   await advanceClock(page, 36_000);
@@ -117,6 +117,14 @@ test('live workout', { tag: ['@tablet'] }, async ({ page }) => {
   await page.evaluate(() => (globalThis.devServices.storage.failingOperation = 'write'));
   await pressButton(page, 'Save');
   await captureScreenshot(page, 'workouts-save-failed');
+  await page.evaluate(() => {
+    globalThis.devServices.storage.failingOperation = 'none';
+    globalThis.devServices.health.failureMode = 'before-write';
+  });
+  await pressButton(page, 'Save');
+  await captureScreenshot(page, 'workouts-save-succeeded');
+  await pressButton(page, /104 catches/);
+  await captureScreenshot(page, 'workouts-health-pending');
 });
 
 test('saved workouts', async ({ page }) => {
@@ -128,7 +136,7 @@ test('saved workouts', async ({ page }) => {
       purchase.ownershipStatus = 'owned';
     },
   });
-  await page.getByText('Workouts stay in this app').waitFor();
+  await page.getByText('Workouts stay in this app').evaluate((title) => title.scrollIntoView());
   await captureScreenshot(page, 'workouts-health-unavailable');
   await page
     .getByRole('heading', { name: 'History' })
@@ -146,6 +154,15 @@ test('saved workouts', async ({ page }) => {
   await page.getByRole('radio', { name: '423' }).click();
   await pressButton(page, 'Delete workout');
   await captureScreenshot(page, 'workouts-delete');
+});
+
+test('loading history', async ({ page }) => {
+  await openApp(page, {
+    path: '/workouts',
+    configureServices: ({ storage }) => (storage.getAllKeys = () => new Promise(() => {})),
+  });
+  await page.getByLabel('Loading workouts').waitFor();
+  await captureScreenshot(page, 'workouts-history-loading');
 });
 
 test('unreadable month', async ({ page }) => {

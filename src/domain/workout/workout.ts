@@ -2,6 +2,7 @@ import { secondsInDay } from 'date-fns/constants';
 import * as v from 'valibot';
 
 import { FavoriteNameSchema } from '@/domain/favorites';
+import { DEFAULT_HAND_STYLE_ID } from '@/domain/simulation';
 import { NOTATION_LIMITS } from '@/domain/siteswap';
 import { truncateText } from '@/domain/text';
 
@@ -71,7 +72,7 @@ export type Workout = v.InferOutput<typeof WorkoutSchema>;
 export const NO_PATTERN: WorkoutPattern = {
   patternNotation: null,
   patternName: null,
-  handStyle: 'normal',
+  handStyle: DEFAULT_HAND_STYLE_ID,
 };
 
 export function normalizeNotes(text: string): string {

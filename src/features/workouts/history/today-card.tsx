@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
     alignItems: 'flex-end',
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
-    marginBottom: -SPACING.md,
+    marginBottom: -SPACING.xs,
   },
   details: { alignItems: 'flex-end', paddingBottom: SPACING.sm },
   streak: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },

@@ -11,7 +11,7 @@ import { Text } from '@/ui/text';
 import { createThemedStyles } from '@/ui/theme';
 
 const TRACK_HEIGHT = 68;
-const MIN_BAR_HEIGHT = 6;
+const MIN_BAR_HEIGHT = 8;
 /** Keeps a week of very short workouts from filling the chart. */
 const MIN_SCALE_MINUTES = 10;
 /** Seven columns fit a 320 pt screen up to this text size. */
@@ -62,7 +62,9 @@ function DayColumn({ day, scaleMinutes, isToday }: DayColumnProps): ReactNode {
         {hasMinutes && !isToday ? day.minutes : ''}
       </Text>
       <View style={styles.track}>
-        {hasMinutes && <View style={[isToday ? styles.todayBar : styles.bar, { height }]} />}
+        {hasMinutes && (
+          <View style={[styles.bar, isToday ? styles.todayBar : styles.pastBar, { height }]} />
+        )}
       </View>
       <Text
         variant="caption"
@@ -87,6 +89,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: SPACING.sm,
     backgroundColor: colors.surfaceRaised,
   },
-  bar: { backgroundColor: colors.textSecondary, opacity: 0.55 },
+  bar: { borderRadius: SPACING.sm },
+  pastBar: { backgroundColor: colors.textSecondary, opacity: 0.7 },
   todayBar: { backgroundColor: colors.accent },
 }));

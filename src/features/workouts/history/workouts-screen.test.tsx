@@ -61,7 +61,7 @@ it('resets the total at midnight', async () => {
 });
 
 describe('health banner', () => {
-  it('says that workouts stay in the app without a health store', async () => {
+  it('is shown when the health store is unavailable', async () => {
     await renderWithHealthStatus('unavailable');
 
     expect(screen.getByText('Workouts stay in this app')).toBeOnTheScreen();

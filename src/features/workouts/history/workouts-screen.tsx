@@ -1,10 +1,9 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { endOfDay } from 'date-fns/endOfDay';
 import { useScrollToTop } from 'expo-router';
 import { type ReactNode, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useCurrentDate } from '@/components/use-current-date';
+import { useToday } from '@/components/use-today';
 import { FREE_LIMITS } from '@/domain/entitlement';
 import type { Workout } from '@/domain/workout';
 import { useIsLocked } from '@/state/use-is-locked';
@@ -22,7 +21,7 @@ import { WorkoutRow } from './workout-row';
 
 export function WorkoutsScreen(): ReactNode {
   const workouts = useAllWorkouts();
-  const today = useCurrentDate(endOfDay);
+  const today = useToday();
   const personalBests = usePersonalBests();
   const bestWorkouts = useMemo(() => new Set(personalBests.values()), [personalBests]);
   const isLimited = useIsLocked({ visibleWorkoutCount: workouts.length });

@@ -1,5 +1,6 @@
 import { type FavoriteDraft, getDraftName, searchFavorites } from '@/domain/favorites';
 import { findTrick, searchTricks, type Trick } from '@/domain/library';
+import { DEFAULT_HAND_STYLE_ID } from '@/domain/simulation';
 import { parseSiteswap, type SiteswapError, suggestSiteswaps } from '@/domain/siteswap';
 import { NO_PATTERN, type WorkoutPattern } from '@/domain/workout';
 
@@ -49,7 +50,7 @@ function searchLibrary(text: string): WorkoutPattern[] {
 
 function listBasicPatterns(): WorkoutPattern[] {
   const tricks = BASIC_NOTATIONS.flatMap(
-    (notation) => findTrick(notation, NO_PATTERN.handStyle) ?? [],
+    (notation) => findTrick(notation, DEFAULT_HAND_STYLE_ID) ?? [],
   );
   return [NO_PATTERN, ...tricks.map(createTrickPattern)];
 }

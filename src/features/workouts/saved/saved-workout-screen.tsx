@@ -1,9 +1,8 @@
-import { endOfDay } from 'date-fns/endOfDay';
 import { useLocalSearchParams } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 
-import { useCurrentDate } from '@/components/use-current-date';
+import { useToday } from '@/components/use-today';
 import { formatStartTime } from '@/components/workout/workout-text';
 import type { Workout } from '@/domain/workout';
 import { useServices } from '@/services/services-context';
@@ -21,7 +20,7 @@ import { useRequiredWorkout } from '../use-required-workout';
 
 export function SavedWorkoutScreen(): ReactNode {
   const { workouts } = useStores();
-  const today = useCurrentDate(endOfDay);
+  const today = useToday();
   const { id } = useLocalSearchParams<{ id: string }>();
   const workout = useRequiredWorkout(
     useAllWorkouts().find((candidate) => candidate.id === id) ?? null,
