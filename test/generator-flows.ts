@@ -7,7 +7,7 @@ import { createFakeServices } from './fakes/services';
 import { createQuery } from './generator-fixtures';
 import { renderApp } from './render-app';
 
-/** Launches the app with `fields` in the remembered query. */
+/** Launches the app with `fields` in the stored query. */
 export async function renderWithQuery(fields, initialUrl = '/generator') {
   const services = createFakeServices();
   const value = { query: createQuery(fields) };

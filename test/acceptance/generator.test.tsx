@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { listResultRows } from '@test/generator-flows';
-import { pressControl, renderApp } from '@test/render-app';
+import { advanceTime, pressControl, renderApp } from '@test/render-app';
+
+const SHEET_CLOSE_MS = 400;
 
 async function pressRepeatedly(name, pressCount) {
   for (let index = 0; index < pressCount; index++) await pressControl(name);
@@ -15,7 +17,10 @@ test('acceptance 5: generating with 6 objects in the free tier opens the unlock 
   expect(screen.getByRole('heading', { name: 'Unlock all features' })).toBeOnTheScreen();
 
   await pressControl('Close sheet');
-  expect(screen.getByText('Tap Generate to see what fits.')).toBeOnTheScreen();
+  await advanceTime(SHEET_CLOSE_MS);
+  expect(
+    screen.getByText('The free version goes up to 5 objects. This needs 6.'),
+  ).toBeOnTheScreen();
   expect(listResultRows()).toEqual([]);
 });
 

@@ -4,7 +4,11 @@ import { openWithQuery } from '../browser/generator';
 test('query and results', { tag: ['@tablet'] }, async ({ page }) => {
   await openWithQuery(page, '/generator', { periodMin: 3, excludeZeroTwo: true });
   await expect(page.getByText('19 patterns')).toBeAttached();
+  await captureScreenshot(page, 'generator-opened');
+
+  await page.getByRole('button', { name: 'Increase highest throw' }).click();
   await captureScreenshot(page, 'generator-idle');
+  await page.getByRole('button', { name: 'Decrease highest throw' }).click();
 
   await page.getByRole('button', { name: 'Generate' }).click();
   await expect(page.getByText('711', { exact: true })).toBeInViewport();
@@ -32,11 +36,10 @@ test('more options', async ({ page }) => {
   await page.getByRole('radio', { name: 'Synchronous' }).click();
   await page.getByRole('radio', { name: 'Up to 3' }).click();
   await page.getByRole('checkbox', { name: 'Must include 6' }).click();
-  await page.getByRole('checkbox', { name: 'Leave out 0' }).click();
+  await page.getByRole('checkbox', { name: 'Exclude 0' }).click();
   await captureScreenshot(page, 'generator-options-chosen');
 
-  await page.getByRole('button', { name: 'Done' }).click();
-  await page.getByRole('button', { name: 'Generate' }).click();
+  await page.getByRole('button', { name: /^Show / }).click();
   await expect(page.getByText(/^Period 8/).nth(1)).toBeInViewport();
   await captureScreenshot(page, 'generator-long-results');
 });
@@ -56,7 +59,7 @@ test('free limit and a long search', async ({ page }) => {
     maxMultiplexSize: 3,
     requiredThrows: [0, 1, 3, 4, 5, 6, 7, 8, 9, 10],
   });
-  await page.getByText('Still counting').scrollIntoViewIfNeeded();
+  await page.getByText(/^The free version/).scrollIntoViewIfNeeded();
   await captureScreenshot(page, 'generator-locked');
 
   await page.getByRole('button', { name: 'Generate' }).click();

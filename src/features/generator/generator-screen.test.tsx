@@ -1,5 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { buildFavorite } from '@test/build-favorite';
+import { launchWithFavorites, listVisibleNames } from '@test/favorites-flows';
 import { listResults, SMALL_QUERY } from '@test/generator-fixtures';
 import { listResultRows, renderWithQuery } from '@test/generator-flows';
 import { advanceTime, pressControl } from '@test/render-app';
@@ -14,7 +16,7 @@ async function generateResults(fields = {}) {
 afterEach(() => jest.restoreAllMocks());
 
 describe('the query', () => {
-  test('the count follows the inputs before any search', async () => {
+  test('the count follows the inputs without a press of Generate', async () => {
     await renderWithQuery(SMALL_QUERY);
     await pressControl('Exclude 0 and 2', 'switch');
     expect(screen.getByRole('heading', { name: '4 patterns' })).toBeOnTheScreen();
@@ -26,7 +28,7 @@ describe('the query', () => {
     expect(listResultRows()).toEqual([]);
   });
 
-  test('the last query is remembered after a relaunch', async () => {
+  test('the last query is restored after a relaunch', async () => {
     const { relaunchApp } = await renderWithQuery(SMALL_QUERY);
     await pressControl('Increase objects');
     await relaunchApp();
@@ -37,23 +39,31 @@ describe('the query', () => {
     await renderWithQuery(SMALL_QUERY);
     await pressControl('More options');
     await pressControl('Must include 5', 'checkbox');
-    await pressControl('Leave out 1', 'checkbox');
-    await pressControl('Done');
-    await pressControl('Generate');
+    await pressControl('Exclude 1', 'checkbox');
+    await pressControl('Show 2');
     expect(listResultRows()).toEqual(['450', '522']);
   });
 
   test('Reset clears the extra options', async () => {
     await renderWithQuery({ ...SMALL_QUERY, rhythm: 'sync', primeOnly: true });
     await pressControl('More options, Synchronous, Prime');
-    await pressControl('Reset');
-    await pressControl('Done');
-    expect(screen.getByRole('heading', { name: '8 patterns' })).toBeOnTheScreen();
+    await pressControl('Reset these options');
+    expect(screen.getByRole('button', { name: 'Show 8' })).toBeOnTheScreen();
   });
 });
 
 describe('the list', () => {
-  test('a query without results says why', async () => {
+  test('the stored query is listed when the screen opens', async () => {
+    await renderWithQuery(SMALL_QUERY);
+    expect(listResultRows()).toEqual(listResults(SMALL_QUERY));
+  });
+
+  test('a stored query over a free limit is not listed when the screen opens', async () => {
+    await renderWithQuery({ maxThrow: 10 });
+    expect(listResultRows()).toEqual([]);
+  });
+
+  test('a query without results shows the reason', async () => {
     await generateResults({ maxThrow: 2 });
     expect(screen.getByRole('heading', { name: 'No patterns fit these limits' })).toBeOnTheScreen();
     expect(screen.getByText('That many objects need higher throws.')).toBeOnTheScreen();
@@ -74,7 +84,7 @@ describe('the list', () => {
 
   test('the footer stays within the free limits while the period can grow', async () => {
     await generateResults({ maxThrow: 9, periodMax: 1 });
-    expect(screen.getByText('Throws up to 9, periods up to 2')).toBeOnTheScreen();
+    expect(screen.getByText('Tries throws up to 9 and periods up to 2')).toBeOnTheScreen();
   });
 
   test('a search over a free limit continues after the purchase', async () => {
@@ -103,6 +113,23 @@ describe('a row', () => {
     await pressControl('Save 51 to Favourites');
     expect(screen.getByRole('button', { name: 'Remove 51 from Favourites' })).toBeOnTheScreen();
   });
+
+  test('is saved beside a favorite that has its notation and other settings', async () => {
+    const settings = { handStyle: 'mills-mess' };
+    const { relaunchApp } = await launchWithFavorites(
+      [buildFavorite('Mills Mess', { notation: '3', settings })],
+      '/generator',
+    );
+    await pressControl('Save 3 to Favourites');
+    await relaunchApp({ initialUrl: '/favorites' });
+    expect(listVisibleNames().sort()).toEqual(['Cascade', 'Mills Mess']);
+  });
+
+  test('opens as its favorite when it is saved', async () => {
+    await launchWithFavorites([buildFavorite('Tower', { notation: '441' })], '/generator');
+    await pressControl(/^441,/);
+    expect(screen.getByRole('button', { name: 'Remove from Favourites' })).toBeOnTheScreen();
+  });
 });
 
 describe('Random', () => {
@@ -113,17 +140,17 @@ describe('Random', () => {
     expect(screen.getByRole('img', { name })).toBeOnTheScreen();
   });
 
-  test('is disabled without results', async () => {
+  test('is hidden without results', async () => {
     await renderWithQuery({ maxThrow: 2 });
-    expect(screen.getByRole('button', { name: 'Random' })).toBeDisabled();
+    expect(screen.queryByRole('button', { name: 'Random' })).toBeNull();
   });
 
-  test('says when it draws from an unfinished count', async () => {
+  test('shows a toast when it draws from an incomplete count', async () => {
     await renderWithQuery({ objectCount: 5, maxThrow: 9, periodMax: 8 });
     advanceTimeOnEachRead();
     await pressControl('More options');
     await pressControl('Up to 3', 'radio');
-    await pressControl('Done');
+    await pressControl('Close sheet');
     await advanceTime(200);
 
     await pressControl('Random');

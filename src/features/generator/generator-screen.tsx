@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { GeneratorQuery } from '@/domain/generator';
 import { SPACING } from '@/theme/metrics';
 import { CardSegment } from '@/ui/card';
-import { CONTENT_COLUMN_STYLE, Screen } from '@/ui/screen';
+import { CONTENT_COLUMN_STYLE, NO_SCROLL_ANCHORING, Screen } from '@/ui/screen';
 import { SectionHeader } from '@/ui/section-header';
 
 import { QueryForm } from './query-form';
@@ -15,14 +15,12 @@ import { ResultsToolbar } from './results-toolbar';
 import { MIN_RESULTS_HEIGHT, useResultsScroll } from './use-results-scroll';
 import { useSearch } from './use-search';
 
-const VISIBLE_CONTENT_POSITION = { disabled: true };
-
 export function GeneratorScreen(): ReactNode {
   const { query, status, notations, startSearch, loadNextPage } = useSearch();
-  const { listRef, setToolbarHeight, revealResults } = useResultsScroll();
+  const { listRef, setToolbarHeight, scheduleScrollToResults } = useResultsScroll();
 
   async function showResults(nextQuery: GeneratorQuery): Promise<void> {
-    if (await startSearch(nextQuery)) revealResults();
+    if (await startSearch(nextQuery)) scheduleScrollToResults();
   }
 
   return (
@@ -43,10 +41,7 @@ export function GeneratorScreen(): ReactNode {
               <SectionHeader variant="largeTitle" title="Generator" />
               <QueryForm query={query} onGenerate={() => showResults(query)} />
             </View>
-            <View
-              onLayout={({ nativeEvent }) => setToolbarHeight(nativeEvent.layout.height)}
-              style={styles.toolbar}
-            >
+            <View onLayout={({ nativeEvent }) => setToolbarHeight(nativeEvent.layout.height)}>
               <ResultsToolbar query={query} />
             </View>
           </>
@@ -55,7 +50,7 @@ export function GeneratorScreen(): ReactNode {
         ListFooterComponentStyle={notations.length === 0 && styles.footerWithoutRows}
         onEndReached={loadNextPage}
         onEndReachedThreshold={2}
-        maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
+        maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
         contentContainerStyle={styles.content}
       />
     </Screen>
@@ -64,8 +59,7 @@ export function GeneratorScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   content: { ...CONTENT_COLUMN_STYLE, paddingBottom: SPACING.xl },
-  // Keeps the scroll position, so that the form stays under the finger when a change clears the rows.
+  // Keeps the scroll offset, so that the form does not move when a change of query clears the rows.
   footerWithoutRows: { minHeight: MIN_RESULTS_HEIGHT + SPACING.xxl },
   form: { gap: SPACING.md, paddingTop: SPACING.md },
-  toolbar: { paddingVertical: SPACING.md },
 });

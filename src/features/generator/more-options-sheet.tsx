@@ -3,8 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { DEFAULT_EXTRA_OPTIONS, type GeneratorQuery, listAllowedThrows } from '@/domain/generator';
-import { formatCount } from '@/domain/text';
-import type { ResultCountStore } from '@/state/result-count-store';
 import { useStores } from '@/state/stores-context';
 import { SPACING } from '@/theme/metrics';
 import { Button } from '@/ui/button';
@@ -13,7 +11,7 @@ import { Sheet } from '@/ui/sheet';
 import { SwitchRow } from '@/ui/switch-row';
 import { Text } from '@/ui/text';
 
-import { describeExtraOptions } from './generator-text';
+import { describeExtraOptions, formatShowResultsLabel } from './generator-text';
 import { ThrowPicker } from './throw-picker';
 
 const RHYTHM_OPTIONS = [
@@ -31,28 +29,29 @@ interface MoreOptionsSheetProps {
   query: GeneratorQuery;
   isOpen: boolean;
   onClose: () => void;
+  onShowResults: () => void;
 }
 
-export function MoreOptionsSheet({ query, isOpen, onClose }: MoreOptionsSheetProps): ReactNode {
+export function MoreOptionsSheet(props: MoreOptionsSheetProps): ReactNode {
+  const { query, isOpen, onClose, onShowResults } = props;
   const { changeQuery, getResultCountStore } = useStores().generator;
+  const showResultsLabel = useStore(getResultCountStore(query), formatShowResultsLabel);
   const throwValues = listAllowedThrows({ ...query, excludedThrows: [] });
-  const resetButton = (
-    <Button
-      label="Reset"
-      variant="text"
-      size="small"
-      isDisabled={describeExtraOptions(query).length === 0}
-      onPress={() => changeQuery(DEFAULT_EXTRA_OPTIONS)}
-    />
-  );
   return (
-    <Sheet isOpen={isOpen} onClose={onClose} title="More options" accessory={resetButton}>
-      <SegmentedControl
-        label="Rhythm"
-        options={RHYTHM_OPTIONS}
-        value={query.rhythm}
-        onChange={(rhythm) => changeQuery({ rhythm })}
-      />
+    <Sheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title="More options"
+      accessory={<Button label={showResultsLabel} size="small" onPress={onShowResults} />}
+    >
+      <OptionGroup title="Rhythm">
+        <SegmentedControl
+          label="Rhythm"
+          options={RHYTHM_OPTIONS}
+          value={query.rhythm}
+          onChange={(rhythm) => changeQuery({ rhythm })}
+        />
+      </OptionGroup>
       <OptionGroup title="Multiplex" description="Objects thrown from one hand at once">
         <SegmentedControl
           label="Multiplex"
@@ -75,15 +74,21 @@ export function MoreOptionsSheet({ query, isOpen, onClose }: MoreOptionsSheetPro
           onChange={(requiredThrows) => changeQuery({ requiredThrows })}
         />
       </OptionGroup>
-      <OptionGroup title="Leave out">
+      <OptionGroup title="Exclude">
         <ThrowPicker
-          label="Leave out"
+          label="Exclude"
           values={throwValues}
           selectedValues={query.excludedThrows}
           onChange={(excludedThrows) => changeQuery({ excludedThrows })}
         />
       </OptionGroup>
-      <SheetFooter countStore={getResultCountStore(query)} onDone={onClose} />
+      <Button
+        label="Reset these options"
+        variant="text"
+        size="small"
+        isDisabled={describeExtraOptions(query).length === 0}
+        onPress={() => changeQuery(DEFAULT_EXTRA_OPTIONS)}
+      />
     </Sheet>
   );
 }
@@ -110,32 +115,6 @@ function OptionGroup({ title, description, children }: OptionGroupProps): ReactN
   );
 }
 
-interface SheetFooterProps {
-  countStore: ResultCountStore;
-  onDone: () => void;
-}
-
-function SheetFooter({ countStore, onDone }: SheetFooterProps): ReactNode {
-  const { count, isComplete } = useStore(countStore);
-  return (
-    <View style={styles.footer}>
-      <View style={styles.footerColumn}>
-        <Text variant="figure" isTabular={!isComplete}>
-          {formatCount(count, 'pattern')}
-        </Text>
-        {!isComplete && (
-          <Text variant="caption" color="textSecondary">
-            Still counting
-          </Text>
-        )}
-      </View>
-      <Button label="Done" onPress={onDone} style={styles.footerColumn} />
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
-  group: { gap: SPACING.sm },
-  footer: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingTop: SPACING.sm },
-  footerColumn: { flex: 1 },
+  group: { gap: SPACING.sm, paddingBottom: SPACING.xs },
 });

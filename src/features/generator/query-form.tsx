@@ -4,10 +4,9 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { findExceededLimit } from '@/domain/entitlement';
 import { type GeneratorQuery, QUERY_RANGES } from '@/domain/generator';
 import { useStores } from '@/state/stores-context';
-import { useIsPro } from '@/state/use-is-pro';
+import { useIsLocked } from '@/state/use-is-locked';
 import { MIN_TOUCH_SIZE, SPACING } from '@/theme/metrics';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
@@ -37,7 +36,7 @@ interface QueryFormProps {
 
 export function QueryForm({ query, onGenerate }: QueryFormProps): ReactNode {
   const { changeQuery } = useStores().generator;
-  const isLocked = findExceededLimit(query, useIsPro()) !== null;
+  const isLocked = useIsLocked(query);
   const isNarrow = useWindowDimensions().width < MIN_REGULAR_WIDTH;
   return (
     <Card style={[styles.card, isNarrow && styles.narrowCard]}>
@@ -56,24 +55,32 @@ export function QueryForm({ query, onGenerate }: QueryFormProps): ReactNode {
       <View style={styles.options}>
         <SwitchRow
           label="Exclude 0 and 2"
+          description="No empty hands or holds"
           value={query.excludeZeroTwo}
           onChange={(excludeZeroTwo) => changeQuery({ excludeZeroTwo })}
         />
         <SwitchRow
           label="Ground state only"
+          description="No entry throws needed"
           value={query.groundOnly}
           onChange={(groundOnly) => changeQuery({ groundOnly })}
         />
-        <MoreOptionsRow query={query} />
+        <MoreOptionsRow query={query} onGenerate={onGenerate} />
       </View>
       <Button label="Generate" icon={isLocked ? Lock : Sparkles} onPress={onGenerate} />
     </Card>
   );
 }
 
-function MoreOptionsRow({ query }: { query: GeneratorQuery }): ReactNode {
+function MoreOptionsRow({ query, onGenerate }: QueryFormProps): ReactNode {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const phrases = describeExtraOptions(query);
+
+  function showResults(): void {
+    setIsSheetOpen(false);
+    onGenerate();
+  }
+
   return (
     <>
       <Touchable
@@ -85,28 +92,32 @@ function MoreOptionsRow({ query }: { query: GeneratorQuery }): ReactNode {
         <View style={styles.moreOptionsLabels}>
           <Text>More options</Text>
           {phrases.length > 0 && (
-            <Text variant="caption" color="accentText">
+            <Text variant="caption" color="textSecondary">
               {phrases.join(' · ')}
             </Text>
           )}
         </View>
         <Icon icon={ChevronRight} color="textSecondary" size={20} />
       </Touchable>
-      <MoreOptionsSheet query={query} isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
+      <MoreOptionsSheet
+        query={query}
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+        onShowResults={showResults}
+      />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { padding: SPACING.md, gap: SPACING.xs },
+  card: { padding: SPACING.md, gap: SPACING.sm },
   narrowCard: { padding: SPACING.sm },
   steppers: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   stepper: { flexBasis: '40%', flexGrow: 1, justifyContent: 'space-between' },
   narrowStepper: { paddingHorizontal: SPACING.xs, paddingBottom: SPACING.xs },
-  options: { paddingHorizontal: SPACING.xs },
+  options: { gap: SPACING.xs, paddingHorizontal: SPACING.xs },
   moreOptions: {
     minHeight: MIN_TOUCH_SIZE,
-    paddingVertical: SPACING.sm,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,

@@ -1,30 +1,18 @@
 import Heart from 'lucide-react-native/icons/heart';
-import { memo, type ReactNode } from 'react';
-import { useStore } from 'zustand';
+import { memo, type ReactNode, useMemo } from 'react';
 
+import { describeState, getNotationVariant } from '@/components/pattern-text';
 import { PatternThumbnail } from '@/components/pattern-thumbnail';
-import { useOpenPattern } from '@/components/player/use-open-pattern';
 import { useFavoriteToggle } from '@/components/use-favorite-toggle';
-import { findTrick } from '@/domain/library';
-import { requireSiteswap, type Siteswap } from '@/domain/siteswap';
-import { createInitialSettings } from '@/state/initial-settings';
-import { useStores } from '@/state/stores-context';
+import { useGeneratedPattern } from '@/components/use-generated-pattern';
+import { getCustomName } from '@/domain/favorites';
+import { requireSiteswap } from '@/domain/siteswap';
 import { IconButton } from '@/ui/icon-button';
 import { ListRow } from '@/ui/list-row';
 
 const THUMBNAIL_SIZE = 48;
-/** Longer notations are set smaller. */
-const MAX_LARGE_NOTATION_LENGTH = 16;
 /** One line for each pair of the longest period. */
 const MAX_LINE_COUNT = 4;
-
-function formatSubtitle(
-  { notation, period, isGroundState }: Siteswap,
-  trickName = notation,
-): string {
-  const name = trickName === notation ? `Period ${period}` : trickName;
-  return `${name} · ${isGroundState ? 'ground state' : 'excited state'}`;
-}
 
 /** Inserts word joiners, so that a line breaks between pairs and not inside one. */
 function preventBreaksInPairs(notation: string): string {
@@ -32,24 +20,21 @@ function preventBreaksInPairs(notation: string): string {
 }
 
 export const ResultRow = memo(function ResultRow({ notation }: { notation: string }): ReactNode {
-  const { favorites, preferences } = useStores();
-  const openPattern = useOpenPattern();
+  const siteswap = useMemo(() => requireSiteswap(notation), [notation]);
+  const { draft, savedFavorite, openInAnimation } = useGeneratedPattern(siteswap);
   const { saveFavorite, toggleFavorite } = useFavoriteToggle();
-  const savedFavorite = useStore(favorites, ({ value }) =>
-    value.find((favorite) => favorite.notation === notation),
-  );
-  const siteswap = requireSiteswap(notation);
-  const settings = createInitialSettings(siteswap, useStore(preferences).value);
-  const draft = { notation, settings };
+  const description = getCustomName(draft) ?? `Period ${siteswap.period}`;
 
   return (
     <ListRow
       title={preventBreaksInPairs(notation)}
-      titleVariant={notation.length > MAX_LARGE_NOTATION_LENGTH ? 'figure' : 'notation'}
+      titleVariant={getNotationVariant(notation)}
       maxTitleLineCount={MAX_LINE_COUNT}
-      subtitle={formatSubtitle(siteswap, findTrick(notation, settings.handStyle)?.name)}
-      leading={<PatternThumbnail notation={notation} size={THUMBNAIL_SIZE} />}
-      onPress={() => openPattern({ notation })}
+      subtitle={`${description} · ${describeState(siteswap)}`}
+      leading={
+        <PatternThumbnail notation={notation} settings={draft.settings} size={THUMBNAIL_SIZE} />
+      }
+      onPress={openInAnimation}
       onLongPress={() => saveFavorite(savedFavorite ?? draft)}
       action={
         <IconButton

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { PatternThumbnail } from '@/components/pattern-thumbnail';
+import { describeLimit } from '@/components/purchase/limit-text';
 import { findExceededLimit } from '@/domain/entitlement';
 import { type GeneratorQuery, widenQuery } from '@/domain/generator';
 import { useStores } from '@/state/stores-context';
@@ -20,15 +20,22 @@ import type { SearchStatus } from './use-search';
 
 const ILLUSTRATION_SIZE = 64;
 
+const STATUS_MESSAGES = {
+  idle: 'Tap Generate to list them.',
+  searching: 'Searching…',
+  complete: 'That is every pattern within these limits.',
+};
+
 interface ResultsFooterProps {
   query: GeneratorQuery;
   status: SearchStatus;
   onSearch: (query: GeneratorQuery) => void;
 }
 
-/** What follows the rows: the hint before a search, or the searching, empty or end state. */
+/** Shows the idle, searching, empty or complete state below the rows. */
 export function ResultsFooter({ query, status, onSearch }: ResultsFooterProps): ReactNode {
   const colors = useColors();
+  const exceededLimit = findExceededLimit(query, useIsPro());
   const countStore = useStores().generator.getResultCountStore(query);
   const isEmpty = useStore(countStore, ({ count, isComplete }) => isComplete && count === 0);
 
@@ -43,22 +50,11 @@ export function ResultsFooter({ query, status, onSearch }: ResultsFooterProps): 
       </EmptyState>
     );
   }
-  if (status === 'idle') {
-    return (
-      <EmptyState
-        illustration={
-          <PatternThumbnail notation={String(query.objectCount)} size={ILLUSTRATION_SIZE} />
-        }
-        title="Find your next trick"
-        message="Tap Generate to see what fits."
-      />
-    );
-  }
   return (
     <View style={styles.footer}>
       {status === 'searching' && <ActivityIndicator color={colors.accentText} />}
       <Text color="textSecondary" align="center">
-        {status === 'searching' ? 'Searching…' : 'That is every pattern within these limits.'}
+        {exceededLimit ? describeLimit(exceededLimit) : STATUS_MESSAGES[status]}
       </Text>
       {status === 'complete' && <WidenButton query={query} onSearch={onSearch} />}
     </View>
@@ -86,13 +82,13 @@ function WidenButton({ query, onSearch }: Omit<ResultsFooterProps, 'status'>): R
         onPress={() => onSearch(widerQuery)}
       />
       <Text variant="caption" color="textSecondary" align="center">
-        Throws up to {widerQuery.maxThrow}, periods up to {widerQuery.periodMax}
+        Tries throws up to {widerQuery.maxThrow} and periods up to {widerQuery.periodMax}
       </Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  footer: { alignItems: 'center', gap: SPACING.md, paddingTop: SPACING.xl },
+  footer: { alignItems: 'center', gap: SPACING.md, padding: SPACING.xl, paddingBottom: 0 },
   offer: { alignItems: 'center', gap: SPACING.sm },
 });

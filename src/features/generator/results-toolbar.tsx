@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useOpenPattern } from '@/components/player/use-open-pattern';
-import type { GeneratorQuery } from '@/domain/generator';
+import type { GeneratorQuery, ResultCount } from '@/domain/generator';
 import { formatCount } from '@/domain/text';
 import { useStores } from '@/state/stores-context';
 import { SPACING } from '@/theme/metrics';
@@ -14,7 +14,9 @@ import { Button } from '@/ui/button';
 import { ProgressBar } from '@/ui/progress-bar';
 import { Text } from '@/ui/text';
 
-/** With less room for the count, the buttons move below it. */
+import { describeResultCount } from './generator-text';
+
+/** With less width for the count, the buttons wrap below it. */
 const MIN_COUNT_WIDTH = 110;
 
 /** The live number of results of `query`, and the actions that need no list. */
@@ -22,7 +24,8 @@ export function ResultsToolbar({ query }: { query: GeneratorQuery }): ReactNode 
   const { generator, toasts, unlock } = useStores();
   const openPattern = useOpenPattern();
   const countStore = generator.getResultCountStore(query);
-  const { count, progress, isComplete } = useStore(countStore);
+  const resultCount = useStore(countStore);
+  const { count, progress, isComplete } = resultCount;
   useFocusEffect(countStore.startCounting);
 
   async function openRandomPattern(): Promise<void> {
@@ -40,6 +43,8 @@ export function ResultsToolbar({ query }: { query: GeneratorQuery }): ReactNode 
     if (await unlock.requestAccess(query)) router.navigate('/autoplay');
   }
 
+  if (isComplete && count === 0) return null;
+
   const buttonProps = {
     variant: 'secondary',
     size: 'small',
@@ -48,35 +53,53 @@ export function ResultsToolbar({ query }: { query: GeneratorQuery }): ReactNode 
   } as const;
   return (
     <View style={styles.toolbar}>
-      <View style={styles.row}>
-        <Text role="heading" variant="heading" isTabular={!isComplete} style={styles.count}>
-          {formatCount(count, 'pattern')}
-        </Text>
-        <View style={styles.buttons}>
-          <Button label="Random" icon={Dices} onPress={openRandomPattern} {...buttonProps} />
-          <Button label="Autoplay" icon={Play} onPress={openAutoplay} {...buttonProps} />
-        </View>
+      <ResultCountLabel resultCount={resultCount} />
+      <View style={styles.buttons}>
+        <Button label="Random" icon={Dices} onPress={openRandomPattern} {...buttonProps} />
+        <Button label="Autoplay" icon={Play} onPress={openAutoplay} {...buttonProps} />
       </View>
       {!isComplete && (
-        <View style={styles.row}>
-          <Text variant="caption" color="textSecondary">
-            Still counting
-          </Text>
-          <View style={styles.progress}>
-            <ProgressBar label="Counting patterns" progress={progress} />
-          </View>
+        <View style={styles.progress}>
+          <ProgressBar label="Counting patterns" progress={progress} />
         </View>
       )}
     </View>
   );
 }
 
+function ResultCountLabel({ resultCount }: { resultCount: ResultCount }): ReactNode {
+  const { title, caption } = describeResultCount(resultCount);
+  return (
+    <View accessible role="heading" style={styles.count}>
+      <Text variant="heading">{title}</Text>
+      {caption ? (
+        <Text variant="caption" color="textSecondary">
+          {caption}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
-  toolbar: { gap: SPACING.sm },
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
+  toolbar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingVertical: SPACING.lg,
+  },
   // The count takes the spare width of a shared line; the buttons fill a line of their own.
-  count: { flexBasis: MIN_COUNT_WIDTH, flexGrow: 100 },
+  count: { minWidth: MIN_COUNT_WIDTH, flexGrow: 100 },
   buttons: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   button: { flexGrow: 1, paddingHorizontal: SPACING.md },
-  progress: { flex: 1 },
+  // Inside the padding, so that the rows do not move when counting ends.
+  progress: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    height: SPACING.lg,
+    justifyContent: 'center',
+  },
 });

@@ -8,13 +8,13 @@ import { MIN_TOUCH_SIZE, SPACING } from '@/theme/metrics';
 export const MIN_RESULTS_HEIGHT = 180;
 const TITLE_HEIGHT = SPACING.md + MIN_TOUCH_SIZE;
 /** Leaves time for the first rows to be laid out, because a scroll stops at the content's end. */
-const REVEAL_DELAY_MS = 150;
+const SCROLL_DELAY_MS = 150;
 
 interface ResultsScroll {
   listRef: RefObject<FlashListRef<string> | null>;
   setToolbarHeight(height: number): void;
-  /** Scrolls the title out of view, and the form too when it would leave too little room. */
-  revealResults(): void;
+  /** Scrolls the title out of view, and the form too when it leaves under `MIN_RESULTS_HEIGHT`. */
+  scheduleScrollToResults(): void;
 }
 
 export function useResultsScroll(): ResultsScroll {
@@ -36,6 +36,6 @@ export function useResultsScroll(): ResultsScroll {
     setToolbarHeight(height) {
       toolbarHeightRef.current = height;
     },
-    revealResults: () => setTimeout(scrollToResults, REVEAL_DELAY_MS),
+    scheduleScrollToResults: () => setTimeout(scrollToResults, SCROLL_DELAY_MS),
   };
 }

@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import type { GeneratorQuery } from '@/domain/generator';
 import { createResultListStore, type ResultList } from '@/state/result-list-store';
 import { useStores } from '@/state/stores-context';
+import { useIsLocked } from '@/state/use-is-locked';
 
 const PAGE_SIZE = 50;
 
@@ -24,13 +25,17 @@ function getStatus({ notations, isComplete }: ResultList): SearchStatus {
   return notations.length > 0 ? 'complete' : 'empty';
 }
 
-/** Lists the results of the stored query. A change of query ends the search; blurring pauses it. */
+/**
+ * Lists the results of the stored query, from the first render unless a free limit prevents it. A
+ * change of query ends the search; blurring pauses it.
+ */
 export function useSearch(): Search {
   const { generator, unlock } = useStores();
   const query = useStore(generator, ({ value }) => value.query);
   const listStore = useMemo(() => createResultListStore(query), [query]);
   const resultList = useStore(listStore);
-  const [request, setRequest] = useState({ query, rowCount: 0 });
+  const isLocked = useIsLocked(query);
+  const [request, setRequest] = useState({ query, rowCount: isLocked ? 0 : PAGE_SIZE });
   const rowCount = request.query === query ? request.rowCount : 0;
 
   useFocusEffect(useCallback(() => listStore.loadResults(rowCount), [listStore, rowCount]));
