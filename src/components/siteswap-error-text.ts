@@ -67,11 +67,11 @@ const SYNTAX_TEXTS: Record<SyntaxCause, ErrorText> = {
   },
   'unclosed-bracket': {
     title: 'A bracket is still open',
-    detail: 'A pair looks like (4,4), and a multiplex like [43].',
+    detail: 'A pair looks like (4,4), and a multiplex like [43]23.',
   },
   'unopened-bracket': {
     title: 'A bracket was never opened',
-    detail: 'A pair looks like (4,4), and a multiplex like [43].',
+    detail: 'A pair looks like (4,4), and a multiplex like [43]23.',
   },
   'empty-brackets': {
     title: 'The brackets are empty',
@@ -79,11 +79,11 @@ const SYNTAX_TEXTS: Record<SyntaxCause, ErrorText> = {
   },
   'malformed-pair': {
     title: 'A pair needs one throw for each hand',
-    detail: 'Write left, a comma, then right, as in (4,2x).',
+    detail: 'Write left, a comma, then right, as in (4,4).',
   },
   'malformed-multiplex': {
     title: 'A multiplex holds only throws',
-    detail: 'Write them side by side, as in [43].',
+    detail: 'Write them side by side, as in [43]23.',
   },
   'malformed-repeat': {
     title: 'The repeat is incomplete',
@@ -107,7 +107,7 @@ const SYNTAX_TEXTS: Record<SyntaxCause, ErrorText> = {
   },
 };
 
-/** Words `error` for a juggler. */
+/** Returns the user-facing text of `error`. */
 export function describeSiteswapError(error: SiteswapError): ErrorText {
   switch (error.code) {
     case 'empty':
@@ -137,7 +137,7 @@ export function describeSiteswapError(error: SiteswapError): ErrorText {
 
 function describeAverage(throwSum: number, period: number): string {
   const lowerCount = Math.floor(throwSum / period);
-  return `${throwSum} over ${period} beats is between ${lowerCount} and ${lowerCount + 1} objects.`;
+  return `${throwSum} ÷ ${period} beats is between ${lowerCount} and ${lowerCount + 1} objects.`;
 }
 
 function describeCollision(throwNotations: readonly string[], capacity: number): string {

@@ -1,3 +1,5 @@
+import { LESSONS } from '@/domain/library';
+
 import { captureScreenshot, openApp, test } from '../browser/fixture';
 
 test('library, lessons and guide', { tag: '@tablet' }, async ({ page }) => {
@@ -27,4 +29,11 @@ test('library, lessons and guide', { tag: '@tablet' }, async ({ page }) => {
 
   await page.getByRole('radio', { name: 'Play 5:' }).click();
   await captureScreenshot(page, 'learn-8-guide-heights');
+});
+
+test('all lessons learned', async ({ page }) => {
+  const storedRecords = { 'learned-lessons': LESSONS.map(({ id }) => id) };
+  await openApp(page, { path: '/lessons', storedRecords });
+  await page.getByRole('progressbar').waitFor();
+  await captureScreenshot(page, 'learn-9-lessons-complete');
 });

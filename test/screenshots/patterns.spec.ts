@@ -4,6 +4,7 @@ import { requireSiteswap } from '@/domain/siteswap';
 import { captureScreenshot, expect, openApp, test } from '../browser/fixture';
 
 const KEYBOARD_HEIGHT_RATIO = 0.32;
+const EASING_FRAME_COUNT = 3;
 
 function buildRecent(notation, ageMinutes, { name, ...settings } = {}) {
   return {
@@ -16,14 +17,22 @@ function buildRecent(notation, ageMinutes, { name, ...settings } = {}) {
 
 const recents = [
   buildRecent('531', 5),
-  buildRecent('3', 200, { name: 'Mills Mess' }),
+  buildRecent('3', 200, { name: 'Mills Mess', handStyle: 'mills-mess' }),
   buildRecent('534', 1500, { objectType: 'club' }),
   buildRecent('(6x,4)*', 5000, { objectType: 'ring' }),
   buildRecent('555555522[54][22]2[54][22]2[54][22]2[52][52][52]', 30_000),
 ];
 
-async function captureEntry(page, text, name) {
+/** Waits for frames instead of a duration, because the camera eases only when a frame is drawn. */
+async function enterText(page, text) {
   await page.getByRole('textbox', { name: 'Siteswap' }).fill(text);
+  for (let frameIndex = 0; frameIndex < EASING_FRAME_COUNT; frameIndex++) {
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+  }
+}
+
+async function captureEntry(page, text, name) {
+  await enterText(page, text);
   await captureScreenshot(page, name);
 }
 
@@ -39,19 +48,23 @@ test('first launch and each kind of entry', async ({ page }) => {
   await captureEntry(page, 'mills', 'patterns-trick-search');
   await captureEntry(page, 'chainsaw', 'patterns-unknown-name');
   await captureEntry(page, `${'531441'.repeat(9)}432423`, 'patterns-long');
+  await captureEntry(page, '5 3 1 '.repeat(60), 'patterns-scrolling');
+  await enterText(page, 'jugglinglab.org/anim');
+  await page.keyboard.type('?531');
+  await captureScreenshot(page, 'patterns-link');
 });
 
-test('the space that a keyboard leaves', async ({ page }) => {
+test('the form above a keyboard', async ({ page }) => {
   await openApp(page);
   await page.addStyleTag({ content: `#root { height: ${100 * (1 - KEYBOARD_HEIGHT_RATIO)}% }` });
-  await page.getByRole('textbox', { name: 'Siteswap' }).fill('432');
+  await enterText(page, '432');
   await expect(page.getByRole('button', { name: 'Use 423' })).toBeInViewport({ ratio: 1 });
   await captureScreenshot(page, 'patterns-keyboard');
 });
 
 test('recent patterns', { tag: ['@tablet'] }, async ({ page }) => {
   await openApp(page, { storedRecords: { recents } });
-  await page.getByRole('textbox', { name: 'Siteswap' }).fill('441');
+  await enterText(page, '441');
   await page.getByRole('textbox', { name: 'Siteswap' }).blur();
   await captureScreenshot(page, 'patterns-recents');
   await page.getByRole('button', { name: 'Remove 531 from Recent' }).click();

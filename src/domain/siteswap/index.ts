@@ -3,7 +3,7 @@ export { formatOrbit, listPracticeSteps } from './analysis/practice';
 export { countStartingObjects } from './analysis/starting-objects';
 export { canSwapLandings, swapLandings } from './analysis/swap';
 export { findGroundTransitions, findTransition } from './analysis/transition';
-export { formatNotation, formatSlot, formatThrow, formatValue } from './format';
+export { formatNotation, formatSlot, formatThrow, formatValue, getSlotKey } from './format';
 export { MAX_THROW_VALUE, NOTATION_LIMITS, type NotationLimitName } from './limits';
 export type { SiteswapError, SyntaxCause, TextRange, UnsupportedFeature } from './parsing/errors';
 export { NotationSchema } from './parsing/notation-schema';
@@ -12,4 +12,4 @@ export { computeRotationKey, formatCanonicalNotation, removeRepetitions } from '
 export { createThrow, getSlotIndex, getSlotOffset, getSlotsPerToken, isVanilla } from './slots';
 export { isPrime } from './states';
 export { suggestSiteswaps } from './suggestions/suggest';
-export type { Hand, Rhythm, Siteswap, Slot, Throw, ThrowPosition } from './types';
+export type { Hand, Rhythm, Siteswap, Slot, SlotSequence, Throw, ThrowPosition } from './types';

@@ -1,6 +1,7 @@
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
-import { type ReactNode, useEffect, useMemo } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { NotationStrip } from '@/components/player/notation-strip';
 import { PlayButton } from '@/components/player/play-button';
@@ -17,27 +18,35 @@ import { IconButton } from '@/ui/icon-button';
 import { ColorSchemeContext } from '@/ui/theme';
 
 const PRESENTATIONS = {
-  motion: { initialSpeed: 1, windowHeightRatio: 0.32, showsThrowNumbers: false },
+  motion: { initialSpeed: 1, windowHeightRatio: 0.3, showsThrowNumbers: false },
   notation: { initialSpeed: 0.4, windowHeightRatio: 0.27, showsThrowNumbers: true },
 };
 
 interface ExamplePlayerProps extends LibraryPattern {
   /** `'motion'` has a speed slider; `'notation'` plays slowly with each throw numbered and lit. */
   emphasis: keyof typeof PRESENTATIONS;
+  /** The title of the pattern in the full player. */
+  name?: string;
 }
 
-export function ExamplePlayer({ notation, handStyle, emphasis }: ExamplePlayerProps): ReactNode {
+export function ExamplePlayer({
+  notation,
+  handStyle,
+  emphasis,
+  name,
+}: ExamplePlayerProps): ReactNode {
   const { initialSpeed, windowHeightRatio, showsThrowNumbers } = PRESENTATIONS[emphasis];
   const siteswap = useMemo(() => requireSiteswap(notation), [notation]);
   const simulation = useMemo(() => {
     const settings = createLibrarySettings({ notation: siteswap.notation, handStyle });
     return createSimulation(siteswap, { ...settings, traceOn: true });
   }, [siteswap, handStyle]);
-  const { clock, isPlaying, togglePlayback, speed, setSpeed } = usePlayback(simulation);
+  const { clock, isPlaying, togglePlayback, speed, setSpeed } = usePlayback(simulation, {
+    initialSpeed,
+    isInitiallyPaused: useReducedMotion(),
+  });
   const openPattern = useOpenPattern();
   const sceneHeight = Math.round(useWindowDimensions().height * windowHeightRatio);
-
-  useEffect(() => setSpeed(initialSpeed), [initialSpeed, setSpeed]);
 
   return (
     <Card isPadded={false}>
@@ -54,7 +63,7 @@ export function ExamplePlayer({ notation, handStyle, emphasis }: ExamplePlayerPr
           label="Open in the full player"
           icon={Maximize2}
           variant="stage"
-          onPress={() => openPattern({ notation, settings: { handStyle, traceOn: true } })}
+          onPress={() => openPattern({ notation, name, settings: { handStyle, traceOn: true } })}
           style={styles.openButton}
         />
       </ColorSchemeContext>

@@ -13,7 +13,7 @@ interface GuideSection {
 export const GUIDE_SECTIONS: readonly GuideSection[] = [
   {
     title: 'One number for each throw',
-    text: 'The hands take turns on a steady beat. Each number says how many beats pass before that ball is thrown again. At the end, the numbers repeat.',
+    text: 'The hands take turns on a steady beat. Each number says how many beats pass before that ball is thrown again. At the end the numbers repeat, and the length of one round is the period.',
     examples: [
       { notation: '3', label: 'Cascade' },
       { notation: '531', label: 'High, middle, across' },
@@ -43,6 +43,22 @@ export const GUIDE_SECTIONS: readonly GuideSection[] = [
     examples: [
       { notation: '534', label: 'Four balls' },
       { notation: '97531', label: 'Five balls' },
+    ],
+  },
+  {
+    title: 'Ground state or excited',
+    text: 'A ground-state pattern can follow the cascade or fountain directly. An excited one needs extra throws: 51 takes a 4 to get in and a 2 to get out.',
+    examples: [
+      { notation: '55500', label: 'Ground' },
+      { notation: '51', label: 'Excited' },
+    ],
+  },
+  {
+    title: 'Orbits and primes',
+    text: 'An orbit is a set of throws that always goes to the same balls: in 423, one ball makes every 3. A prime pattern cannot be split into shorter ones, as 423 can into 42 and 3.',
+    examples: [
+      { notation: '423', label: 'Two orbits' },
+      { notation: '441', label: 'Prime' },
     ],
   },
   {

@@ -2,41 +2,17 @@ import { screen } from '@testing-library/react-native';
 
 import { LESSONS } from '@/domain/library';
 import { parseSiteswap } from '@/domain/siteswap';
-import { pressControl, renderApp } from '@test/render-app';
+import { advanceTime, pressControl, renderApp } from '@test/render-app';
 
 import { GUIDE_SECTIONS } from './guide-sections';
 
-async function openLibrary() {
-  const app = await renderApp();
-  await pressControl('Library', 'radio');
-  return app;
-}
-
-describe('library', () => {
-  it('opens a trick in Animation with its hand style', async () => {
-    await openLibrary();
-
-    await pressControl(/^Reverse cascade,/);
-    await pressControl('Pattern settings');
-
-    expect(screen.getByRole('radio', { name: /^Reverse( cascade)?$/ })).toBeChecked();
-  });
-
-  it('opens the unlock sheet for a trick over the free limit', async () => {
-    await openLibrary();
-
-    await pressControl('6+', 'radio');
-    await pressControl(/^Seven-ball cascade,/);
-
-    expect(screen.getByRole('heading', { name: 'Unlock all features' })).toBeOnTheScreen();
-  });
-});
+const DOUBLE_TAP_TIMEOUT_MS = 500;
 
 describe('lessons', () => {
-  it('plays the one-ball lesson three presses after the first launch', async () => {
-    await openLibrary();
+  it('plays the one-ball lesson two presses after a launch', async () => {
+    await renderApp();
 
-    await pressControl(/^Learn to juggle/);
+    await pressControl('Learn');
     await pressControl('Start with one ball');
 
     expect(screen.getByRole('img', { name: 'Juggler throwing 300' })).toBeOnTheScreen();
@@ -55,19 +31,46 @@ describe('lessons', () => {
   it('removes a learned mark', async () => {
     await renderApp({ initialUrl: '/lessons/one-ball' });
     await pressControl('Mark as learned');
+    await advanceTime(DOUBLE_TAP_TIMEOUT_MS);
 
     await pressControl('Learned. Remove the mark');
 
     expect(screen.getByRole('button', { name: 'Mark as learned' })).toBeOnTheScreen();
   });
 
-  it('continues to the next lesson', async () => {
+  it('sets the learned mark on a double tap', async () => {
     await renderApp({ initialUrl: '/lessons/one-ball' });
+
     await pressControl('Mark as learned');
+    await pressControl('Learned. Remove the mark');
+
+    expect(screen.getByText('Learned')).toBeOnTheScreen();
+  });
+
+  it('opens the next lesson without requiring a learned mark', async () => {
+    await renderApp({ initialUrl: '/lessons/one-ball' });
 
     await pressControl('Next lesson');
 
     expect(screen.getByRole('heading', { name: 'Two balls' })).toBeOnTheScreen();
+  });
+
+  it('advances one lesson on a double tap', async () => {
+    await renderApp({ initialUrl: '/lessons/one-ball' });
+
+    await pressControl('Next lesson');
+    await pressControl('Next lesson');
+
+    expect(screen.getByRole('heading', { name: 'Two balls' })).toBeOnTheScreen();
+  });
+
+  it('opens the full player with the title of the lesson', async () => {
+    const { getPathname } = await renderApp({ initialUrl: '/lessons/one-ball' });
+
+    await pressControl('Open in the full player');
+
+    expect(getPathname()).toBe('/animation');
+    expect(screen.getByRole('heading', { name: 'One ball' })).toBeOnTheScreen();
   });
 
   it('redirects an unknown lesson ID to the list', async () => {

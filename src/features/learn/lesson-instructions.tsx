@@ -15,16 +15,18 @@ export function LessonInstructions({ lesson }: { lesson: Lesson }): ReactNode {
   const styles = useStyles();
   return (
     <>
-      {lesson.steps.map((step, index) => (
-        <View key={step} accessible style={styles.step}>
-          <View style={styles.stepNumber}>
-            <Text variant="label" color="accentText" maxFontSizeMultiplier={1.2}>
-              {index + 1}
-            </Text>
+      <View style={styles.steps}>
+        {lesson.steps.map((step, index) => (
+          <View key={step} accessible style={styles.step}>
+            <View style={styles.stepNumber}>
+              <Text variant="label" color="accentText" maxFontSizeMultiplier={1.2}>
+                {index + 1}
+              </Text>
+            </View>
+            <Text style={styles.fill}>{step}</Text>
           </View>
-          <Text style={styles.fill}>{step}</Text>
-        </View>
-      ))}
+        ))}
+      </View>
       <Card accessible style={styles.goal}>
         <IconTile icon={Target} />
         <View style={styles.fill}>
@@ -39,6 +41,7 @@ export function LessonInstructions({ lesson }: { lesson: Lesson }): ReactNode {
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  steps: { gap: SPACING.md, padding: SPACING.xs },
   step: { flexDirection: 'row', gap: SPACING.md },
   stepNumber: {
     width: STEP_NUMBER_SIZE,

@@ -1,57 +1,16 @@
-import { Redirect, router, useLocalSearchParams } from 'expo-router';
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import Check from 'lucide-react-native/icons/check';
+import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
+import { StyleSheet } from 'react-native';
 
-import { type Lesson, LESSONS } from '@/domain/library';
-import { useStores } from '@/state/stores-context';
+import { LESSONS } from '@/domain/library';
 import { SPACING } from '@/theme/metrics';
-import { Button } from '@/ui/button';
 import { NavigationBar } from '@/ui/navigation-bar';
 import { Screen, ScreenFooter, ScreenScrollView } from '@/ui/screen';
 import { Text } from '@/ui/text';
 
 import { ExamplePlayer } from './example-player';
+import { LessonActions } from './lesson-actions';
 import { LessonInstructions } from './lesson-instructions';
-
-function LessonActions({ lesson, nextLesson }: { lesson: Lesson; nextLesson?: Lesson }): ReactNode {
-  const { learnedLessons } = useStores();
-  const isLearned = useStore(learnedLessons, (state) => state.value.includes(lesson.id));
-
-  function continueLessons(): void {
-    if (nextLesson) router.setParams({ lessonId: nextLesson.id });
-    else router.dismissTo('/lessons');
-  }
-
-  if (!isLearned) {
-    return (
-      <Button
-        label="Mark as learned"
-        icon={Check}
-        onPress={() => learnedLessons.setLearned(lesson.id, true)}
-      />
-    );
-  }
-  return (
-    <View style={styles.actions}>
-      <Button
-        variant="secondary"
-        label="Learned"
-        accessibilityLabel="Learned. Remove the mark"
-        icon={Check}
-        onPress={() => learnedLessons.setLearned(lesson.id, false)}
-      />
-      <Button
-        label={nextLesson ? 'Next lesson' : 'All lessons'}
-        icon={ArrowRight}
-        onPress={continueLessons}
-        style={styles.mainAction}
-      />
-    </View>
-  );
-}
 
 export function LessonScreen(): ReactNode {
   const { lessonId } = useLocalSearchParams();
@@ -70,12 +29,17 @@ export function LessonScreen(): ReactNode {
             align="right"
             aria-label={`Lesson ${lessonIndex + 1} of ${LESSONS.length}`}
           >
-            {lessonIndex + 1}/{LESSONS.length}
+            {lessonIndex + 1} of {LESSONS.length}
           </Text>
         }
       />
       <ScreenScrollView key={lesson.id} contentContainerStyle={styles.content}>
-        <ExamplePlayer notation={lesson.notation} handStyle={lesson.handStyle} emphasis="motion" />
+        <ExamplePlayer
+          notation={lesson.notation}
+          handStyle={lesson.handStyle}
+          name={lesson.title}
+          emphasis="motion"
+        />
         <LessonInstructions lesson={lesson} />
       </ScreenScrollView>
       <ScreenFooter>
@@ -87,6 +51,4 @@ export function LessonScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   content: { paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  mainAction: { flexGrow: 1 },
 });

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { LibraryThumbnail } from '@/components/library/library-thumbnail';
+import { LibraryThumbnail } from '@/components/library-thumbnail';
 import {
   computeLessonProgress,
   type Lesson,
@@ -84,7 +84,7 @@ function ChapterSection({
           <CardSegment key={lesson.id} isFirst={index === 0} isLast={index === lessons.length - 1}>
             <ListRow
               title={lesson.title}
-              subtitle={`Lesson ${LESSONS.indexOf(lesson) + 1}${isLearned ? ' · learned' : ''}`}
+              subtitle={isLearned ? 'Learned' : lesson.goal}
               leading={<LibraryThumbnail pattern={lesson} />}
               trailing={isLearned ? <Icon icon={CircleCheck} color="success" /> : undefined}
               onPress={() => openLesson(lesson)}

@@ -1,9 +1,9 @@
 import { memo, type ReactNode, useState } from 'react';
 
-import { LibraryContent } from '@/components/library/library-content';
 import { SegmentedControl } from '@/ui/segmented-control';
 
-import { RecentList } from './recent-list';
+import { LibraryContent } from './library/library-content';
+import { RecentList } from './recents/recent-list';
 
 const LIST_OPTIONS = [
   { value: 'recent', label: 'Recent' },

@@ -21,6 +21,26 @@ describe('the field', () => {
     expect(screen.getByRole('img', { name: 'Preview of 3' })).toBeOnTheScreen();
   });
 
+  test('animates the cascade while it is empty', async () => {
+    await renderApp();
+    await pressControl('Animate');
+    expect(screen.getByRole('img', { name: 'Juggler throwing 3' })).toBeOnTheScreen();
+  });
+
+  test('is filled by an example', async () => {
+    await renderApp();
+    await pressControl('Use (4,2x)*');
+    expect(getField()).toHaveDisplayValue('(4,2x)*');
+  });
+
+  test('animates on a press of the preview', async () => {
+    await renderApp();
+    await enterText('441');
+    fireEvent.press(screen.getByRole('img', { name: 'Preview of 441' }));
+    await advanceTime();
+    expect(screen.getByRole('img', { name: 'Juggler throwing 441' })).toBeOnTheScreen();
+  });
+
   test('describes a valid pattern', async () => {
     await renderApp();
     await enterText('5 1');
@@ -34,7 +54,7 @@ describe('the field', () => {
     expect(screen.getByRole('img', { name: 'Preview of 441' })).toBeOnTheScreen();
   });
 
-  test('marks the characters at fault', async () => {
+  test('marks the ranges of an error', async () => {
     await renderApp();
     await enterText('4, 3, 2');
     const marks = screen.getAllByTestId('marked-text', { includeHiddenElements: true });
@@ -115,6 +135,14 @@ describe('names and links', () => {
     expect(screen.getByRole('button', { name: /^441 Mills Mess,/ })).toBeOnTheScreen();
   });
 
+  test('a query that matches every trick lists 12 of them', async () => {
+    await renderApp();
+    await enterText('b');
+    expect(
+      screen.getByRole('heading', { name: /^First 12 of \d+ matching tricks$/ }),
+    ).toBeOnTheScreen();
+  });
+
   test.each([
     ['message', 'Try this!\njugglingpatterns://pattern?v=1&notation=441&name=A%26B.'],
     ['Juggling Lab link', 'https://jugglinglab.org/anim?pattern=441;title=A%26B'],
@@ -132,6 +160,28 @@ describe('names and links', () => {
     await enterText('jugglinglab.org/anim?4');
     await pressControl('Open link');
     expect(screen.getByRole('img', { name: 'Preview of 4' })).toBeOnTheScreen();
+  });
+});
+
+describe('library', () => {
+  test('opens a trick in Animation with its hand style', async () => {
+    await renderApp();
+    await pressControl('Library', 'radio');
+
+    await pressControl(/^Reverse cascade,/);
+    await pressControl('Pattern settings');
+
+    expect(screen.getByRole('radio', { name: /^Reverse( cascade)?$/ })).toBeChecked();
+  });
+
+  test('opens the unlock sheet for a trick over the free limit', async () => {
+    await renderApp();
+    await pressControl('Library', 'radio');
+
+    await pressControl('6+', 'radio');
+    await pressControl(/^Seven-ball cascade,/);
+
+    expect(screen.getByRole('heading', { name: 'Unlock all features' })).toBeOnTheScreen();
   });
 });
 
@@ -162,6 +212,30 @@ describe('recent patterns', () => {
     await pressControl(/^531, /);
 
     expect(screen.getByRole('button', { name: 'Remove from Favourites' })).toBeOnTheScreen();
+  });
+
+  test('reopen as their favorite after it is renamed', async () => {
+    await renderApp();
+    await animatePattern('441');
+    await pressControl('Save to Favourites');
+    await pressControl('Rename');
+    fireEvent.changeText(screen.getByLabelText('Name'), 'Tower');
+    await pressControl('Done');
+    await pressControl('Back');
+
+    await pressControl(/^Tower, /);
+
+    expect(screen.getByRole('button', { name: 'Remove from Favourites' })).toBeOnTheScreen();
+  });
+
+  test('update their time when the screen becomes visible', async () => {
+    const { services } = await renderApp();
+    await animatePattern('531');
+    services.clock.offsetMs += 5 * 60_000;
+
+    await pressControl('Back');
+
+    expect(screen.getByText('3 balls · 5 min ago')).toBeOnTheScreen();
   });
 
   test('can be removed', async () => {

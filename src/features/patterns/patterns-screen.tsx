@@ -1,19 +1,23 @@
-import { useScrollToTop } from 'expo-router';
+import { router, useScrollToTop } from 'expo-router';
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import { type ReactNode, useDeferredValue, useMemo, useRef } from 'react';
-import { type ScrollView, useWindowDimensions } from 'react-native';
+import { Keyboard, type ScrollView, useWindowDimensions } from 'react-native';
 
+import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Screen, ScreenScrollView } from '@/ui/screen';
 import { SectionHeader } from '@/ui/section-header';
+import { Touchable } from '@/ui/touchable';
 
-import { interpretText } from './entry';
-import { EntryForm } from './entry-form';
-import { EntryPreview } from './entry-preview';
+import { interpretText } from './entry/entry';
+import { EntryForm } from './entry/entry-form';
+import { EntryPreview } from './entry/entry-preview';
+import { SymbolKeys } from './entry/symbol-keys';
+import { useEntryActions } from './entry/use-entry-actions';
+import { useFormReveal } from './entry/use-form-reveal';
+import { useNotationEditor } from './entry/use-notation-editor';
+import { TrickMatches } from './library/trick-matches';
 import { PatternBrowser } from './pattern-browser';
-import { SymbolKeys } from './symbol-keys';
-import { TrickMatches } from './trick-matches';
-import { useFormReveal } from './use-form-reveal';
-import { useNotationEditor } from './use-notation-editor';
 
 const PREVIEW_HEIGHT_RATIO = 0.24;
 
@@ -21,6 +25,7 @@ export function PatternsScreen(): ReactNode {
   const scrollRef = useRef<ScrollView>(null);
   const editor = useNotationEditor();
   const entry = useMemo(() => interpretText(editor.text), [editor.text]);
+  const actions = useEntryActions(editor, entry);
   // Simulating a pattern and drawing thumbnails must not delay the typed character.
   const deferredEntry = useDeferredValue(entry);
   const { width, height } = useWindowDimensions();
@@ -35,16 +40,41 @@ export function PatternsScreen(): ReactNode {
 
   return (
     <Screen isTab>
-      <ScreenScrollView ref={scrollRef} onLayout={onViewportLayout}>
-        <SectionHeader variant="largeTitle" title="Patterns" />
+      <ScreenScrollView
+        ref={scrollRef}
+        onLayout={onViewportLayout}
+        onScrollBeginDrag={() => Keyboard.dismiss()}
+      >
+        <SectionHeader variant="largeTitle" title="Patterns" accessory={<LearnButton />} />
         <Card isPadded={false} onLayout={onCardLayout}>
-          <EntryPreview entry={deferredEntry} height={previewHeight} />
-          <EntryForm editor={editor} entry={entry} />
+          {/* Screen readers skip this shortcut for the button below and read the preview. */}
+          <Touchable
+            accessible={false}
+            label="Open in the full player"
+            pressEffect="opacity"
+            disabled={entry.kind === 'invalid'}
+            onPress={actions.openEntry}
+          >
+            <EntryPreview entry={deferredEntry} height={previewHeight} />
+          </Touchable>
+          <EntryForm editor={editor} entry={entry} actions={actions} />
         </Card>
         {deferredEntry.kind === 'pattern' && <TrickMatches tricks={deferredEntry.matchingTricks} />}
         <PatternBrowser />
       </ScreenScrollView>
       {editor.isFocused && <SymbolKeys onPress={editor.insertSymbol} />}
     </Screen>
+  );
+}
+
+function LearnButton(): ReactNode {
+  return (
+    <Button
+      variant="secondary"
+      size="small"
+      label="Learn"
+      icon={GraduationCap}
+      onPress={() => router.navigate('/lessons')}
+    />
   );
 }

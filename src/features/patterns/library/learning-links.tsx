@@ -8,9 +8,8 @@ import { computeLessonProgress, LESSONS } from '@/domain/library';
 import { useStores } from '@/state/stores-context';
 import { Card, Divider } from '@/ui/card';
 import { IconTile } from '@/ui/icon-tile';
-import { ListRow } from '@/ui/list-row';
+import { ListRow, ROW_THUMBNAIL_SIZE } from '@/ui/list-row';
 
-/** Leads to the lessons and to the siteswap guide. */
 export function LearningLinks(): ReactNode {
   const learnedIds = useStore(useStores().learnedLessons, (state) => state.value);
   const { learnedCount } = computeLessonProgress(learnedIds);
@@ -23,14 +22,14 @@ export function LearningLinks(): ReactNode {
             ? `${LESSONS.length} lessons, from one ball to five`
             : `${learnedCount} of ${LESSONS.length} lessons learned`
         }
-        leading={<IconTile icon={GraduationCap} size={48} />}
+        leading={<IconTile icon={GraduationCap} size={ROW_THUMBNAIL_SIZE} />}
         onPress={() => router.navigate('/lessons')}
       />
       <Divider />
       <ListRow
         title="What is a siteswap?"
         subtitle="Read the numbers in two minutes"
-        leading={<IconTile icon={BookOpen} size={48} />}
+        leading={<IconTile icon={BookOpen} size={ROW_THUMBNAIL_SIZE} />}
         onPress={() => router.navigate('/siteswap-guide')}
       />
     </Card>

@@ -1,8 +1,9 @@
 import { memo, type ReactNode } from 'react';
 
 import { createLibrarySettings, type LibraryPattern } from '@/domain/library';
+import { ROW_THUMBNAIL_SIZE } from '@/ui/list-row';
 
-import { PatternThumbnail } from '../pattern-thumbnail';
+import { PatternThumbnail } from './pattern-thumbnail';
 
 export const LibraryThumbnail = memo(function LibraryThumbnail({
   pattern,
@@ -13,7 +14,7 @@ export const LibraryThumbnail = memo(function LibraryThumbnail({
     <PatternThumbnail
       notation={pattern.notation}
       settings={createLibrarySettings(pattern)}
-      size={48}
+      size={ROW_THUMBNAIL_SIZE}
     />
   );
 });

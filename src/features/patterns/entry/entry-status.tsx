@@ -2,21 +2,21 @@ import type { LucideIcon } from 'lucide-react-native';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Info from 'lucide-react-native/icons/info';
 import Link from 'lucide-react-native/icons/link';
 import { type ReactNode, useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
+import { describeState } from '@/components/pattern-text';
 import { describeSiteswapError } from '@/components/siteswap-error-text';
 import { formatCount } from '@/domain/text';
 import type { ColorName } from '@/theme/colors';
-import { SPACING } from '@/theme/metrics';
+import { MIN_TOUCH_SIZE, SPACING } from '@/theme/metrics';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 
-import type { Entry, InvalidEntry, PatternEntry } from './entry';
+import type { InvalidEntry, NonEmptyEntry, PatternEntry } from './entry';
 
-/** A screen reader hears the status once typing pauses for this long. */
+/** The status is announced once typing pauses for this long. */
 const ANNOUNCEMENT_DELAY_MS = 900;
 
 interface Status {
@@ -26,12 +26,11 @@ interface Status {
   readonly detail: string;
 }
 
-export function EntryStatus({ entry }: { entry: Entry }): ReactNode {
+export function EntryStatus({ entry }: { entry: NonEmptyEntry }): ReactNode {
   const { icon, color, title, detail } = describeEntry(entry);
-  const announcement = entry.kind === 'empty' ? null : `${title}. ${detail}`;
+  const announcement = `${title}. ${detail}`;
 
   useEffect(() => {
-    if (announcement === null) return undefined;
     const timeoutId = setTimeout(
       () => AccessibilityInfo.announceForAccessibility(announcement),
       ANNOUNCEMENT_DELAY_MS,
@@ -54,15 +53,8 @@ export function EntryStatus({ entry }: { entry: Entry }): ReactNode {
   );
 }
 
-function describeEntry(entry: Entry): Status {
+function describeEntry(entry: NonEmptyEntry): Status {
   switch (entry.kind) {
-    case 'empty':
-      return {
-        icon: Info,
-        color: 'textSecondary',
-        title: 'Each number is a throw',
-        detail: 'The bigger it is, the higher it flies.',
-      };
     case 'link':
       return {
         icon: Link,
@@ -87,12 +79,11 @@ function describePatternEntry({ siteswap, trick }: PatternEntry): Status {
       detail: `${objects} · siteswap ${siteswap.notation}`,
     };
   }
-  const state = siteswap.isGroundState ? 'ground state' : 'excited state';
   return {
     icon: CircleCheck,
     color: 'success',
     title: 'Valid',
-    detail: `${objects} · period ${siteswap.period} · ${state}`,
+    detail: `${objects} · period ${siteswap.period} · ${describeState(siteswap)}`,
   };
 }
 
@@ -108,6 +99,13 @@ function describeInvalidEntry({ error }: InvalidEntry): Status {
 }
 
 const styles = StyleSheet.create({
-  status: { flexDirection: 'row', gap: SPACING.sm, paddingHorizontal: SPACING.xs },
+  // As tall as the row of examples that it replaces on the first keystroke.
+  status: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
+    paddingTop: SPACING.xs,
+  },
   labels: { flex: 1 },
 });

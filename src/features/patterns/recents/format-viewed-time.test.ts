@@ -9,6 +9,6 @@ test.each([
   ['2027-03-08T09:00', 'Monday'],
   ['2027-03-05T09:00', '5 Mar'],
   ['2026-12-31T09:00', '31 Dec 2026'],
-])('at noon on Friday 12 March 2027, %s reads "%s"', (viewedAt, expectedText) => {
+])('at noon on Friday 12 March 2027, %s is formatted as "%s"', (viewedAt, expectedText) => {
   expect(formatViewedTime(new Date(viewedAt), new Date('2027-03-12T12:00'))).toBe(expectedText);
 });

@@ -1,16 +1,15 @@
 import X from 'lucide-react-native/icons/x';
 import { memo, type ReactNode } from 'react';
+import { useStore } from 'zustand';
 
-import { describePattern } from '@/components/pattern-summary';
+import { getNotationVariant } from '@/components/pattern-text';
 import { PatternThumbnail } from '@/components/pattern-thumbnail';
 import { useOpenPattern } from '@/components/player/use-open-pattern';
-import { findEqualFavorite } from '@/domain/favorites';
+import { describeObjects, findMatchingFavorite, getCustomName } from '@/domain/favorites';
 import { useStores } from '@/state/stores-context';
 import type { RecentPattern } from '@/storage/recents-format';
 import { IconButton } from '@/ui/icon-button';
-import { ListRow } from '@/ui/list-row';
-
-const THUMBNAIL_SIZE = 48;
+import { ListRow, ROW_THUMBNAIL_SIZE } from '@/ui/list-row';
 
 interface RecentRowProps {
   recent: RecentPattern;
@@ -18,14 +17,11 @@ interface RecentRowProps {
 }
 
 export const RecentRow = memo(function RecentRow({ recent, timeText }: RecentRowProps): ReactNode {
-  const { notation, name, settings } = recent;
+  const { notation, settings } = recent;
   const { favorites, recents, toasts } = useStores();
+  const favorite = useStore(favorites, (state) => findMatchingFavorite(state.value, recent));
+  const name = getCustomName(favorite ?? recent);
   const openPattern = useOpenPattern();
-
-  function openRecent(): void {
-    const favoriteId = findEqualFavorite(favorites.getState().value, recent)?.id;
-    void openPattern({ notation, name, settings, favoriteId });
-  }
 
   function removeRecent(): void {
     const undoRemoval = recents.removePattern(recent);
@@ -39,19 +35,22 @@ export const RecentRow = memo(function RecentRow({ recent, timeText }: RecentRow
   return (
     <ListRow
       title={name ?? notation}
-      titleVariant={name === undefined ? 'notation' : 'bodyStrong'}
-      subtitle={`${describePattern(recent)} · ${timeText}`}
-      leading={<PatternThumbnail notation={notation} settings={settings} size={THUMBNAIL_SIZE} />}
+      titleVariant={name === null ? getNotationVariant(notation) : 'bodyStrong'}
+      subtitle={`${describeObjects(recent)} · ${timeText}`}
+      leading={
+        <PatternThumbnail notation={notation} settings={settings} size={ROW_THUMBNAIL_SIZE} />
+      }
       action={
         <IconButton
           variant="plain"
           icon={X}
+          iconSize={16}
           color="textSecondary"
           label={`Remove ${name ?? notation} from Recent`}
           onPress={removeRecent}
         />
       }
-      onPress={openRecent}
+      onPress={() => openPattern(favorite ? { ...favorite, favoriteId: favorite.id } : recent)}
     />
   );
 });

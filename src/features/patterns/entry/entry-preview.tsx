@@ -4,25 +4,16 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import { useStore } from 'zustand';
 
 import { PatternPreview } from '@/components/scene-view/pattern-preview';
-import { findExceededLimit } from '@/domain/entitlement';
-import { requireSiteswap } from '@/domain/siteswap';
 import { createInitialSettings } from '@/state/initial-settings';
 import { useStores } from '@/state/stores-context';
-import { useIsPro } from '@/state/use-is-pro';
+import { useIsLocked } from '@/state/use-is-locked';
 import { STAGE_COLORS } from '@/theme/colors';
 import { SPACING } from '@/theme/metrics';
 import { Badge } from '@/ui/badge';
 import { ColorSchemeContext } from '@/ui/theme';
 
-import type { Entry, PatternEntry } from './entry';
+import { CASCADE_ENTRY, type Entry, getPlayableEntry } from './entry';
 
-const CASCADE_ENTRY: PatternEntry = {
-  kind: 'pattern',
-  siteswap: requireSiteswap('3'),
-  trick: null,
-  matchingTricks: [],
-  suggestions: [],
-};
 const SCRIM_OPACITY = 0.7;
 
 interface EntryPreviewProps {
@@ -37,13 +28,13 @@ export const EntryPreview = memo(function EntryPreview({
 }: EntryPreviewProps): ReactNode {
   const preferences = useStore(useStores().preferences, (state) => state.value);
   const [lastPattern, setLastPattern] = useState(CASCADE_ENTRY);
-  const currentPattern = getPattern(entry);
+  const currentPattern = getPlayableEntry(entry);
   if (currentPattern && currentPattern !== lastPattern) setLastPattern(currentPattern);
 
   const { siteswap, trick } = currentPattern ?? lastPattern;
   // Traces show the shape of a typed pattern at this size, also in a still.
   const traceOn = siteswap !== CASCADE_ENTRY.siteswap;
-  const isLocked = findExceededLimit(siteswap, useIsPro()) !== null;
+  const isLocked = useIsLocked(siteswap);
   const isDimmed = currentPattern === null;
   const settings = useMemo(() => {
     const initialSettings = createInitialSettings(siteswap, preferences);
@@ -77,11 +68,6 @@ export const EntryPreview = memo(function EntryPreview({
     </View>
   );
 });
-
-function getPattern(entry: Entry): PatternEntry | null {
-  if (entry.kind === 'pattern') return entry;
-  return entry.kind === 'empty' ? CASCADE_ENTRY : null;
-}
 
 const styles = StyleSheet.create({
   badge: { position: 'absolute', top: SPACING.md, right: SPACING.md },

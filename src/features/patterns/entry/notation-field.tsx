@@ -9,7 +9,7 @@ import { IconButton } from '@/ui/icon-button';
 import { Text } from '@/ui/text';
 import { createThemedStyles, useActiveColorScheme, useColors } from '@/ui/theme';
 
-import { splitMarkedText } from './marked-text';
+import { ErrorUnderlay } from './error-underlay';
 import type { NotationEditor } from './use-notation-editor';
 
 /** Both layouts open with digits in reach, offer letters, and show no predictions. */
@@ -23,17 +23,16 @@ const MAX_NOTATION_LENGTH = 48;
 /** The field grows with its text up to this length. Longer text scrolls, and so is not marked. */
 const MAX_EXPANDED_LENGTH = 280;
 const SCROLLING_LINE_COUNT = 5;
-const MARK_ALPHA_HEX = '47';
 
 interface NotationFieldProps {
   editor: NotationEditor;
   /** `null` while the text has no error. */
   errorRanges: readonly TextRange[] | null;
   onChangeText: (text: string) => void;
-  onSubmit: () => void;
+  onSubmit?: () => void;
 }
 
-/** A transparent copy of the text lies under the input. It sets the height and carries the marks. */
+/** The input is positioned over an `ErrorUnderlay`, which gives the field its height. */
 export function NotationField({
   editor,
   errorRanges,
@@ -46,36 +45,17 @@ export function NotationField({
   const { text, isFocused, inputProps, setText } = editor;
   const variant = getTextVariant(text);
   const isScrolling = text.length > MAX_EXPANDED_LENGTH;
-  const segments = splitMarkedText(
-    text.slice(0, MAX_EXPANDED_LENGTH) || ' ',
-    isScrolling ? [] : (errorRanges ?? []),
-  );
 
   return (
     <View style={[styles.field, isFocused && styles.focused, errorRanges && styles.invalid]}>
       <View style={styles.content}>
-        <Text
-          aria-hidden
+        <ErrorUnderlay
+          text={text.slice(0, MAX_EXPANDED_LENGTH)}
+          errorRanges={errorRanges && !isScrolling ? errorRanges : []}
           variant={variant}
-          numberOfLines={isScrolling ? SCROLLING_LINE_COUNT : undefined}
-          textBreakStrategy="simple"
-          style={[styles.text, styles.copy]}
-        >
-          {segments.map((segment, index) =>
-            segment.isMarked ? (
-              <Text
-                key={index}
-                testID="marked-text"
-                variant={variant}
-                style={[styles.copy, styles.mark]}
-              >
-                {segment.text}
-              </Text>
-            ) : (
-              segment.text
-            ),
-          )}
-        </Text>
+          maxLineCount={isScrolling ? SCROLLING_LINE_COUNT : undefined}
+          style={styles.text}
+        />
         {text === '' && (
           <Text
             aria-hidden
@@ -144,12 +124,6 @@ const useStyles = createThemedStyles((colors) => ({
   invalid: { borderColor: colors.error },
   content: { flex: 1, justifyContent: 'center' },
   text: { paddingHorizontal: 0, paddingVertical: SPACING.md },
-  copy: { color: 'transparent' },
-  mark: {
-    backgroundColor: `${colors.error}${MARK_ALPHA_HEX}`,
-    textDecorationLine: 'underline',
-    textDecorationColor: colors.error,
-  },
   placeholder: { position: 'absolute', left: 2, right: SPACING.sm },
   input: {
     position: 'absolute',

@@ -25,8 +25,19 @@ export interface InvalidEntry {
   readonly suggestions: readonly string[];
 }
 
+export type NonEmptyEntry = { readonly kind: 'link' } | PatternEntry | InvalidEntry;
+
 /** What the text in the Patterns field means. */
-export type Entry = { readonly kind: 'empty' | 'link' } | PatternEntry | InvalidEntry;
+export type Entry = { readonly kind: 'empty' } | NonEmptyEntry;
+
+/** What an empty field previews and animates. */
+export const CASCADE_ENTRY: PatternEntry = {
+  kind: 'pattern',
+  siteswap: requireSiteswap('3'),
+  trick: null,
+  matchingTricks: [],
+  suggestions: [],
+};
 
 export function interpretText(text: string): Entry {
   if (containsPatternLink(text)) return { kind: 'link' };
@@ -45,7 +56,13 @@ export function interpretText(text: string): Entry {
   return { kind: 'invalid', error: result.error, suggestions: suggestSiteswaps(text) };
 }
 
-/** True when `text` has letters that stand apart from digits: `5 ball` does, and `5b` does not. */
+/** Returns the pattern that Animate plays, or `null` for a link or invalid text. */
+export function getPlayableEntry(entry: Entry): PatternEntry | null {
+  if (entry.kind === 'pattern') return entry;
+  return entry.kind === 'empty' ? CASCADE_ENTRY : null;
+}
+
+/** True when `text` has letters that are separate from digits: `5 ball` does, and `5b` does not. */
 function resemblesName(text: string): boolean {
   return /\b[a-z]+\b|[a-z]{3}/i.test(text.normalize('NFKC')) && !/^\s*[([]/.test(text);
 }

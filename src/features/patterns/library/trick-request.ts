@@ -1,0 +1,6 @@
+import type { Trick } from '@/domain/library';
+import type { PatternRequest } from '@/state/current-pattern-store';
+
+export function createTrickRequest({ notation, name, handStyle }: Trick): PatternRequest {
+  return { notation, name, settings: { handStyle } };
+}
