@@ -34,3 +34,16 @@ test('multiplex diagram', async ({ page }) => {
   await openDiagram(page, '[54][22]2');
   await captureViews(page, 'diagram-multiplex');
 });
+
+test('excited pattern and a completed swap', async ({ page }) => {
+  await openDiagram(page, '50505');
+  await page.getByRole('button', { name: 'Pause' }).click();
+  await page.getByRole('radio', { name: 'Details' }).click();
+  await captureScreenshot(page, 'diagram-excited-details');
+
+  await page.getByRole('radio', { name: 'Ladder' }).click();
+  await page.getByRole('button', { name: 'Swap throws' }).click();
+  await page.getByRole('checkbox').nth(0).click();
+  await page.getByRole('checkbox').nth(1).click();
+  await captureScreenshot(page, 'diagram-swapped');
+});

@@ -1,4 +1,4 @@
-import Shuffle from 'lucide-react-native/icons/shuffle';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
@@ -89,7 +89,7 @@ export function DiagramPanel({
             onTap={openEditor}
           />
           <Touchable label="Swap throws" onPress={openEditor} style={styles.swapButton}>
-            <Icon icon={Shuffle} color="accentText" size={20} />
+            <Icon icon={ArrowLeftRight} color="accentText" size={20} />
             <Text variant="micro" color="accentText" maxFontSizeMultiplier={1.3}>
               Swap
             </Text>

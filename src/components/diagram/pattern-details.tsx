@@ -1,13 +1,18 @@
 import { type ReactNode, useMemo } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
-import { listObjectOrbits } from '@/domain/simulation';
-import { formatOrbit, type Hand, listOrbits, type Siteswap } from '@/domain/siteswap';
-import { formatCount } from '@/domain/text';
-import { RADII, SPACING } from '@/theme/metrics';
-import { Text } from '@/ui/text';
+import {
+  countStartingObjects,
+  findGroundTransitions,
+  type Hand,
+  isPrime,
+  removeRepetitions,
+  type Siteswap,
+} from '@/domain/siteswap';
+import { SPACING } from '@/theme/metrics';
+import { Figure } from '@/ui/figure';
 
-import { listPatternFacts } from './pattern-facts';
+import { OrbitList } from './orbit-list';
 
 interface PatternDetailsProps {
   siteswap: Siteswap;
@@ -16,69 +21,77 @@ interface PatternDetailsProps {
 }
 
 export function PatternDetails({ siteswap, startHand, colors }: PatternDetailsProps): ReactNode {
-  const facts = useMemo(() => listPatternFacts(siteswap, startHand), [siteswap, startHand]);
+  const facts = useMemo(
+    () => [...listGeneralFacts(siteswap, startHand), ...listTransitionFacts(siteswap)],
+    [siteswap, startHand],
+  );
   return (
-    <ScrollView nestedScrollEnabled persistentScrollbar contentContainerStyle={styles.facts}>
-      {facts.map(({ label, value }) => (
-        <View key={label} accessible aria-label={`${label}: ${value}`} style={styles.fact}>
-          <Text variant="caption" color="textSecondary">
-            {label}
-          </Text>
-          <Text variant="figure">{value}</Text>
-        </View>
+    <ScrollView nestedScrollEnabled persistentScrollbar contentContainerStyle={styles.grid}>
+      {facts.map(({ label, value, column }) => (
+        <Figure
+          key={label}
+          variant="figure"
+          label={label}
+          value={value}
+          style={[styles.cell, columnStyles[column]]}
+        />
       ))}
       <OrbitList siteswap={siteswap} colors={colors} />
     </ScrollView>
   );
 }
 
-/** Shows each orbit after a dot for each of its objects. */
-function OrbitList({ siteswap, colors }: Omit<PatternDetailsProps, 'startHand'>): ReactNode {
-  const orbits = useMemo(() => {
-    const orbitIndices = listObjectOrbits(siteswap);
-    return listOrbits(siteswap).map((orbit, orbitIndex) => ({
-      notation: formatOrbit(siteswap, orbit),
-      objectColors: colors.filter((_, objectIndex) => orbitIndices[objectIndex] === orbitIndex),
-    }));
-  }, [siteswap, colors]);
-  const descriptions = orbits.map(
-    ({ notation, objectColors }) =>
-      `${notation} with ${formatCount(objectColors.length, 'object')}`,
-  );
-
-  return (
-    <View accessible aria-label={`Orbits: ${descriptions.join(', ')}`} style={styles.fact}>
-      <Text variant="caption" color="textSecondary">
-        {formatCount(orbits.length, 'orbit')}
-      </Text>
-      <View style={styles.orbits}>
-        {orbits.map(({ notation, objectColors }, orbitIndex) => (
-          <View key={orbitIndex} style={styles.orbit}>
-            {objectColors.map((backgroundColor, index) => (
-              <View key={index} style={[styles.dot, { backgroundColor }]} />
-            ))}
-            <Text variant="figure" style={styles.orbitNotation}>
-              {notation}
-            </Text>
-          </View>
-        ))}
-      </View>
-    </View>
-  );
+interface PatternFact {
+  readonly label: string;
+  readonly value: string;
+  readonly column: keyof typeof columnStyles;
 }
 
+function listGeneralFacts(siteswap: Siteswap, startHand: Hand): PatternFact[] {
+  return [
+    { label: 'Start with', value: describeStart(siteswap, startHand), column: 'wide' },
+    { label: 'State', value: siteswap.isGroundState ? 'Ground' : 'Excited', column: 'medium' },
+    { label: 'Period', value: String(siteswap.period), column: 'narrow' },
+    {
+      label: 'Prime',
+      value: isPrime(removeRepetitions(siteswap)) ? 'Yes' : 'No',
+      column: 'narrow',
+    },
+  ];
+}
+
+/** A left-hand start mirrors the pattern. */
+function describeStart(siteswap: Siteswap, startHand: Hand): string {
+  const { left, right } = countStartingObjects(siteswap);
+  return startHand === 'right' ? `${right} right, ${left} left` : `${right} left, ${left} right`;
+}
+
+function listTransitionFacts(siteswap: Siteswap): PatternFact[] {
+  const transitions = findGroundTransitions(siteswap);
+  if (!transitions) return [];
+  const { entry, rotation, exit } = transitions;
+  const baseName = siteswap.objectCount % 2 === 1 ? 'cascade' : 'fountain';
+  const rotationText = rotation === siteswap.notation ? '' : ` into ${rotation}`;
+  return [
+    { label: `From ${baseName}`, value: (entry || 'Direct') + rotationText, column: 'wide' },
+    { label: `To ${baseName}`, value: exit || 'Direct', column: 'medium' },
+  ];
+}
+
+/** Each row starts with a wide and a medium column, so that the rows align. */
+const columnStyles = StyleSheet.create({
+  wide: { minWidth: '37%' },
+  medium: { minWidth: '27%' },
+  narrow: { minWidth: '17%' },
+});
+
 const styles = StyleSheet.create({
-  facts: {
+  grid: {
     flexGrow: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignContent: 'space-evenly',
-    columnGap: SPACING.md,
     rowGap: SPACING.xs,
   },
-  fact: { flexGrow: 1, maxWidth: '100%' },
-  orbits: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md },
-  orbit: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 2 },
-  orbitNotation: { flexShrink: 1, marginLeft: 2 },
-  dot: { width: SPACING.sm, height: SPACING.sm, borderRadius: RADII.pill },
+  cell: { maxWidth: '100%', paddingRight: SPACING.sm },
 });

@@ -13,7 +13,7 @@ import { PatternThumbnail } from '../pattern-thumbnail';
 const THUMBNAIL_SIZE = 44;
 const MIN_STEP_WIDTH = 90;
 /** Leaves part of the next step in view, which shows that the row scrolls. */
-const MAX_LABEL_WIDTH = 108;
+const MAX_LABEL_WIDTH = 200;
 /** The largest text that fits the fixed height of the panel. */
 const MAX_FONT_SCALE = 1.25;
 

@@ -9,6 +9,7 @@ import { MIN_TOUCH_SIZE, SPACING } from '@/theme/metrics';
 import { Button } from '@/ui/button';
 import { IconButton } from '@/ui/icon-button';
 import { Text } from '@/ui/text';
+import { useAnnouncement } from '@/ui/use-announcement';
 import { useBackHandler } from '@/ui/use-back-handler';
 
 import { EdgeFade } from './edge-fade';
@@ -32,7 +33,7 @@ interface SwapEditorProps {
   onClose: () => void;
 }
 
-/** A ladder that stands still while the pattern plays, because a moving throw is hard to tap. */
+/** A ladder that does not scroll with playback, because a moving throw is hard to tap. */
 export function SwapEditor({
   simulation,
   colors,
@@ -43,7 +44,13 @@ export function SwapEditor({
   const { siteswap } = simulation;
   const scale = useMemo(() => computeLadderScale(siteswap, MIN_TOUCH_SIZE), [siteswap]);
   const [selectedNode, setSelectedNode] = useState<LadderNode | null>(null);
+  const prompt = selectedNode
+    ? `Swap the ${selectedNode.label} with which throw?`
+    : 'Tap two throws to swap landings';
+  // After a swap, the first prompt would interrupt the announcement of the new pattern.
+  useAnnouncement(selectedNode ? prompt : undefined);
   useBackHandler(useIsFocused(), onClose);
+
   // A throw at the end of the period can swap with any that is made before it lands.
   const tileCount = Math.max(
     Math.ceil((siteswap.period + siteswap.maxThrow) / TILE_BEAT_COUNT),
@@ -56,8 +63,9 @@ export function SwapEditor({
       !selectedNode || canSwapLandings(siteswap, selectedNode.position, node.position),
     selectNode(node) {
       setSelectedNode(selectedNode ? null : node);
-      if (selectedNode && selectedNode.key !== node.key)
+      if (selectedNode && selectedNode.key !== node.key) {
         void edits.swapThrows(selectedNode.position, node.position);
+      }
     },
   };
 
@@ -68,16 +76,8 @@ export function SwapEditor({
 
   const header = (
     <View style={styles.header}>
-      <Text
-        aria-live="polite"
-        variant="label"
-        numberOfLines={2}
-        maxFontSizeMultiplier={1.15}
-        style={styles.prompt}
-      >
-        {selectedNode
-          ? `Swap the ${selectedNode.label} with which throw?`
-          : 'Tap two throws to swap landings'}
+      <Text variant="label" numberOfLines={2} maxFontSizeMultiplier={1.15} style={styles.prompt}>
+        {prompt}
       </Text>
       <IconButton icon={Undo2} label="Undo swap" disabled={!edits.canUndoSwap} onPress={undoSwap} />
       <Button variant="secondary" size="small" label="Done" onPress={onClose} />

@@ -1,0 +1,38 @@
+import { render, screen } from '@testing-library/react-native';
+
+import { createDefaultSettings } from '@/domain/simulation';
+import { requireSiteswap } from '@/domain/siteswap';
+
+import { PatternDetails } from './pattern-details';
+
+function renderDetails(notation, startHand = 'right') {
+  const siteswap = requireSiteswap(notation);
+  const { colors } = createDefaultSettings(siteswap);
+  render(<PatternDetails siteswap={siteswap} startHand={startHand} colors={colors} />);
+}
+
+test.each([
+  ['51', 'Start with: 2 right, 1 left'],
+  ['51', 'Period: 2'],
+  ['51', 'State: Excited'],
+  ['51', 'Prime: Yes'],
+  ['51', 'From cascade: 4'],
+  ['51', 'To cascade: 2'],
+  ['15', 'From cascade: 4 into 51'],
+  ['144', 'From cascade: Direct into 441'],
+  ['534', 'From fountain: Direct'],
+  ['531', 'Orbits: 501 with 2 objects, 030 with 1 object'],
+])('%s shows "%s"', (notation, expectedLabel) => {
+  renderDetails(notation);
+  expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
+});
+
+test('a left-hand start mirrors the starting hands', () => {
+  renderDetails('3', 'left');
+  expect(screen.getByLabelText('Start with: 2 left, 1 right')).toBeOnTheScreen();
+});
+
+test('a synchronous pattern shows no transitions', () => {
+  renderDetails('(4,4)');
+  expect(screen.queryByText('From fountain')).toBeNull();
+});
