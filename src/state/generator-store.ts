@@ -9,7 +9,7 @@ import type { PersistedStore } from './persisted-store';
 import type { Persistence } from './persistence';
 import { createResultCountStore, type ResultCountStore } from './result-count-store';
 
-/** What the Generator and Autoplay screens share and remember. */
+/** The persisted query and Autoplay options, and the result count that both screens read. */
 export interface GeneratorStore extends PersistedStore<{ query: GeneratorQuery }> {
   readonly autoplayOptions: PersistedStore<AutoplayOptions>;
   changeQuery(changes: Partial<GeneratorQuery>): void;

@@ -10,7 +10,7 @@ beforeEach(() => {
   advanceTimeOnEachRead();
 });
 
-test('publishes partial counts on the way to the exact one', () => {
+test('publishes partial counts before the exact count', () => {
   const store = createResultCountStore(QUERY, createSeededRandom());
   const counts = [];
   store.subscribe(({ count }) => counts.push(count));

@@ -15,8 +15,11 @@ const PUBLISH_INTERVAL_MS = 150;
 
 /** The number of results of one query. It starts complete unless they have to be listed. */
 export interface ResultCountStore extends ReadonlyStore<ResultCount> {
-  /** Counts in the background. Returns a function that stops counting; a later call resumes it. */
-  startCounting(): () => void;
+  /**
+   * Counts in the background, idle for `sliceDelayMs` between slices. Returns a function that stops
+   * counting; a later call resumes it.
+   */
+  startCounting(sliceDelayMs?: number): () => void;
   /** Draws uniformly from the results counted so far. Returns `null` while there is none. */
   drawNotation(): string | null;
 }
@@ -36,14 +39,14 @@ export function createResultCountStore(
     store.setState(resultCount, true);
   }
 
+  const countingTask = {
+    hasWork: () => !counter.getResultCount().isComplete,
+    runStep: counter.countNextBatch,
+    onSliceEnd: publishCount,
+  };
   return {
     ...store,
-    startCounting: () =>
-      runInSlices({
-        hasWork: () => !counter.getResultCount().isComplete,
-        runStep: counter.countNextBatch,
-        onSliceEnd: publishCount,
-      }),
+    startCounting: (sliceDelayMs) => runInSlices(countingTask, sliceDelayMs),
     drawNotation: counter.drawNotation,
   };
 }

@@ -15,7 +15,7 @@ test('loads no more results than requested', () => {
   expect(store.getState()).toEqual({ notations: ['3', '42', '51'], isComplete: false });
 });
 
-test('is complete when the results run out', () => {
+test('is complete after the last result', () => {
   const store = createResultListStore(SMALL_QUERY);
   store.loadResults(50);
   jest.runAllTimers();

@@ -28,5 +28,5 @@ export type AutoplayOptions = v.InferOutput<typeof AutoplayOptionsSchema>;
 export const AUTOPLAY_FORMAT = defineFieldsFormat({
   key: 'autoplay',
   schema: AutoplayOptionsSchema,
-  defaultValue: { cycleCount: 6, isShuffled: false, traceOn: false },
+  defaultValue: { cycleCount: 8, isShuffled: false, traceOn: false },
 });

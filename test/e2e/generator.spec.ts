@@ -17,8 +17,8 @@ test('the list loads further pages as it scrolls, and a row opens its pattern', 
   await expect(page.getByRole('img', { name: 'Juggler throwing 75300' })).toBeVisible();
 });
 
-test('Autoplay flows from one result into the next', async ({ page }) => {
-  await openWithQuery(page, '/generator', { maxThrow: 5, periodMax: 3 }, { cycleCount: 4 });
+test('Autoplay advances to the next result', async ({ page }) => {
+  await openWithQuery(page, '/generator', { maxThrow: 5, periodMax: 3 }, { cycleCount: 2 });
   await page.getByRole('button', { name: 'Autoplay' }).click();
 
   await expect(page.getByRole('img', { name: 'Juggler throwing 42', exact: true })).toBeVisible({

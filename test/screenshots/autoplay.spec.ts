@@ -6,15 +6,18 @@ test('vanilla results', { tag: ['@tablet', '@landscape'] }, async ({ page }) => 
     page,
     '/autoplay',
     { maxThrow: 5, periodMin: 2 },
-    { cycleCount: 4, traceOn: true },
+    { cycleCount: 8, traceOn: true },
   );
-  await page.getByRole('button', { name: 'Pause' }).click();
+  await expect(page.getByText(/cycle [2-8] of 8/)).toBeVisible({ timeout: 60_000 });
   await captureScreenshot(page, 'autoplay-playing');
 
-  await page.getByRole('button', { name: 'Play' }).click();
-  await expect(page.getByText('Next, via 4')).toBeVisible({ timeout: 60_000 });
+  await expect(page.getByText('Throw 4, then')).toBeVisible({ timeout: 60_000 });
   await page.getByRole('button', { name: 'Pause' }).click({ force: true });
   await captureScreenshot(page, 'autoplay-announcement');
+
+  await page.getByRole('button', { name: 'Cycles' }).click();
+  await captureScreenshot(page, 'autoplay-cycles');
+  await page.getByRole('button', { name: 'Done' }).click();
 
   await page.getByRole('button', { name: 'Maximise' }).click();
   await captureScreenshot(page, 'autoplay-full-screen');
@@ -29,6 +32,12 @@ test('shuffled synchronous results', async ({ page }) => {
   );
   await page.getByRole('button', { name: 'Pause' }).click();
   await captureScreenshot(page, 'autoplay-shuffled');
+});
+
+test('a single result', async ({ page }) => {
+  await openWithQuery(page, '/autoplay', { periodMax: 1 });
+  await expect(page.getByText('No other result')).toBeVisible();
+  await captureScreenshot(page, 'autoplay-single-result');
 });
 
 test('searching', async ({ page }) => {

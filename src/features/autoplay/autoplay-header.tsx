@@ -3,43 +3,60 @@ import { useStore } from 'zustand';
 
 import { StageHeader } from '@/components/player/stage-header';
 import type { BeatClock } from '@/components/player/use-beat-clock';
-import type { ResultCount } from '@/domain/generator';
 import { useStores } from '@/state/stores-context';
 
-import type { AutoplayState } from './autoplay-run';
+import {
+  type AutoplayState,
+  countCycleBeats,
+  getActiveTransitionValues,
+  getPlayingEntry,
+} from './autoplay-state';
 import type { PlaylistEntry } from './playlist';
 
 interface AutoplayHeaderProps {
   state: AutoplayState;
   clock: BeatClock;
-  resultCount: ResultCount;
+  /** `null` while the results are being counted. */
+  resultCount: number | null;
+  /** Buttons after the title. */
+  children: ReactNode;
 }
 
-function formatPosition(entry: PlaylistEntry, { count, isComplete }: ResultCount): string {
+function formatPosition(entry: PlaylistEntry, resultCount: number | null): string {
   if (entry.isShuffled) return 'Shuffled';
-  const position = `Pattern ${entry.nextResultIndex.toLocaleString('en-GB')}`;
-  return isComplete ? `${position} of ${count.toLocaleString('en-GB')}` : position;
+  const position = entry.nextResultIndex.toLocaleString('en-GB');
+  if (resultCount === null) return `No. ${position}`;
+  return `No. ${position} of ${resultCount.toLocaleString('en-GB')}`;
 }
 
-export function AutoplayHeader({ state, clock, resultCount }: AutoplayHeaderProps): ReactNode {
-  const { history, startBeat, transition, isFadingOut } = state;
-  const entry = history[history.length - 1];
+function formatProgress(state: AutoplayState, beat: number, cycleCount: number): string {
+  if (getActiveTransitionValues(state, beat)) return 'transition';
+  // During a fade, the clock still counts the beats of the previous pattern.
+  const elapsedBeats = state.isFadingOut ? 0 : beat - state.startBeat;
+  const cycleNumber =
+    Math.floor(elapsedBeats / countCycleBeats(getPlayingEntry(state).siteswap)) + 1;
+  return cycleNumber <= cycleCount
+    ? `cycle ${cycleNumber} of ${cycleCount}`
+    : `cycle ${cycleNumber}`;
+}
+
+export function AutoplayHeader({
+  state,
+  clock,
+  resultCount,
+  children,
+}: AutoplayHeaderProps): ReactNode {
+  const entry = getPlayingEntry(state);
   const { cycleCount } = useStore(useStores().generator.autoplayOptions).value;
-
-  function formatProgress(): string {
-    const beat = isFadingOut ? startBeat : clock.getBeat();
-    if (transition && beat >= transition.startBeat) return 'transition';
-    const cycleNumber = Math.floor((beat - startBeat) / entry.siteswap.period) + 1;
-    return cycleNumber <= cycleCount
-      ? `cycle ${cycleNumber} of ${cycleCount}`
-      : `cycle ${cycleNumber}`;
-  }
-
-  const progress = useSyncExternalStore(clock.subscribe, formatProgress);
+  const progress = useSyncExternalStore(clock.subscribe, () =>
+    formatProgress(state, clock.getBeat(), cycleCount),
+  );
   return (
     <StageHeader
       title={entry.siteswap.notation}
       subtitle={`${formatPosition(entry, resultCount)} · ${progress}`}
-    />
+    >
+      {children}
+    </StageHeader>
   );
 }

@@ -1,5 +1,3 @@
-import Maximize2 from 'lucide-react-native/icons/maximize-2';
-import Minimize2 from 'lucide-react-native/icons/minimize-2';
 import { type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -11,85 +9,98 @@ import { usePlayback } from '@/components/player/use-playback';
 import { useScreenMode } from '@/components/player/use-screen-mode';
 import { useStageLayout } from '@/components/player/use-stage-layout';
 import { SceneView } from '@/components/scene-view/scene-view';
-import type { ResultCount } from '@/domain/generator';
+import { StageButtons } from '@/components/stage/stage-buttons';
+import { TransportPanel } from '@/components/stage/transport-panel';
+import { useGeneratedPattern } from '@/components/use-generated-pattern';
 import type { Simulation } from '@/domain/simulation';
-import { createInitialSettings } from '@/state/initial-settings';
 import { useStores } from '@/state/stores-context';
-import { MIN_TOUCH_SIZE, SPACING } from '@/theme/metrics';
-import { IconButton } from '@/ui/icon-button';
+import { SPACING } from '@/theme/metrics';
 
 import { AutoplayHeader } from './autoplay-header';
-import { AutoplayPanel } from './autoplay-panel';
 import type { AutoplayRun } from './autoplay-run';
+import { getPlayingEntry } from './autoplay-state';
+import { AutoplayTools } from './autoplay-tools';
+import { CyclesSheet } from './cycles-sheet';
 import { FadeOverlay } from './fade-overlay';
-import { NextPatternPill } from './next-pattern-pill';
+import { NextPatternPill, PILL_HEIGHT } from './next-pattern-pill';
+import { PlaylistRow } from './playlist-row';
+import { useCueSettings } from './use-cue-settings';
 
 interface AutoplayPlayerProps {
   run: AutoplayRun;
   simulation: Simulation;
-  resultCount: ResultCount;
+  /** `null` while the results are being counted. */
+  resultCount: number | null;
 }
 
-export function AutoplayPlayer({ run, simulation, resultCount }: AutoplayPlayerProps): ReactNode {
-  const { generator, preferences } = useStores();
+export function AutoplayPlayer(props: AutoplayPlayerProps): ReactNode {
+  const { run, resultCount } = props;
   const state = useStore(run);
-  const { traceOn } = useStore(generator.autoplayOptions).value;
+  const { traceOn } = useStore(useStores().generator.autoplayOptions).value;
   const [mode, setMode] = useScreenMode();
   const layout = useStageLayout(mode);
+  const [simulation, changeCues] = useCueSettings(props.simulation);
   const playback = usePlayback(simulation);
-  const { siteswap } = state.history[state.history.length - 1];
-  const favoriteSettings = createInitialSettings(siteswap, useStore(preferences).value);
+  const { clock } = playback;
+  const { draft, openInAnimation } = useGeneratedPattern(getPlayingEntry(state).siteswap);
   const isFullScreen = mode === 'fullScreen';
-  useEffect(() => run.connectClock(playback.clock), [playback.clock, run]);
+  useEffect(() => run.connectClock(clock), [clock, run]);
 
+  const favoriteButton = <FavoriteButton pattern={draft} />;
+  const header = (
+    <AutoplayHeader state={state} clock={clock} resultCount={resultCount}>
+      {favoriteButton}
+    </AutoplayHeader>
+  );
   const buttons = (
-    <View style={styles.buttons}>
-      <FavoriteButton pattern={{ notation: siteswap.notation, settings: favoriteSettings }} />
-      <NextPatternPill state={state} playingNotation={isFullScreen ? siteswap.notation : null} />
-      <IconButton
-        variant="stage"
-        icon={isFullScreen ? Minimize2 : Maximize2}
-        label={isFullScreen ? 'Restore' : 'Maximise'}
-        onPress={() => setMode(isFullScreen ? 'controls' : 'fullScreen')}
-      />
-    </View>
+    <>
+      {isFullScreen && <View style={styles.fullScreenFavorite}>{favoriteButton}</View>}
+      <StageButtons playback={playback} mode={mode} onModeChange={setMode}>
+        <NextPatternPill state={state} showsPlayingPattern={isFullScreen} />
+      </StageButtons>
+    </>
+  );
+  const tools = (
+    <AutoplayTools
+      cueSettings={simulation.settings}
+      onChangeCues={changeCues}
+      onOpenCycles={() => setMode('settings')}
+      onOpenPattern={openInAnimation}
+    />
+  );
+  const panel = (
+    <TransportPanel playback={playback} isCompact={layout.isCompact} tools={tools}>
+      <PlaylistRow run={run} simulation={simulation} clock={clock} />
+    </TransportPanel>
   );
 
   return (
     <StageScreen isStatusBarHidden={isFullScreen}>
       <SceneView
-        label={`Juggler throwing ${siteswap.notation}`}
+        label={`Juggler throwing ${draft.notation}`}
         simulation={simulation}
-        clock={playback.clock}
+        clock={clock}
         appearance={{ traceBeats: traceOn ? simulation.settings.traceBeats : 0 }}
-        // The announcement lies across the bottom of the scene and must not hide the hands.
-        insets={{ ...layout.sceneInsets, bottom: layout.sceneInsets.bottom + MIN_TOUCH_SIZE }}
+        // The pill overlaps the bottom of the scene and must not hide the hands.
+        insets={{ ...layout.sceneInsets, bottom: layout.sceneInsets.bottom + PILL_HEIGHT }}
       />
       <FadeOverlay isOpaque={state.isFadingOut} />
       <ControlsOverlay
         mode={mode}
         layout={layout}
-        header={<AutoplayHeader state={state} clock={playback.clock} resultCount={resultCount} />}
+        header={header}
         buttons={buttons}
-        panel={
-          <AutoplayPanel
-            run={run}
-            simulation={simulation}
-            playback={playback}
-            isCompact={layout.isCompact}
-          />
-        }
+        panel={panel}
+      />
+      <CyclesSheet
+        isOpen={mode === 'settings'}
+        layout={layout}
+        onClose={() => setMode('controls')}
       />
     </StageScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  buttons: {
-    flexDirection: 'row',
-    alignItems: 'flex-end',
-    justifyContent: 'space-between',
-    gap: SPACING.sm,
-    pointerEvents: 'box-none',
-  },
+  fullScreenFavorite: { alignSelf: 'flex-end', marginBottom: SPACING.xs },
 });

@@ -5,7 +5,7 @@ import { createPreferencesStore } from '@/state/preferences-store';
 import { createFakeStorage } from '@test/fakes/storage';
 import { listResults, SMALL_QUERY } from '@test/generator-fixtures';
 
-import { CUT_DELAY_MS } from './autoplay-run';
+import { REPLACEMENT_DELAY_MS } from './autoplay-run';
 import { createQueryRun } from './query-run';
 
 const FRAMES_PER_BEAT = 16;
@@ -45,7 +45,7 @@ async function startRun(fields = {}, options = {}) {
     for (let index = 0; index < patternCount; index++) {
       notations.push(getNotation());
       run.playNext();
-      await jest.advanceTimersByTimeAsync(CUT_DELAY_MS);
+      await jest.advanceTimersByTimeAsync(REPLACEMENT_DELAY_MS);
     }
     return notations;
   }
@@ -59,10 +59,10 @@ describe('vanilla results', () => {
   test('are thrown for their cycles and joined by transition throws', async () => {
     const { playBeats } = await startRun();
     let thrownValues = '';
-    await playBeats(25, (simulation, beat) => {
+    await playBeats(29, (simulation, beat) => {
       if (Number.isInteger(beat)) thrownValues += listThrows(simulation, beat, beat + 1)[0].value;
     });
-    expect(thrownValues).toBe(['3333', '42424242', '4', '51515151', '2', '423'].join(''));
+    expect(thrownValues).toBe(['33333333', '42424242', '4', '51515151', '2', '423'].join(''));
   });
 
   test('follow each other without an object jumping', async () => {
@@ -98,7 +98,7 @@ test('a synchronous result is replaced only after the scene has faded out', asyn
     isFadingOut: true,
     simulation: { siteswap: { notation: '(2,4)' } },
   });
-  await jest.advanceTimersByTimeAsync(CUT_DELAY_MS);
+  await jest.advanceTimersByTimeAsync(REPLACEMENT_DELAY_MS);
   expect(run.getState()).toMatchObject({
     isFadingOut: false,
     simulation: { siteswap: { notation: '(2x,4x)' } },
@@ -131,11 +131,11 @@ test('switching shuffle off continues where the order stopped', async () => {
   expect(run.getState().nextEntry.siteswap.notation).toBe('42');
 });
 
-test('going back during a planned transition abandons it', async () => {
+test('playPrevious during a planned transition cancels it', async () => {
   const { run, playBeats } = await startRun();
-  await playBeats(10);
+  await playBeats(14);
   run.playPrevious();
-  await jest.advanceTimersByTimeAsync(CUT_DELAY_MS);
+  await jest.advanceTimersByTimeAsync(REPLACEMENT_DELAY_MS);
   expect(run.getState()).toMatchObject({
     transition: null,
     simulation: { siteswap: { notation: '3' } },

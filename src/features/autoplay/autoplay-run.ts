@@ -6,35 +6,20 @@ import { findTransition, type Siteswap } from '@/domain/siteswap';
 import type { ReadonlyStore } from '@/state/readonly-store';
 import type { AutoplayOptions } from '@/storage/generator-formats';
 
+import {
+  type AutoplayState,
+  countCycleBeats,
+  getPlayingEntry,
+  INITIAL_STATE,
+} from './autoplay-state';
 import type { Playlist, PlaylistEntry } from './playlist';
 
 export const FADE_DURATION_MS = 200;
 /** The fade starts a render later than this timer, and must end before the pattern changes. */
-export const CUT_DELAY_MS = FADE_DURATION_MS + 100;
+export const REPLACEMENT_DELAY_MS = FADE_DURATION_MS + 100;
 const MAX_HISTORY_LENGTH = 100;
 /** A transition is planned during the last beat in which the hands can still adapt to it. */
 const PLANNING_BEATS = ANTICIPATION_BEATS + 1;
-
-/** The throws that lead to `nextEntry`, once they are part of the simulation. */
-interface Transition {
-  readonly throwValues: readonly number[];
-  readonly startBeat: number;
-  readonly endBeat: number;
-}
-
-export interface AutoplayState {
-  /** The last entry is playing. */
-  readonly history: readonly PlaylistEntry[];
-  readonly nextEntry: PlaylistEntry | null;
-  /** True until `nextEntry` is found or known not to exist. */
-  readonly isSearching: boolean;
-  /** `null` until the first result is found. */
-  readonly simulation: Simulation | null;
-  /** The beat of the playing pattern's first throw. */
-  readonly startBeat: number;
-  readonly transition: Transition | null;
-  readonly isFadingOut: boolean;
-}
 
 type RunClock = Pick<BeatClock, 'seek' | 'subscribe'>;
 
@@ -55,16 +40,6 @@ interface AutoplayInput {
   simulatePattern(siteswap: Siteswap): Simulation;
 }
 
-const INITIAL_STATE: AutoplayState = {
-  history: [],
-  nextEntry: null,
-  isSearching: true,
-  simulation: null,
-  startBeat: 0,
-  transition: null,
-  isFadingOut: false,
-};
-
 export function createAutoplayRun({
   playlist,
   options,
@@ -83,7 +58,7 @@ export function createAutoplayRun({
     latestRequest = request;
     const nextEntry = await request;
     if (request !== latestRequest) return;
-    if (history.length === 0 && nextEntry) cutToEntry([nextEntry]);
+    if (history.length === 0 && nextEntry) fadeToLastEntry([nextEntry]);
     else store.setState({ nextEntry, isSearching: false });
   }
 
@@ -93,27 +68,27 @@ export function createAutoplayRun({
   }
 
   /** Starts the last entry of `history` from beat 0, after the scene has faded out. */
-  function cutToEntry(history: readonly PlaylistEntry[]): void {
+  function fadeToLastEntry(history: readonly PlaylistEntry[]): void {
     function replaceSimulation(): void {
       connectedClock?.seek(0);
-      const { siteswap } = history[history.length - 1];
+      const { siteswap } = getPlayingEntry(store.getState());
       store.setState({ simulation: simulatePattern(siteswap), isFadingOut: false });
     }
     setHistory(history, 0);
     if (store.getState().simulation === null) return replaceSimulation();
     store.setState({ isFadingOut: true });
     clearTimeout(fadeTimeoutId);
-    fadeTimeoutId = setTimeout(replaceSimulation, CUT_DELAY_MS);
+    fadeTimeoutId = setTimeout(replaceSimulation, REPLACEMENT_DELAY_MS);
   }
 
   function playNext(): void {
     const { history, nextEntry } = store.getState();
-    if (nextEntry) cutToEntry([...history, nextEntry]);
+    if (nextEntry) fadeToLastEntry([...history, nextEntry]);
   }
 
   function playPrevious(): void {
     const { history } = store.getState();
-    if (history.length > 1) cutToEntry(history.slice(0, -1));
+    if (history.length > 1) fadeToLastEntry(history.slice(0, -1));
   }
 
   function handleBeat(beat: number): void {
@@ -123,7 +98,8 @@ export function createAutoplayRun({
       if (beat >= transition.endBeat) setHistory([...history, nextEntry], transition.endBeat);
       return;
     }
-    const endBeat = startBeat + options.getState().value.cycleCount * simulation.siteswap.period;
+    const { cycleCount } = options.getState().value;
+    const endBeat = startBeat + cycleCount * countCycleBeats(simulation.siteswap);
     if (isContinuous && beat > endBeat - PLANNING_BEATS) {
       store.setState(planTransition(simulation, nextEntry.siteswap, beat));
     } else if (beat >= endBeat) {

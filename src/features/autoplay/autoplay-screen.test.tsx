@@ -4,6 +4,8 @@ import { SMALL_QUERY } from '@test/generator-fixtures';
 import { renderWithQuery } from '@test/generator-flows';
 import { advanceTime, pressControl } from '@test/render-app';
 
+import { REPLACEMENT_DELAY_MS } from './autoplay-run';
+
 function renderAutoplay(fields = {}) {
   return renderWithQuery({ ...SMALL_QUERY, ...fields }, '/autoplay');
 }
@@ -11,13 +13,13 @@ function renderAutoplay(fields = {}) {
 test('starts from the Generator with the first result and announces the second', async () => {
   await renderWithQuery(SMALL_QUERY);
   await pressControl('Autoplay');
-  expect(screen.getByText('Pattern 1 of 8 · cycle 1 of 6')).toBeOnTheScreen();
+  expect(screen.getByText('No. 1 of 8 · cycle 1 of 8')).toBeOnTheScreen();
   expect(screen.getByLabelText('Up next: 42')).toBeOnTheScreen();
 });
 
 test('moves to the next result after its cycles', async () => {
   await renderAutoplay();
-  await advanceTime(1800);
+  await advanceTime(4300);
   expect(screen.getByRole('heading', { name: '42' })).toBeOnTheScreen();
 });
 
@@ -29,14 +31,50 @@ test('skips forward and back', async () => {
   expect(screen.getByRole('heading', { name: '42' })).toBeOnTheScreen();
 });
 
-test('remembers the cycle count after a relaunch', async () => {
+test('restores the cycle count after a relaunch', async () => {
   const { relaunchApp } = await renderAutoplay();
+  await pressControl('Cycles');
   await pressControl('Increase cycles');
   await relaunchApp();
-  expect(screen.getByLabelText('Cycles: 7')).toBeOnTheScreen();
+  await pressControl('Cycles');
+  expect(screen.getByLabelText('Cycles: 9')).toBeOnTheScreen();
 });
 
-test('keeps the heart in full screen', async () => {
+test('keeps the sound on when the pattern changes', async () => {
+  const { services } = await renderAutoplay();
+  await pressControl('Sound', 'switch');
+  await pressControl('Next pattern');
+  await advanceTime(REPLACEMENT_DELAY_MS);
+  expect(services.audio.isRunning).toBe(true);
+});
+
+test('plays ticks after Haptics is switched on', async () => {
+  const { services } = await renderAutoplay();
+  await pressControl('Haptics', 'switch');
+  await advanceTime(400);
+  expect(services.haptics.ticks).toContain('left');
+});
+
+test('opens the playing pattern in the Animation screen', async () => {
+  await renderAutoplay();
+  await pressControl('Open this pattern');
+  expect(screen.getByRole('heading', { name: 'Cascade' })).toBeOnTheScreen();
+});
+
+test('completes the count of results during a shuffle', async () => {
+  await renderAutoplay({ primeOnly: true });
+  await pressControl('Shuffle', 'switch');
+  expect(screen.getByText(/^No\. 1 of 7 ·/)).toBeOnTheScreen();
+});
+
+test('pauses in full screen', async () => {
+  await renderAutoplay();
+  await pressControl('Maximise');
+  await pressControl('Pause');
+  expect(screen.getByRole('button', { name: 'Play' })).toBeOnTheScreen();
+});
+
+test('saves a favorite in full screen', async () => {
   await renderAutoplay();
   await pressControl('Maximise');
   await pressControl('Save to Favourites');

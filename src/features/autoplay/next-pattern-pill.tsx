@@ -4,41 +4,49 @@ import { View } from 'react-native';
 
 import { formatValue } from '@/domain/siteswap';
 import type { ColorName } from '@/theme/colors';
-import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/theme/metrics';
+import { RADII, SPACING } from '@/theme/metrics';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { createThemedStyles } from '@/ui/theme';
 
-import type { AutoplayState } from './autoplay-run';
+import { type AutoplayState, getPlayingEntry } from './autoplay-state';
 
+export const PILL_HEIGHT = 52;
 const MAX_FONT_SCALE = 1.3;
+/** The length of the longest vanilla result. Longer text is set smaller. */
+const MAX_LARGE_TEXT_LENGTH = 8;
 
 interface NextPatternPillProps {
   state: AutoplayState;
-  /** Shown before the coming pattern when no header names it. */
-  playingNotation: string | null;
+  /** True when no header names the playing pattern. */
+  showsPlayingPattern: boolean;
 }
 
-/** Announces the coming pattern, and lights up as the change approaches. */
-export function NextPatternPill({ state, playingNotation }: NextPatternPillProps): ReactNode {
+/** Names the next pattern. It is highlighted once the transition to that pattern is planned. */
+export function NextPatternPill({ state, showsPlayingPattern }: NextPatternPillProps): ReactNode {
   const styles = useStyles();
   const { nextEntry, isSearching, transition } = state;
   const nextText = nextEntry?.siteswap.notation ?? (isSearching ? 'Searching…' : 'No other result');
-  const viaText = transition?.throwValues.map(formatValue).join(' ');
+  const transitionText = transition?.throwValues.map(formatValue).join('');
+  const nextLabel = transitionText ? `Throw ${transitionText}, then` : 'Up next';
   return (
     <View
       accessible
-      aria-label={`Up next: ${nextText}`}
+      aria-label={`${nextLabel}: ${nextText}`}
       style={[styles.pill, transition && styles.activePill]}
     >
-      {playingNotation !== null && (
+      {showsPlayingPattern && (
         <>
-          <LabeledNotation label="Now" text={playingNotation} color="textPrimary" />
+          <LabeledNotation
+            label="Now"
+            text={getPlayingEntry(state).siteswap.notation}
+            color="textPrimary"
+          />
           <Icon icon={ArrowRight} color="textSecondary" size={16} />
         </>
       )}
       <LabeledNotation
-        label={viaText ? `Next, via ${viaText}` : 'Up next'}
+        label={nextLabel}
         text={nextText}
         color={transition ? 'accentText' : 'textPrimary'}
       />
@@ -60,10 +68,14 @@ function LabeledNotation({ label, text, color }: LabeledNotationProps): ReactNod
   } as const;
   return (
     <View style={useStyles().column}>
-      <Text variant="micro" color="textSecondary" {...textProps}>
+      <Text variant="caption" color="textSecondary" {...textProps}>
         {label}
       </Text>
-      <Text variant="figure" color={color} {...textProps}>
+      <Text
+        variant={text.length > MAX_LARGE_TEXT_LENGTH ? 'figure' : 'notation'}
+        color={color}
+        {...textProps}
+      >
         {text}
       </Text>
     </View>
@@ -75,9 +87,11 @@ const useStyles = createThemedStyles((colors) => ({
     flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
-    minHeight: MIN_TOUCH_SIZE,
-    paddingHorizontal: SPACING.xl,
+    justifyContent: 'center',
+    minWidth: 2 * PILL_HEIGHT,
+    gap: SPACING.sm,
+    minHeight: PILL_HEIGHT,
+    paddingHorizontal: SPACING.lg,
     borderRadius: RADII.pill,
     borderWidth: 1,
     borderColor: colors.track,

@@ -26,8 +26,8 @@ export interface Playlist {
 export function createPlaylist(listStore: ResultListStore, countStore: ResultCountStore): Playlist {
   let cancelLoading: (() => void) | undefined;
 
-  /** Avoids as many of the latest entries as the number of results allows. */
-  function drawFreshNotation(history: readonly PlaylistEntry[]): string | null {
+  /** Excludes the last `count - 1` entries of `history`, so that one result always remains. */
+  function drawUnplayedNotation(history: readonly PlaylistEntry[]): string | null {
     const { count } = countStore.getState();
     if (count < 2) return null;
     const recentNotations = new Set(
@@ -53,7 +53,7 @@ export function createPlaylist(listStore: ResultListStore, countStore: ResultCou
     async findNextEntry(history, isShuffled) {
       cancelLoading?.();
       const nextResultIndex = history.at(-1)?.nextResultIndex ?? 0;
-      const notation = isShuffled ? drawFreshNotation(history) : null;
+      const notation = isShuffled ? drawUnplayedNotation(history) : null;
       if (notation) return { siteswap: requireSiteswap(notation), isShuffled, nextResultIndex };
       await new Promise<void>((resolve) => {
         cancelLoading = listStore.loadResults(nextResultIndex + 1, resolve);
