@@ -19,13 +19,14 @@ export function Text({
   color = 'textPrimary',
   align,
   isTabular = false,
+  maxFontSizeMultiplier = getMaxFontScale(variant),
   style,
   ...textProps
 }: TextProps): ReactNode {
   const colors = useColors();
   return (
     <NativeText
-      maxFontSizeMultiplier={getMaxFontScale(variant)}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={[
         TEXT_STYLES[variant],
         { color: colors[color], textAlign: align },
