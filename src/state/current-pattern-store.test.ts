@@ -131,9 +131,9 @@ describe('changeSettings', () => {
 describe('changeNotation', () => {
   test('makes an unnamed, unsaved pattern with the same settings', async () => {
     const { currentPattern, favorite, getPattern } = await loadFavorite();
-    await currentPattern.changeNotation('531');
+    await currentPattern.changeNotation('801');
     expect(getPattern()).toEqual({
-      siteswap: expect.objectContaining({ notation: '531' }),
+      siteswap: expect.objectContaining({ notation: '801' }),
       settings: favorite.settings,
       favoriteId: null,
     });

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import { findTrick } from '@/domain/library';
-import { fitSettings, type PatternSettings } from '@/domain/simulation';
+import { DEFAULT_HAND_STYLE_ID, fitSettings, type PatternSettings } from '@/domain/simulation';
 import { requireSiteswap, type Siteswap } from '@/domain/siteswap';
 import type { Preferences } from '@/storage/preferences-format';
 
@@ -59,13 +59,15 @@ function createPattern(
   const initialSettings = createInitialSettings(siteswap, preferences);
   const settings = fitSettings({ ...initialSettings, ...request.settings }, siteswap);
   const trick = findTrick(siteswap.notation, settings.handStyle);
-  return trick && trick.name === name && favoriteId === null
-    ? { siteswap, settings, favoriteId, isOpenedAsTrick: true }
-    : { siteswap, settings, favoriteId, customName: name };
+  const pattern = { siteswap, settings, favoriteId, trick };
+  const isOpenedAsTrick = name !== undefined && name === trick?.name && favoriteId === null;
+  return isOpenedAsTrick ? { ...pattern, isOpenedAsTrick } : { ...pattern, customName: name };
 }
 
 function applySettings(pattern: CurrentPattern, changes: Partial<PatternSettings>): CurrentPattern {
-  return { ...pattern, settings: { ...pattern.settings, ...changes } };
+  const { handStyle } = changes;
+  const trick = handStyle ? findTrick(pattern.siteswap.notation, handStyle) : pattern.trick;
+  return { ...pattern, trick, settings: { ...pattern.settings, ...changes } };
 }
 
 export function createCurrentPatternStore(dependencies: Dependencies): CurrentPatternStore {
@@ -76,7 +78,7 @@ export function createCurrentPatternStore(dependencies: Dependencies): CurrentPa
   const storedPatterns = new Map<string, CurrentPattern>();
   // The user's choices before `fitSettings`, which drops what a practice step cannot use.
   let chosenColors: string[] = [];
-  let chosenHandStyle = '';
+  let chosenHandStyle = DEFAULT_HAND_STYLE_ID;
 
   function storePattern(pattern: CurrentPattern): void {
     savePendingSettings();
@@ -106,8 +108,9 @@ export function createCurrentPatternStore(dependencies: Dependencies): CurrentPa
       { ...pattern.settings, colors: chosenColors, handStyle: chosenHandStyle },
       siteswap,
     );
+    const trick = findTrick(siteswap.notation, settings.handStyle);
     const storedPattern = storedPatterns.get(siteswap.notation);
-    store.setState({ pattern: { favoriteId: null, ...storedPattern, siteswap, settings } });
+    store.setState({ pattern: { favoriteId: null, ...storedPattern, siteswap, settings, trick } });
     return true;
   }
 

@@ -1,5 +1,7 @@
 import { assign, enqueueActions, not, setup } from 'xstate';
 
+import { clampValue } from '@/domain/simulation';
+
 export const MIN_SPEED = 0.1;
 export const MAX_SPEED = 2;
 
@@ -77,7 +79,7 @@ export const playbackMachine = setup({
   on: {
     setSpeed: {
       actions: assign({
-        speed: ({ event }) => Math.min(Math.max(event.speed, MIN_SPEED), MAX_SPEED),
+        speed: ({ event }) => clampValue(event.speed, MIN_SPEED, MAX_SPEED),
       }),
     },
     setVisible: { actions: assign({ isVisible: ({ event }) => event.isVisible }) },

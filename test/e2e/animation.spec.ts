@@ -9,7 +9,7 @@ function capturePixels(page) {
 }
 
 /** Waits until two captures a few frames apart are equal, and returns that picture. */
-async function waitForStill(page) {
+async function waitForStablePixels(page) {
   let pixels;
   await expect(async () => {
     pixels = await capturePixels(page);
@@ -20,7 +20,7 @@ async function waitForStill(page) {
 }
 
 async function expectRedraw(page, performAction) {
-  const pixels = await waitForStill(page);
+  const pixels = await waitForStablePixels(page);
   await performAction();
   await expect.poll(async () => pixels.equals(await capturePixels(page))).toBe(false);
 }

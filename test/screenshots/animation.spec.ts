@@ -29,6 +29,19 @@ function pressControl(page, name, role = 'button') {
   return page.getByRole(role, { name, exact: true }).click();
 }
 
+async function openSheet(page, buttonName, firstOptionName) {
+  await pressControl(page, buttonName);
+  await expect(page.getByRole('radio', { name: firstOptionName })).toBeInViewport({ ratio: 1 });
+}
+
+function openSettings(page) {
+  return openSheet(page, 'Pattern settings', 'Balls');
+}
+
+function openViewOptions(page) {
+  return openSheet(page, 'View options', 'Front');
+}
+
 function closeSheet(page) {
   return page.getByRole('button', { name: 'Close sheet' }).click({ position: { x: 22, y: 22 } });
 }
@@ -39,7 +52,7 @@ test('animation', { tag: ['@tablet', '@landscape'] }, async ({ page }) => {
   await pressControl(page, 'Pause');
   await captureScreenshot(page, 'animation-paused');
 
-  await pressControl(page, 'View options');
+  await openViewOptions(page);
   await pressControl(page, 'Throw numbers', 'switch');
   await pressControl(page, 'Object 1, Red', 'radio');
   await captureScreenshot(page, 'animation-view-options');
@@ -50,7 +63,7 @@ test('animation', { tag: ['@tablet', '@landscape'] }, async ({ page }) => {
   await captureScreenshot(page, 'animation-diagram');
   await pressControl(page, 'Diagram', 'switch');
 
-  await pressControl(page, 'Pattern settings');
+  await openSettings(page);
   await pressControl(page, 'Clubs', 'radio');
   await captureScreenshot(page, 'animation-settings');
   await pressControl(page, 'Object 2, Yellow', 'radio');
@@ -73,18 +86,44 @@ test('library trick with a personal best', async ({ page }) => {
   });
   await captureScreenshot(page, 'animation-trick');
 
-  await pressControl(page, 'View options');
+  await openViewOptions(page);
   await pressControl(page, 'Juggler', 'radio');
   await closeSheet(page);
   await captureScreenshot(page, 'animation-juggler-view');
+});
 
-  await page.evaluate(() => {
-    console.error = () => {};
-    WebGL2RenderingContext.prototype.useProgram = () => {
-      throw new Error('Simulated GL failure');
-    };
+test('changed favorite on a phone without AR', async ({ page }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await openApp(page, {
+    path: '/favorites',
+    storedRecords: { favorites: [buildFavorite('Tower', { settings: { lighting: 'glow' } })] },
+    configureServices: ({ ar }) => (ar.isSupported = false),
   });
-  await captureScreenshot(page, 'animation-draw-failure');
+  await page.getByRole('button', { name: /^Tower/ }).click();
+  await page.getByLabel('Speed').click({ position: { x: 60, y: 40 } });
+  await captureScreenshot(page, 'animation-glow-slow-motion');
+
+  await openViewOptions(page);
+  await pressControl(page, 'Side', 'radio');
+  await closeSheet(page);
+  await openSettings(page);
+  await pressControl(page, 'Rings', 'radio');
+  await closeSheet(page);
+  await captureScreenshot(page, 'animation-undo');
+});
+
+test.describe(() => {
+  test.use({ expectedError: /SceneView failed to draw/ });
+
+  test('failed frame', async ({ page }) => {
+    await openPattern(page, { notation: '441' });
+    await page.evaluate(() => {
+      WebGL2RenderingContext.prototype.useProgram = () => {
+        throw new Error('Simulated GL failure');
+      };
+    });
+    await captureScreenshot(page, 'animation-draw-failure');
+  });
 });
 
 test('long synchronous pattern with many objects', async ({ page }) => {
@@ -92,6 +131,6 @@ test('long synchronous pattern with many objects', async ({ page }) => {
   await openPattern(page, { name: 'The finale of the Friday class show', notation });
   await pressControl(page, 'Pause');
   await captureScreenshot(page, 'animation-long-pattern');
-  await pressControl(page, 'Pattern settings');
+  await openSettings(page);
   await captureScreenshot(page, 'animation-settings-many-objects');
 });

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { MAX_SPEED, MIN_SPEED } from '@/state/playback-machine';
 import { Slider } from '@/ui/slider';
 
-/** The slider's stops: closer together in slow motion, and few enough to find 1× by feel. */
+/** The slider's stops: closer together in slow motion, and few enough that 1× is easy to select. */
 const SPEEDS = [
   MIN_SPEED,
   0.15,

@@ -29,7 +29,7 @@ export interface BeatClock extends PlaybackClock {
   subscribe(listener: (beat: number) => void): () => void;
 }
 
-/** The clock as the JavaScript thread last saw it. */
+/** The JavaScript thread's copy of the clock. */
 interface ClockState {
   beat: number;
   isRunning: boolean;

@@ -6,7 +6,7 @@ import type { PatternRequest } from '@/state/current-pattern-store';
 import { useStores } from '@/state/stores-context';
 
 /**
- * Returns the only way into the Animation screen. The function is stable, and resolves `false` when
+ * Returns the function that opens the Animation screen, its only entry point. It is stable, and resolves `false` when
  * a free limit refuses the pattern.
  */
 export function useOpenPattern(): (request: PatternRequest) => Promise<boolean> {

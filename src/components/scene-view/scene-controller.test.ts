@@ -1,5 +1,6 @@
 import { createDefaultSettings, createSimulation } from '@/domain/simulation';
 import { requireSiteswap } from '@/domain/siteswap';
+import { NO_INSETS } from '@/scene';
 import { createFakeGlContext } from '@test/fakes/gl-context';
 
 import { createSceneController } from './scene-controller';
@@ -18,7 +19,7 @@ function createVisibleController() {
   controller.setContent({
     simulation: createSimulation(SITESWAP, SETTINGS),
     appearance: { ...SETTINGS, showsThrowNumbers: false, followedObjectIndex: null },
-    insets: { top: 0, right: 0, bottom: 0, left: 0 },
+    insets: NO_INSETS,
     cameraView: 'front',
   });
   return { gl, controller, onFailure };

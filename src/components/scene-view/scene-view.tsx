@@ -14,6 +14,7 @@ import {
   type CameraView,
   getDefaultCameraView,
   type Insets,
+  NO_INSETS,
   type Size,
 } from '@/scene';
 import { STAGE_COLORS } from '@/theme/colors';
@@ -24,8 +25,6 @@ import type { SceneController } from './scene-controller';
 import { SceneFailure } from './scene-failure';
 import { useSceneController } from './use-scene-controller';
 import type { BeatClock } from '../player/use-beat-clock';
-
-const NO_INSETS: Insets = { top: 0, right: 0, bottom: 0, left: 0 };
 
 export type SceneViewHandle = Pick<SceneController, 'resetCamera' | 'startRecording'>;
 

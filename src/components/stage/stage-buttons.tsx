@@ -8,8 +8,8 @@ import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE, SPACING } from '@/theme/metrics';
 import { IconButton } from '@/ui/icon-button';
 
+import type { ScreenMode } from './use-screen-mode';
 import type { Playback } from '../player/use-playback';
-import type { ScreenMode } from '../player/use-screen-mode';
 
 const SNAPSHOT_ACTIONS = [{ name: 'snapshot', label: 'Take a snapshot' }];
 

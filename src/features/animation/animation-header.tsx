@@ -3,10 +3,9 @@ import type { ReactNode } from 'react';
 
 import { FavoriteButton } from '@/components/favorite-button';
 import { describeState } from '@/components/pattern-text';
-import { StageHeader } from '@/components/player/stage-header';
+import { StageHeader } from '@/components/stage/stage-header';
 import { formatCatches } from '@/components/workout/workout-text';
 import { describeObjects } from '@/domain/favorites';
-import { findTrick } from '@/domain/library';
 import type { Siteswap } from '@/domain/siteswap';
 import { createDraft, type CurrentPattern } from '@/state/current-pattern';
 import type { SharedScene } from '@/state/share-request';
@@ -34,11 +33,10 @@ function describeDetail(siteswap: Siteswap, title: string, bestCatchCount: numbe
 }
 
 export function AnimationHeader({ pattern, sharedScene }: AnimationHeaderProps): ReactNode {
-  const { siteswap, settings, favoriteId, isOpenedAsTrick = false } = pattern;
+  const { siteswap, settings, favoriteId, trick, isOpenedAsTrick = false } = pattern;
   const { currentPattern, shareSheet } = useStores();
   const title = usePatternTitle(pattern);
   const bestCatchCount = usePersonalBest(siteswap.notation, settings.handStyle);
-  const trick = findTrick(siteswap.notation, settings.handStyle);
   const draft = { ...createDraft(pattern), name: title };
   const objects = describeObjects(draft);
   return (

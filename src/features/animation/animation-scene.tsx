@@ -2,9 +2,9 @@ import type { ReactNode, Ref } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { BeatClock } from '@/components/player/use-beat-clock';
-import type { StageLayout } from '@/components/player/use-stage-layout';
 import { SceneView, type SceneViewHandle } from '@/components/scene-view/scene-view';
 import { SnapshotFrame, type SnapshotFrameHandle } from '@/components/snapshot-frame';
+import type { StageLayout } from '@/components/stage/use-stage-layout';
 import type { Simulation } from '@/domain/simulation';
 import { MIN_TOUCH_SIZE } from '@/theme/metrics';
 

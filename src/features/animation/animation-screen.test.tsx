@@ -257,7 +257,7 @@ describe('an open favorite', () => {
     const { relaunchApp } = await changeFavoriteToRings();
     await pressControl('Close sheet');
     await relaunchApp();
-    expect(screen.getByText('3 rings · siteswap 441')).toBeOnTheScreen();
+    expect(screen.getByText('3 rings · 441')).toBeOnTheScreen();
   });
 
   test('is written without the debounce when the app enters the background', async () => {

@@ -1,14 +1,14 @@
 import Rotate3d from 'lucide-react-native/icons/rotate-3d';
 import { type ReactNode, useMemo, useRef, useState } from 'react';
 
-import { ControlsOverlay } from '@/components/player/controls-overlay';
-import { StageScreen } from '@/components/player/stage-screen';
 import { usePlayback } from '@/components/player/use-playback';
-import { useScreenMode } from '@/components/player/use-screen-mode';
-import { useStageLayout } from '@/components/player/use-stage-layout';
 import type { SceneViewHandle } from '@/components/scene-view/scene-view';
 import type { SnapshotFrameHandle } from '@/components/snapshot-frame';
+import { ControlsOverlay } from '@/components/stage/controls-overlay';
 import { StageButtons } from '@/components/stage/stage-buttons';
+import { StageScreen } from '@/components/stage/stage-screen';
+import { useScreenMode } from '@/components/stage/use-screen-mode';
+import { useStageLayout } from '@/components/stage/use-stage-layout';
 import { createSimulation } from '@/domain/simulation';
 import type { CurrentPattern } from '@/state/current-pattern';
 import { IconButton } from '@/ui/icon-button';

@@ -2,7 +2,7 @@ import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { StageScreen } from '@/components/player/stage-screen';
+import { StageScreen } from '@/components/stage/stage-screen';
 import type { CurrentPattern } from '@/state/current-pattern';
 import { useStores } from '@/state/stores-context';
 

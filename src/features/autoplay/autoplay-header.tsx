@@ -1,8 +1,8 @@
 import { type ReactNode, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 
-import { StageHeader } from '@/components/player/stage-header';
 import type { BeatClock } from '@/components/player/use-beat-clock';
+import { StageHeader } from '@/components/stage/stage-header';
 import { useStores } from '@/state/stores-context';
 
 import {

@@ -3,14 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { FavoriteButton } from '@/components/favorite-button';
-import { ControlsOverlay } from '@/components/player/controls-overlay';
-import { StageScreen } from '@/components/player/stage-screen';
 import { usePlayback } from '@/components/player/use-playback';
-import { useScreenMode } from '@/components/player/use-screen-mode';
-import { useStageLayout } from '@/components/player/use-stage-layout';
 import { SceneView } from '@/components/scene-view/scene-view';
+import { ControlsOverlay } from '@/components/stage/controls-overlay';
 import { StageButtons } from '@/components/stage/stage-buttons';
+import { StageScreen } from '@/components/stage/stage-screen';
 import { TransportPanel } from '@/components/stage/transport-panel';
+import { useScreenMode } from '@/components/stage/use-screen-mode';
+import { useStageLayout } from '@/components/stage/use-stage-layout';
 import { useGeneratedPattern } from '@/components/use-generated-pattern';
 import type { Simulation } from '@/domain/simulation';
 import { useStores } from '@/state/stores-context';

@@ -3,7 +3,7 @@ import { type ReactNode, useCallback, useEffect, useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { useStore } from 'zustand';
 
-import { StageScreen } from '@/components/player/stage-screen';
+import { StageScreen } from '@/components/stage/stage-screen';
 import type { GeneratorQuery } from '@/domain/generator';
 import { useStores } from '@/state/stores-context';
 import { useIsLocked } from '@/state/use-is-locked';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { StageSheet, type StageSheetProps } from '@/components/player/stage-sheet';
+import { StageSheet, type StageSheetProps } from '@/components/stage/stage-sheet';
 import { useStores } from '@/state/stores-context';
 import { CYCLE_COUNT_RANGE } from '@/storage/generator-formats';
 import { Button } from '@/ui/button';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { ObjectTypeControl } from '@/components/object-type-control';
-import { StageSheet, type StageSheetProps } from '@/components/player/stage-sheet';
+import { StageSheet, type StageSheetProps } from '@/components/stage/stage-sheet';
 import type { PatternSettings } from '@/domain/simulation';
 import type { CurrentPattern } from '@/state/current-pattern';
 import { createInitialSettings } from '@/state/initial-settings';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { StageSheet, type StageSheetProps } from '@/components/player/stage-sheet';
+import { StageSheet, type StageSheetProps } from '@/components/stage/stage-sheet';
 import { getDefaultCameraView } from '@/scene';
 import type { CurrentPattern } from '@/state/current-pattern';
 import { SegmentedControl } from '@/ui/segmented-control';

@@ -30,6 +30,7 @@ export function ControlsOverlay({
   const styles = useStyles();
   const safeArea = useSafeAreaInsets();
   const hasControls = mode === 'controls';
+  const isFullScreen = mode === 'fullScreen';
   const { left, right, bottom } = layout.sceneInsets;
   const headerRight = layout.hasSidePanel ? layout.sidePanelWidth : right;
   const paddingTop = Math.max(safeArea.top + SPACING.sm, SPACING.lg);
@@ -44,11 +45,11 @@ export function ControlsOverlay({
         {header}
       </TransitionView>
       <TransitionView
-        isVisible={hasControls || mode === 'fullScreen'}
+        isVisible={hasControls || isFullScreen}
         offsetY={-bottom}
-        style={[styles.buttons, { left, right }]}
+        style={[styles.buttonContainer, { left, right }]}
       >
-        {buttons}
+        <View style={[styles.buttons, !isFullScreen && styles.column]}>{buttons}</View>
       </TransitionView>
       {layout.hasSidePanel ? (
         <SidePanel isVisible={hasControls} width={layout.sidePanelWidth}>
@@ -63,7 +64,9 @@ export function ControlsOverlay({
           }
           style={styles.panelContainer}
         >
-          <View style={[styles.panel, { paddingBottom: safeArea.bottom }]}>{panel}</View>
+          <View style={[styles.column, styles.panel, { paddingBottom: safeArea.bottom }]}>
+            {panel}
+          </View>
         </TransitionView>
       )}
     </>
@@ -72,11 +75,11 @@ export function ControlsOverlay({
 
 const useStyles = createThemedStyles((colors) => ({
   header: { position: 'absolute', top: 0, paddingHorizontal: SPACING.lg },
-  buttons: { position: 'absolute', bottom: SPACING.md, paddingHorizontal: SPACING.lg },
-  panelContainer: { position: 'absolute', left: 0, right: 0, bottom: 0, alignItems: 'center' },
+  buttonContainer: { position: 'absolute', bottom: SPACING.md },
+  buttons: { paddingHorizontal: SPACING.lg, pointerEvents: 'box-none' },
+  panelContainer: { position: 'absolute', left: 0, right: 0, bottom: 0 },
+  column: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
   panel: {
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
     backgroundColor: colors.surface,

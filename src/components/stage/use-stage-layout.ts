@@ -43,12 +43,14 @@ export function useStageLayout(mode: ScreenMode): StageLayout {
     SIDE_PANEL_CONTENT_WIDTH + safeArea.right,
     Math.round(width * MAX_SIDE_PANEL_WIDTH_RATIO),
   );
-  const panelInsets = { right: 0, bottom: 0 };
-  if (mode !== 'fullScreen') {
-    if (hasSidePanel) panelInsets.right = sidePanelWidth;
-    else panelInsets.bottom = mode === 'controls' ? panelHeight : (sheetHeight ?? panelHeight);
+
+  function computePanelInsets(): StageLayout['panelInsets'] {
+    if (mode === 'fullScreen') return { right: 0, bottom: 0 };
+    if (hasSidePanel) return { right: sidePanelWidth, bottom: 0 };
+    return { right: 0, bottom: mode === 'controls' ? panelHeight : (sheetHeight ?? panelHeight) };
   }
 
+  const panelInsets = computePanelInsets();
   return {
     hasSidePanel,
     isCompact: height < MAX_COMPACT_WINDOW_HEIGHT,
