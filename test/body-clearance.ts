@@ -1,6 +1,6 @@
 import { BODY, CLUB, RING } from '@/domain/simulation';
 import type { ObjectPose, Pose, Vector3 } from '@/domain/simulation';
-import { getShoulderPosition } from '@/domain/simulation/dimensions';
+import { SHOULDER_POSITIONS } from '@/domain/simulation/dimensions';
 import { computeDistance } from '@/domain/simulation/math';
 
 import { computeClubAxis } from './motion-samples';
@@ -37,7 +37,7 @@ export function computeRingClearance({ position }: ObjectPose): number {
 /** Returns the larger of the two distances from a shoulder to its grip point. */
 export function computeReach({ hands }: Pose): number {
   return Math.max(
-    computeDistance(hands.left.position, getShoulderPosition('left')),
-    computeDistance(hands.right.position, getShoulderPosition('right')),
+    computeDistance(hands.left.position, SHOULDER_POSITIONS.left),
+    computeDistance(hands.right.position, SHOULDER_POSITIONS.right),
   );
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Defs, Path, RadialGradient, Rect, Stop } from 'react-native-svg';
 
-import { createThumbnail } from '@/domain/simulation';
+import { createThumbnail, THUMBNAIL_RING } from '@/domain/simulation';
 import type { Arc, ObjectType, PatternSettings, Point, ThumbnailObject } from '@/domain/simulation';
 import { requireSiteswap } from '@/domain/siteswap';
 import { STAGE_COLORS } from '@/theme/colors';
@@ -11,7 +11,12 @@ import { STAGE_COLORS } from '@/theme/colors';
 /** Large enough for path data in whole numbers, which keeps it short. */
 const VIEW_BOX_SIZE = 1000;
 const CORNER_RADIUS = 240;
+/** Lighter than a card in the dark theme, so that the tile has a visible edge. */
+const TILE_EDGE_COLOR = '#221E48';
 const PATH_COLOR = '#8B82D6';
+/** More arcs than this overlap, and are drawn fainter so that the objects stay readable. */
+const MAX_SPARSE_ARC_COUNT = 20;
+const PATH_OPACITIES = { sparse: 0.75, dense: 0.4 };
 const MIN_PATH_WIDTH_POINTS = 0.9;
 const MIN_PATH_WIDTH = 12;
 
@@ -37,9 +42,6 @@ const CLUB_OUTLINE = [
   [-2.7, 0.8],
   [-2.1, 0.14],
 ];
-/** In ball radii. */
-const RING_RADIUS = 1.35;
-const RING_WIDTH = 0.55;
 
 interface PatternThumbnailProps {
   /** A valid notation. */
@@ -67,7 +69,7 @@ export const PatternThumbnail = memo(function PatternThumbnail({
         <Defs>
           <RadialGradient id={gradientId} r="100%">
             <Stop offset={0} stopColor={STAGE_COLORS.center} />
-            <Stop offset={1} stopColor={STAGE_COLORS.edge} />
+            <Stop offset={1} stopColor={TILE_EDGE_COLOR} />
           </RadialGradient>
         </Defs>
         <Rect
@@ -81,7 +83,7 @@ export const PatternThumbnail = memo(function PatternThumbnail({
           fill="none"
           stroke={PATH_COLOR}
           strokeLinecap="round"
-          strokeOpacity={0.75}
+          strokeOpacity={PATH_OPACITIES[arcs.length > MAX_SPARSE_ARC_COUNT ? 'dense' : 'sparse']}
           strokeWidth={Math.max((MIN_PATH_WIDTH_POINTS * VIEW_BOX_SIZE) / size, MIN_PATH_WIDTH)}
         />
         {objects.map((object, index) => (
@@ -115,10 +117,10 @@ function ObjectShape({ object, objectType, ballRadius }: ObjectShapeProps): Reac
       return (
         <Circle
           {...center}
-          r={radius * RING_RADIUS}
+          r={radius * THUMBNAIL_RING.radius}
           fill="none"
           stroke={object.color}
-          strokeWidth={radius * RING_WIDTH}
+          strokeWidth={radius * THUMBNAIL_RING.strokeWidth}
         />
       );
   }

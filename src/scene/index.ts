@@ -1,5 +1,5 @@
 export type { Appearance } from './appearance';
-export { getDefaultCameraView } from './camera/shot';
+export { getDefaultCameraView, NO_INSETS } from './camera/shot';
 export type { CameraView, Insets, Size } from './camera/shot';
 export { createStageRenderer } from './stage-renderer';
 export type { StageRenderer } from './stage-renderer';

@@ -137,17 +137,17 @@ describe('renderFrame', () => {
       applyChange(renderer);
     });
 
-    test('asks for another frame', () => {
+    test('reports that it is easing', () => {
       expect(renderer.renderFrame(0, FRAME_SECONDS)).toBe(true);
     });
 
-    test('stops asking within a second', () => {
+    test('finishes easing within a second', () => {
       const results = Array.from({ length: 60 }, () => renderer.renderFrame(0, FRAME_SECONDS));
 
       expect(results.at(-1)).toBe(false);
     });
 
-    test('finishes at once for an infinite deltaSeconds', () => {
+    test('finishes in one frame for an infinite deltaSeconds', () => {
       expect(renderer.renderFrame(0, Infinity)).toBe(false);
     });
   });

@@ -21,7 +21,7 @@ import {
   writeCameraUniforms,
   writeColorUniforms,
   writePoseUniforms,
-} from './layers/uniforms';
+} from './shaders/uniforms';
 import { createFigureRig } from './rig/figure-rig';
 
 /** The scene graph and its camera. It needs no GL context. */
@@ -81,7 +81,11 @@ export class Stage {
   frameShot(shot: Shot, viewSize: Size, { objectType }: Appearance): void {
     this.camera.frameShot(shot, viewSize);
     writeCameraUniforms(this.uniforms, this.camera, shot, viewSize);
-    this.uniforms.objectScale.value = computeObjectScale(objectType, this.camera.pointsPerMeter);
+    this.uniforms.objectScale.value = computeObjectScale(
+      objectType,
+      this.camera.pointsPerMeter,
+      viewSize.height,
+    );
   }
 
   dispose(): void {

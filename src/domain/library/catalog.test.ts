@@ -116,6 +116,22 @@ describe('findTrick', () => {
     expect(findTrick('423', 'burkes-barrage')?.name).toBe('Burke’s Barrage');
   });
 
+  it.each([
+    ['15', 'Shower'],
+    ['333', 'Cascade'],
+    ['(2x,4x)', 'Synchronous shower'],
+    ['[45]24', 'Gatto multiplex'],
+  ])('matches the equivalent notation %s to %s', (notation, expectedName) => {
+    expect(findTrick(notation, 'normal')?.name).toBe(expectedName);
+  });
+
+  it.each([
+    ['(4,2x)*', 'Box'],
+    ['53', 'Four-ball half shower'],
+  ])('matches %s in the normal style to %s', (notation, expectedName) => {
+    expect(findTrick(notation, 'normal')?.name).toBe(expectedName);
+  });
+
   it('returns undefined for an unnamed combination', () => {
     expect(findTrick('423', 'overhead')).toBeUndefined();
   });

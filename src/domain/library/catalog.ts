@@ -1,4 +1,4 @@
-import { createDefaultSettings } from '@/domain/simulation';
+import { createDefaultSettings, DEFAULT_HAND_STYLE_ID, findAlignment } from '@/domain/simulation';
 import type { PatternSettings } from '@/domain/simulation';
 import { requireSiteswap } from '@/domain/siteswap';
 
@@ -38,9 +38,20 @@ export const LESSON_CHAPTERS: readonly LessonChapter[] = [
   FIVE_BALLS_CHAPTER,
 ];
 
-/** `notation` is normalized. */
+/** `notation` is valid, and may be a rotation, mirror image or repetition of the trick's. */
 export function findTrick(notation: string, handStyle: string): Trick | undefined {
-  return TRICKS.find((trick) => trick.notation === notation && trick.handStyle === handStyle);
+  const siteswap = requireSiteswap(notation);
+  return TRICKS.find(
+    (trick) =>
+      trick.objectCount === siteswap.objectCount &&
+      matchesHandStyle(trick, handStyle) &&
+      findAlignment(siteswap, trick.notation) !== undefined,
+  );
+}
+
+function matchesHandStyle(trick: Trick, handStyle: string): boolean {
+  if (trick.matchesNormalStyle && handStyle === DEFAULT_HAND_STYLE_ID) return true;
+  return handStyle === trick.handStyle;
 }
 
 /** Returns the default settings of a trick's or a lesson's pattern, with its hand style. */

@@ -1,3 +1,4 @@
+import { DEFAULT_HAND_STYLE_ID } from '@/domain/simulation';
 import { foldText } from '@/domain/text';
 
 import { TRICKS } from './catalog';
@@ -57,7 +58,7 @@ function createSearchEntry(trick: Trick): SearchEntry {
     .flatMap((words) => [words, [...countWords, ...words]]);
   // "Five balls" alone names the cascade or fountain.
   const isBasePattern =
-    trick.notation === String(trick.objectCount) && trick.handStyle === 'normal';
+    trick.notation === String(trick.objectCount) && trick.handStyle === DEFAULT_HAND_STYLE_ID;
   if (isBasePattern) names.push(countWords);
   return {
     trick,

@@ -18,6 +18,8 @@ export interface Trick extends LibraryPattern {
   readonly aliases: readonly string[];
   /** Stated here so that listing the library parses nothing. */
   readonly objectCount: number;
+  /** True when `notation` in the normal hand style is recognisably the same trick. */
+  readonly matchesNormalStyle?: boolean;
   /** Model-labelled. */
   readonly level: TrickLevel;
   readonly tip: string;

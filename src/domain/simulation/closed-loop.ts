@@ -42,7 +42,8 @@ function countColorCycleBeats({ sections: [{ clip, trackCycles }], settings }: S
 
 function findShortestPeriod(colors: readonly string[]): number {
   let period = 1;
-  while (colors.some((color, index) => color !== colors[(index + period) % colors.length]))
+  while (colors.some((color, index) => color !== colors[(index + period) % colors.length])) {
     period++;
+  }
   return period;
 }

@@ -78,7 +78,7 @@ it.each([-30_000_000, 30_000_000])('repeats 531 exactly after %i beats', (beatCo
   expect(computePose(simulation, 0.5 + beatCount)).toEqual(computePose(simulation, 0.5));
 });
 
-it('accepts a negative beat too small to survive the addition of a period', () => {
+it('accepts a negative beat that rounds to 0 when a period is added', () => {
   const simulation = simulatePattern('3');
 
   const poses = [computePose(simulation, -1e-20), computePose(simulation, 0)];
@@ -92,10 +92,10 @@ it('labels an object in flight with its throw', () => {
   expect(objects[0]).toMatchObject({ throwValue: 2, hasCrossingMark: true });
 });
 
-it('labels a held object with its next throw', () => {
+it('labels a caught object with the throw that it landed from', () => {
   const { objects } = computePose(simulatePattern('51'), 4.5);
 
-  expect(objects[0]).toMatchObject({ isInFlight: false, throwValue: 1, hasCrossingMark: false });
+  expect(objects[0]).toMatchObject({ isInFlight: false, throwValue: 5, beatsSinceThrow: 4.5 });
 });
 
 it('overwrites every field of targetPose', () => {
@@ -112,7 +112,7 @@ it.each([0.3, -0.3])('agrees with sampleObjectPath for stepBeats %f', (stepBeats
   const poses = samplePoses(simulation, { startBeat: 1, endBeat: 1 + 29 * stepBeats, stepBeats });
   const coordinates = new Float32Array(3 * poses.length);
 
-  sampleObjectPath(simulation, 0, 1, stepBeats, poses.length, coordinates, 0);
+  sampleObjectPath(simulation, 0, 1, stepBeats, poses.length, coordinates);
 
   const expectedCoordinates = poses.flatMap(({ objects }) => Object.values(objects[0].position));
   expect(coordinates).toEqual(new Float32Array(expectedCoordinates));

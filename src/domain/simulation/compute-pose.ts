@@ -13,9 +13,9 @@ import type { Clip } from './timeline/clip';
 import { findHandCurve, sampleThrowMotion } from './timeline/sampling';
 import { getBeatOffset, getThrowMotion } from './timeline/section';
 
-/** Objects attract the gaze in proportion to the cube of their height above this, in metres. */
-const GAZE_BASE_HEIGHT = 1.1;
-/** The gaze rests here when every object is low. Its weight equals an object 0.3 m up. */
+/** An object's weight in the gaze target is the cube of its height above this. */
+const GAZE_BASE_HEIGHT_METERS = 1.1;
+/** The gaze target when every object is low. It has the weight of an object 0.3 m above the base. */
 const REST_GAZE_TARGET: Vector3 = { x: 0, y: 1.55, z: 0.8 };
 const REST_GAZE_WEIGHT = 0.3 ** 3;
 
@@ -55,8 +55,9 @@ export function computePose(
     );
     copyVector(scratchPlacement, object.position);
     writeRotation(scratchPlacement, object.rotation);
-    const { value, isCrossing } = object.isInFlight ? motion.scheduled : motion.nextThrow;
+    const { value, isCrossing } = motion.scheduled;
     object.throwValue = value;
+    object.beatsSinceThrow = clipBeat - motion.beat;
     object.hasCrossingMark = isCrossing && value % 2 === 0;
   }
   writeHandPose(section.clip, handling, 'left', clipBeat, targetPose.hands.left);
@@ -71,6 +72,7 @@ function createObjectPose(): ObjectPose {
     rotation: { x: 0, y: 0, z: 0, w: 1 },
     isInFlight: false,
     throwValue: 0,
+    beatsSinceThrow: 0,
     hasCrossingMark: false,
   };
 }
@@ -123,7 +125,7 @@ function writeGazeTarget({ objects, gazeTarget }: Pose): void {
   let totalWeight = REST_GAZE_WEIGHT;
   for (let objectIndex = 0; objectIndex < objects.length; objectIndex++) {
     const { position } = objects[objectIndex];
-    const height = position.y - GAZE_BASE_HEIGHT;
+    const height = position.y - GAZE_BASE_HEIGHT_METERS;
     if (height <= 0) continue;
     const weight = height * height * height;
     totalWeight += weight;

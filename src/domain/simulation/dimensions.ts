@@ -34,6 +34,7 @@ export const RING = { outerRadius: 0.16, innerRadius: 0.125 } as const;
 /** The sign of x on each hand's own side of the body. */
 export const SIDE_SIGNS: Readonly<Record<Hand, number>> = { left: 1, right: -1 };
 
-export function getShoulderPosition(hand: Hand): Vector3 {
-  return { x: (SIDE_SIGNS[hand] * BODY.shoulderWidth) / 2, y: BODY.shoulderHeight, z: 0 };
-}
+export const SHOULDER_POSITIONS: Readonly<Record<Hand, Readonly<Vector3>>> = {
+  left: { x: BODY.shoulderWidth / 2, y: BODY.shoulderHeight, z: 0 },
+  right: { x: -BODY.shoulderWidth / 2, y: BODY.shoulderHeight, z: 0 },
+};

@@ -5,6 +5,10 @@ export function computeModulo(dividend: number, divisor: number): number {
   return ((dividend % divisor) + divisor) % divisor;
 }
 
+export function clampValue(value: number, min: number, max: number): number {
+  return Math.min(Math.max(value, min), max);
+}
+
 function computeGreatestCommonDivisor(first: number, second: number): number {
   return second === 0 ? first : computeGreatestCommonDivisor(second, first % second);
 }

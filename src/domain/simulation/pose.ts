@@ -20,8 +20,9 @@ export interface ObjectPose {
   /** At identity a club points along +y, from knob to top, and a ring lies in the y-z plane. */
   rotation: Quaternion;
   isInFlight: boolean;
-  /** Value of the current throw in flight, or of the next throw while held. */
+  /** Value of the object's latest throw or hold. */
   throwValue: number;
+  beatsSinceThrow: number;
   /** True when that throw is written with an `x`. */
   hasCrossingMark: boolean;
 }

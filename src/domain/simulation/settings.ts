@@ -2,7 +2,12 @@ import * as v from 'valibot';
 
 import type { Siteswap } from '@/domain/siteswap';
 
-import { DEFAULT_HAND_STYLE_ID, isHandStyleId, listHandStyles } from './hand-styles/catalog';
+import {
+  canApplyStyle,
+  DEFAULT_HAND_STYLE_ID,
+  getHandStyle,
+  isHandStyleId,
+} from './hand-styles/catalog';
 
 interface SettingRange {
   readonly min: number;
@@ -95,7 +100,7 @@ export function createDefaultSettings(siteswap: Siteswap): PatternSettings {
 
 /** Returns `settings` with one color per object of `siteswap` and a hand style that fits it. */
 export function fitSettings(settings: PatternSettings, siteswap: Siteswap): PatternSettings {
-  const isStyleCompatible = listHandStyles(siteswap).some(({ id }) => id === settings.handStyle);
+  const isStyleCompatible = canApplyStyle(getHandStyle(settings.handStyle), siteswap);
   return {
     ...settings,
     colors: resizeColors(settings.colors, siteswap.objectCount),

@@ -36,10 +36,10 @@ interface SimulationOptions {
 export function createSimulation(
   siteswap: Siteswap,
   requestedSettings: PatternSettings,
-  { maxThrow = siteswap.maxThrow }: SimulationOptions = {},
+  { maxThrow }: SimulationOptions = {},
 ): Simulation {
   const settings = fitSettings(requestedSettings, siteswap);
-  const parameters = createMotionParameters(settings, maxThrow);
+  const parameters = createMotionParameters(siteswap, settings, maxThrow);
   const schedule = [createPatternSegment(siteswap, 0, settings.startHand)];
   const clip = createClip(parameters, schedule, 0, countMotionBeats(siteswap, parameters));
   const trackIndices = clip.tracks.map((_, index) => index);

@@ -1,7 +1,7 @@
 import { simulatePattern } from '@test/motion-samples';
 
 import { CameraControls } from './camera-controls';
-import { VIEW_ORBITS } from './shot';
+import { NO_INSETS, VIEW_ORBITS } from './shot';
 import { StageCamera } from './stage-camera';
 
 const VIEW_SIZE = { width: 390, height: 844 };
@@ -54,6 +54,23 @@ test('choosing a view resets the orbit and the zoom', () => {
 
   expect(controls.shot).toMatchObject({ ...VIEW_ORBITS.front, zoom: 1 });
 });
+
+test.each([
+  { fromPoints: 0, toPoints: 400, expectedPoints: 300 },
+  { fromPoints: 400, toPoints: 0, expectedPoints: 200 },
+])(
+  'an easingRatio of 0.5 takes an inset from $fromPoints towards $toPoints to $expectedPoints',
+  ({ fromPoints, toPoints, expectedPoints }) => {
+    const controls = new CameraControls(VIEW_SIZE);
+    controls.setInsets({ ...NO_INSETS, bottom: fromPoints });
+    controls.easeShot(1);
+
+    controls.setInsets({ ...NO_INSETS, bottom: toPoints });
+    controls.easeShot(0.5);
+
+    expect(controls.shot.bottom * VIEW_SIZE.height).toBeCloseTo(expectedPoints);
+  },
+);
 
 test('after several full turns a new view is at most half a turn away', () => {
   const controls = new CameraControls(VIEW_SIZE);

@@ -10,6 +10,7 @@ import {
   VIEW_ORBITS,
   type CameraView,
   type Insets,
+  type Shot,
   type Size,
 } from './shot';
 import { FULL_TURN } from '../geometry/shape';
@@ -18,11 +19,22 @@ const ORBIT_RADIANS_PER_POINT = 0.008;
 
 const ZOOM_RANGE = { min: 0.55, max: 5 };
 
-/** In radians. */
-const ORBIT_LIMITS = {
+/** `maxTurn` is measured from directly behind the juggler. */
+const ORBIT_LIMITS_RADIANS = {
   audience: { maxTurn: Infinity, minElevation: -0.12, maxElevation: 0.9 },
   firstPerson: { maxTurn: 0.45, minElevation: 0.45, maxElevation: 0.95 },
 };
+
+/** While one of these is below its target, the view or a control crops the pattern. */
+const CROPPING_KEYS: ReadonlySet<keyof Shot> = new Set([
+  'halfWidth',
+  'maxY',
+  'top',
+  'right',
+  'bottom',
+  'left',
+]);
+const CROPPED_EASING_SPEED = 2;
 
 /** Holds the shot that the user asked for, and eases `shot` towards it. */
 export class CameraControls {
@@ -33,8 +45,7 @@ export class CameraControls {
 
   setBounds({ min, max }: Simulation['bounds']): void {
     Object.assign(this.targetShot, {
-      minX: min.x,
-      maxX: max.x,
+      halfWidth: Math.max(-min.x, max.x),
       minY: min.y,
       maxY: max.y,
       minZ: min.z,
@@ -59,25 +70,34 @@ export class CameraControls {
     const { targetShot } = this;
     const isFirstPerson = targetShot.firstPersonRatio === 1;
     const { maxTurn, minElevation, maxElevation } =
-      ORBIT_LIMITS[isFirstPerson ? 'firstPerson' : 'audience'];
+      ORBIT_LIMITS_RADIANS[isFirstPerson ? 'firstPerson' : 'audience'];
     const azimuth = targetShot.azimuth - ORBIT_RADIANS_PER_POINT * deltaXPoints;
     const elevation = targetShot.elevation + ORBIT_RADIANS_PER_POINT * deltaYPoints;
-    this.moveAtOnce('azimuth', MathUtils.clamp(azimuth, Math.PI - maxTurn, Math.PI + maxTurn));
-    this.moveAtOnce('elevation', MathUtils.clamp(elevation, minElevation, maxElevation));
+    this.setWithoutEasing(
+      'azimuth',
+      MathUtils.clamp(azimuth, Math.PI - maxTurn, Math.PI + maxTurn),
+    );
+    this.setWithoutEasing('elevation', MathUtils.clamp(elevation, minElevation, maxElevation));
   }
 
   zoomBy(scaleChange: number): void {
     const zoom = this.targetShot.zoom * scaleChange;
-    this.moveAtOnce('zoom', MathUtils.clamp(zoom, ZOOM_RANGE.min, ZOOM_RANGE.max));
+    this.setWithoutEasing('zoom', MathUtils.clamp(zoom, ZOOM_RANGE.min, ZOOM_RANGE.max));
   }
 
   /** Returns whether `shot` has yet to reach its target. */
   easeShot(easingRatio: number): boolean {
     const { shot, targetShot } = this;
+    const croppedEasingRatio = 1 - (1 - easingRatio) ** CROPPED_EASING_SPEED;
     let isEasing = false;
     for (const key of SHOT_KEYS) {
       if (shot[key] === targetShot[key]) continue;
-      shot[key] = easeValue(shot[key], targetShot[key], easingRatio);
+      const isCropped = CROPPING_KEYS.has(key) && shot[key] < targetShot[key];
+      shot[key] = easeValue(
+        shot[key],
+        targetShot[key],
+        isCropped ? croppedEasingRatio : easingRatio,
+      );
       isEasing ||= shot[key] !== targetShot[key];
     }
     return isEasing;
@@ -87,8 +107,8 @@ export class CameraControls {
     Object.assign(this.targetShot, chooseCrop(this.targetShot, this.viewSize));
   }
 
-  /** A gesture follows the finger without easing. */
-  private moveAtOnce(key: 'azimuth' | 'elevation' | 'zoom', value: number): void {
+  /** Moves `shot` by as much as `targetShot`, so that a gesture has no lag. */
+  private setWithoutEasing(key: 'azimuth' | 'elevation' | 'zoom', value: number): void {
     // A pinch reports a scale change of 0 / 0 when both fingers are on one point.
     if (Number.isNaN(value)) return;
     this.shot[key] += value - this.targetShot[key];

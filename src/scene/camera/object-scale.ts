@@ -8,8 +8,16 @@ const OBJECT_SIZES: Record<ObjectType, { meters: number; minPoints: number; maxS
   ring: { meters: 2 * RING.outerRadius, minPoints: 34, maxScale: 1.35 },
 };
 
+/** In a shorter view `minPoints` shrinks in proportion, so that a ball stays smaller than the head. */
+const FULL_SIZE_VIEW_HEIGHT_POINTS = 200;
+
 /** Enlarges an object that would be drawn smaller than `minPoints`, by `maxScale` at most. */
-export function computeObjectScale(objectType: ObjectType, pointsPerMeter: number): number {
+export function computeObjectScale(
+  objectType: ObjectType,
+  pointsPerMeter: number,
+  viewHeightPoints: number,
+): number {
   const { meters, minPoints, maxScale } = OBJECT_SIZES[objectType];
-  return MathUtils.clamp(minPoints / (meters * pointsPerMeter), 1, maxScale);
+  const viewRatio = Math.min(viewHeightPoints / FULL_SIZE_VIEW_HEIGHT_POINTS, 1);
+  return MathUtils.clamp((viewRatio * minPoints) / (meters * pointsPerMeter), 1, maxScale);
 }

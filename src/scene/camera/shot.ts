@@ -14,25 +14,24 @@ export interface Insets {
 
 export type CameraView = 'front' | 'three-quarter' | 'side' | 'juggler';
 
-/**
- * Everything that decides the picture, as numbers that ease independently: the orbit in radians,
- * the blend to the juggler's own view, the bounds of the pattern and the crop in metres, and the
- * insets as fractions of the view. The picture reaches down to `cropHeight`, and up to `cropSlack`
- * further when it has height to spare.
- */
+/** Every input of the camera, as numbers that ease independently. */
 export const SHOT_KEYS = [
+  // The orbit in radians: around the juggler from the front, and above the horizontal.
   'azimuth',
   'elevation',
   'zoom',
+  // 0 for an audience view and 1 for the juggler's own.
   'firstPersonRatio',
-  'minX',
-  'maxX',
+  // The bounds of the pattern in metres. They are symmetric in x, which centres the juggler.
+  'halfWidth',
   'minY',
   'maxY',
   'minZ',
   'maxZ',
+  // The picture ends at this height, or up to `cropSlack` lower when there is room, in metres.
   'cropHeight',
   'cropSlack',
+  // The insets, as fractions of the view.
   'top',
   'right',
   'bottom',
@@ -59,6 +58,6 @@ export function getDefaultCameraView(objectType: ObjectType): CameraView {
 }
 
 export function createShot(): Shot {
-  const bounds = { minX: 0, maxX: 0, minY: 0, maxY: 0, minZ: 0, maxZ: 0 };
+  const bounds = { halfWidth: 0, minY: 0, maxY: 0, minZ: 0, maxZ: 0 };
   return { ...VIEW_ORBITS.front, ...bounds, ...NO_INSETS, zoom: 1, cropHeight: 0, cropSlack: 0 };
 }

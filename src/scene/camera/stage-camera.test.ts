@@ -101,10 +101,30 @@ test("the juggler's own view has the left hand on the left", () => {
   expect(projectToPoints(left.position).x).toBeLessThan(projectToPoints(right.position).x);
 });
 
+test('an asymmetric pattern leaves the juggler centred in the front view', () => {
+  const { projectToPoints } = framePattern(simulatePattern('60'), 'front');
+
+  expect(projectToPoints(new Vector3()).x).toBeCloseTo(LAYOUTS.portrait.width / 2);
+});
+
+test('the highest throw is at least 10 points below the top of a short view', () => {
+  const simulation = simulatePattern('5');
+  const layout = { width: 288, height: 120, ...NO_INSETS };
+  const { projectToPoints } = framePattern(simulation, 'front', layout);
+
+  const topDistances = listObjectPositions(simulation).map((point) => projectToPoints(point).y);
+
+  expect(Math.min(...topDistances)).toBeGreaterThanOrEqual(10);
+});
+
 test('a ball of f1 is drawn at least 13 points across on a phone', () => {
   const { pointsPerMeter } = framePattern(simulatePattern('f1'), 'front').camera;
 
-  const diameter = 2 * BALL.radius * pointsPerMeter * computeObjectScale('ball', pointsPerMeter);
+  const diameter =
+    2 *
+    BALL.radius *
+    pointsPerMeter *
+    computeObjectScale('ball', pointsPerMeter, LAYOUTS.portrait.height);
 
   expect(diameter).toBeGreaterThan(13);
 });
@@ -112,5 +132,5 @@ test('a ball of f1 is drawn at least 13 points across on a phone', () => {
 test('a ball of the cascade is drawn at its true size', () => {
   const { pointsPerMeter } = framePattern(simulatePattern('3'), 'front').camera;
 
-  expect(computeObjectScale('ball', pointsPerMeter)).toBe(1);
+  expect(computeObjectScale('ball', pointsPerMeter, LAYOUTS.portrait.height)).toBe(1);
 });

@@ -1,9 +1,22 @@
-import { MathUtils, Vector3 } from 'three';
+import { MathUtils } from 'three';
 
-import { createRing, deformShape, type Shape } from './shape';
+import { createRing, deformShape, type Point, type Shape } from './shape';
+import { roundCorners } from './table';
 
-/** A horizontal ellipse. It is a circle on the y axis unless the optional entries are given. */
-type SectionInput = [
+/** A horizontal ellipse, in metres. */
+export interface Section {
+  readonly y: number;
+  readonly halfWidth: number;
+  readonly halfDepth: number;
+  readonly centerZ: number;
+  readonly centerX: number;
+}
+
+/** The outline of a solid, as a stack of sections. */
+export type Profile = Section[];
+
+/** A circle on the y axis unless the optional entries are given. */
+type SectionRow = [
   y: number,
   halfWidth: number,
   halfDepth?: number,
@@ -11,52 +24,42 @@ type SectionInput = [
   centerX?: number,
 ];
 
-/** Sections with all five entries of `SectionInput`. */
-export type Profile = number[][];
-
-function interpolateRows(first: number[], second: number[], ratio: number): number[] {
-  return first.map((value, index) => MathUtils.lerp(value, second[index], ratio));
+export function createProfile(rows: SectionRow[], roundingPassCount = 1): Profile {
+  const fullRows = rows.map(([y, halfWidth, halfDepth = halfWidth, centerZ = 0, centerX = 0]) => {
+    return [y, halfWidth, halfDepth, centerZ, centerX];
+  });
+  return roundCorners(fullRows, roundingPassCount).map((row) => {
+    const [y, halfWidth, halfDepth, centerZ, centerX] = row;
+    return { y, halfWidth, halfDepth, centerZ, centerX };
+  });
 }
 
-/** Chaikin's corner cutting: each pass rounds every corner, keeps both ends and never overshoots. */
-export function roundCorners(rows: number[][], passCount: number): number[][] {
-  if (passCount === 0) return rows;
-  const rounded = rows.flatMap((row, index) =>
-    index === 0 || index === rows.length - 1
-      ? [row]
-      : [interpolateRows(row, rows[index - 1], 0.25), interpolateRows(row, rows[index + 1], 0.25)],
-  );
-  return roundCorners(rounded, passCount - 1);
-}
-
-/** Interpolates the row whose first entry is `key`. `rows` must ascend in that entry. */
-export function sampleRows(rows: number[][], key: number): number[] {
+/** Interpolates the section at `y`, clamped to the ends of `profile`, which must ascend in y. */
+export function sampleProfile(profile: Profile, y: number): Section {
   let index = 1;
-  while (index < rows.length - 1 && rows[index][0] < key) index++;
-  const ratio = MathUtils.inverseLerp(rows[index - 1][0], rows[index][0], key);
-  return interpolateRows(rows[index - 1], rows[index], MathUtils.clamp(ratio, 0, 1));
+  while (index < profile.length - 1 && profile[index].y < y) index++;
+  const lower = profile[index - 1];
+  const upper = profile[index];
+  const ratio = MathUtils.clamp(MathUtils.inverseLerp(lower.y, upper.y, y), 0, 1);
+  return {
+    y: lower.y + ratio * (upper.y - lower.y),
+    halfWidth: lower.halfWidth + ratio * (upper.halfWidth - lower.halfWidth),
+    halfDepth: lower.halfDepth + ratio * (upper.halfDepth - lower.halfDepth),
+    centerZ: lower.centerZ + ratio * (upper.centerZ - lower.centerZ),
+    centerX: lower.centerX + ratio * (upper.centerX - lower.centerX),
+  };
 }
 
-export function createProfile(sections: SectionInput[], roundingPassCount = 1): Profile {
-  const rows = sections.map(([y, halfWidth, halfDepth = halfWidth, centerZ = 0, centerX = 0]) => [
-    y,
-    halfWidth,
-    halfDepth,
-    centerZ,
-    centerX,
-  ]);
-  return roundCorners(rows, roundingPassCount);
+/** Returns the point `offset` metres outside `section`. `angle` is 0 at +z and π/2 at +x. */
+export function computeSectionPoint(section: Section, angle: number, offset = 0): Point {
+  return {
+    x: section.centerX + (section.halfWidth + offset) * Math.sin(angle),
+    y: section.y,
+    z: section.centerZ + (section.halfDepth + offset) * Math.cos(angle),
+  };
 }
 
-/** The point `offset` metres outside `section`; `angle` is 0 at +z and π/2 at +x. */
-export function computeSectionPoint(section: number[], angle: number, offset = 0): Vector3 {
-  return new Vector3(
-    section[4] + (section[1] + offset) * Math.sin(angle),
-    section[0],
-    section[3] + (section[2] + offset) * Math.cos(angle),
-  );
-}
-
+/** Returns the surface through the sections of `profile`, with `columnCount` points on each. */
 export function createLoft(profile: Profile, columnCount: number): Shape {
   return profile.map((section) =>
     createRing(columnCount, (angle) => computeSectionPoint(section, angle)),
@@ -65,9 +68,9 @@ export function createLoft(profile: Profile, columnCount: number): Shape {
 
 /** Bends `shape` over the front of `profile`: each z becomes a height above that surface. */
 export function projectOntoProfile(shape: Shape, profile: Profile): Shape {
-  return deformShape(shape, (point) => {
-    const [, halfWidth, halfDepth, centerZ] = sampleRows(profile, point.y);
-    const depthRatio = Math.sqrt(Math.max(0, 1 - (point.x / halfWidth) ** 2));
-    return point.setZ(point.z + centerZ + halfDepth * depthRatio);
+  return deformShape(shape, ({ x, y, z }) => {
+    const { halfWidth, halfDepth, centerZ } = sampleProfile(profile, y);
+    const depthRatio = Math.sqrt(Math.max(0, 1 - (x / halfWidth) ** 2));
+    return { x, y, z: z + centerZ + halfDepth * depthRatio };
   });
 }

@@ -1,19 +1,19 @@
-import { Euler, Matrix4, Vector3, type Vector3Tuple } from 'three';
+import { Euler, Matrix4, Vector3, type Vector3Like, type Vector3Tuple } from 'three';
+
+/** A plain object, which Hermes allocates several times faster than a `Vector3`. In metres. */
+export type Point = Vector3Like;
 
 /**
  * A smooth surface as rows of closed rings, all with the same number of points. It faces outwards
  * when the rings run counter-clockwise about the direction in which the rows advance.
  */
-export type Shape = Vector3[][];
+export type Shape = Point[][];
 
 export const FULL_TURN = 2 * Math.PI;
 
 /** Calls `computePoint` for `pointCount` evenly spaced angles in [0, 2π). */
-export function createRing(
-  pointCount: number,
-  computePoint: (angle: number) => Vector3,
-): Vector3[] {
-  const ring: Vector3[] = [];
+export function createRing(pointCount: number, computePoint: (angle: number) => Point): Point[] {
+  const ring: Point[] = [];
   for (let index = 0; index < pointCount; index++) {
     ring.push(computePoint((FULL_TURN * index) / pointCount));
   }
@@ -25,24 +25,30 @@ export function listRatios(count: number): number[] {
   return Array.from({ length: count }, (_, index) => index / (count - 1));
 }
 
-/** Returns a copy of `shape` with `movePoint` applied in place to each copied point. */
-export function deformShape(shape: Shape, movePoint: (point: Vector3) => Vector3): Shape {
-  return shape.map((ring) => ring.map((point) => movePoint(point.clone())));
+export function deformShape(shape: Shape, mapPoint: (point: Point) => Point): Shape {
+  return shape.map((ring) => ring.map(mapPoint));
 }
 
-/** Rotates `shape` about the origin by XYZ Euler angles in radians, then translates it. */
-export function placeShape(
-  shape: Shape,
-  translation: Vector3Tuple,
-  rotation: Vector3Tuple = [0, 0, 0],
-): Shape {
-  const matrix = new Matrix4()
-    .makeRotationFromEuler(new Euler(...rotation))
-    .setPosition(...translation);
-  return deformShape(shape, (point) => point.applyMatrix4(matrix));
+export function translateShape(shape: Shape, [offsetX, offsetY, offsetZ]: Vector3Tuple): Shape {
+  return deformShape(shape, ({ x, y, z }) => ({ x: x + offsetX, y: y + offsetY, z: z + offsetZ }));
+}
+
+/** Rotates `shape` about the origin by XYZ Euler angles in radians. */
+export function rotateShape(shape: Shape, angles: Vector3Tuple): Shape {
+  const [xAxis, yAxis, zAxis] = [new Vector3(), new Vector3(), new Vector3()];
+  new Matrix4().makeRotationFromEuler(new Euler(...angles)).extractBasis(xAxis, yAxis, zAxis);
+  return deformShape(shape, ({ x, y, z }) => ({
+    x: x * xAxis.x + y * yAxis.x + z * zAxis.x,
+    y: x * xAxis.y + y * yAxis.y + z * zAxis.y,
+    z: x * xAxis.z + y * yAxis.z + z * zAxis.z,
+  }));
 }
 
 /** Reflects `shape` in the plane x = 0. */
 export function mirrorShape(shape: Shape): Shape {
-  return deformShape(shape, (point) => point.setX(-point.x)).reverse();
+  return deformShape(shape, mirrorPoint).reverse();
+}
+
+export function mirrorPoint({ x, y, z }: Point): Point {
+  return { x: -x, y, z };
 }

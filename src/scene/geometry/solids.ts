@@ -1,7 +1,7 @@
 import { Vector3, type Vector3Tuple } from 'three';
 
-import { roundCorners } from './profile';
-import { createRing, listRatios, type Shape } from './shape';
+import { createRing, listRatios, type Point, type Shape } from './shape';
+import { roundCorners } from './table';
 
 type TubePoint = [x: number, y: number, z: number, radius: number];
 
@@ -14,15 +14,11 @@ export function createEllipsoid(
   return listRatios(2 * Math.round(columnCount / 4) + 1).map((ratio) => {
     const ringScale = Math.sin(Math.PI * ratio);
     const z = centerZ - radiusZ * Math.cos(Math.PI * ratio);
-    return createRing(
-      columnCount,
-      (angle) =>
-        new Vector3(
-          centerX + radiusX * ringScale * Math.cos(angle),
-          centerY + radiusY * ringScale * Math.sin(angle),
-          z,
-        ),
-    );
+    return createRing(columnCount, (angle) => ({
+      x: centerX + radiusX * ringScale * Math.cos(angle),
+      y: centerY + radiusY * ringScale * Math.sin(angle),
+      z,
+    }));
   });
 }
 
@@ -40,18 +36,23 @@ export function createTube(path: TubePoint[], columnCount = 8, roundingPassCount
     const tangent = new Vector3()
       .subVectors(centers[Math.min(index + 1, lastIndex)], centers[Math.max(index - 1, 0)])
       .normalize();
+    // Deriving each normal from the previous one keeps the tube from twisting.
     normal.projectOnPlane(tangent).normalize();
     const binormal = new Vector3().crossVectors(tangent, normal);
 
-    function createLatitudeRing(latitude: number): Vector3[] {
+    /** `latitude` is 0 on the wall of the tube, and -π/2 or π/2 at the pole of an end. */
+    function createLatitudeRing(latitude: number): Point[] {
       const center = centers[index].clone().addScaledVector(tangent, radius * Math.sin(latitude));
       const ringRadius = radius * Math.cos(latitude);
-      return createRing(columnCount, (angle) =>
-        center
-          .clone()
-          .addScaledVector(normal, ringRadius * Math.cos(angle))
-          .addScaledVector(binormal, ringRadius * Math.sin(angle)),
-      );
+      return createRing(columnCount, (angle) => {
+        const normalOffset = ringRadius * Math.cos(angle);
+        const binormalOffset = ringRadius * Math.sin(angle);
+        return {
+          x: center.x + normalOffset * normal.x + binormalOffset * binormal.x,
+          y: center.y + normalOffset * normal.y + binormalOffset * binormal.y,
+          z: center.z + normalOffset * normal.z + binormalOffset * binormal.z,
+        };
+      });
     }
 
     const startCap = index === 0 ? capLatitudes.map((latitude) => -latitude).reverse() : [];

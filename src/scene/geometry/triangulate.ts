@@ -1,6 +1,6 @@
 import { Vector3 } from 'three';
 
-import type { Shape } from './shape';
+import type { Point, Shape } from './shape';
 
 export interface TriangleMesh {
   positions: Float32Array;
@@ -10,68 +10,96 @@ export interface TriangleMesh {
 }
 
 /** A ring whose points are all closer than this is a pole. */
-const POLE_DIAMETER = 1e-6;
+const POLE_DIAMETER_METERS = 1e-6;
 
-function isPole(ring: Vector3[]): boolean {
-  return ring.every((point) => point.distanceTo(ring[0]) < POLE_DIAMETER);
+function isPole(ring: Point[]): boolean {
+  const firstPoint = new Vector3().copy(ring[0]);
+  return ring.every((point) => firstPoint.distanceTo(point) < POLE_DIAMETER_METERS);
 }
 
-/** The unit vector about which `ring` runs counter-clockwise (Newell's method). */
-function computeRingAxis(ring: Vector3[]): Vector3 {
+/** Returns the unit vector about which `ring` runs counter-clockwise (Newell's method). */
+function computeRingAxis(ring: Point[]): Vector3 {
   const axis = new Vector3();
-  ring.forEach((point, index) => axis.add(point.clone().cross(ring[(index + 1) % ring.length])));
+  const product = new Vector3();
+  ring.forEach((point, index) =>
+    axis.add(product.crossVectors(point, ring[(index + 1) % ring.length])),
+  );
   return axis.normalize();
 }
 
-function writeRing(shape: Shape, rowIndex: number, mesh: TriangleMesh, firstVertex: number): void {
-  const ring = shape[rowIndex];
-  const previousRing = shape[Math.max(rowIndex - 1, 0)];
-  const nextRing = shape[Math.min(rowIndex + 1, shape.length - 1)];
-  const columnCount = ring.length;
-  const hasOwnNormals = !isPole(ring);
-  const rowTangent = new Vector3();
-  const normal = hasOwnNormals
-    ? new Vector3()
-    : computeRingAxis(rowIndex === 0 ? [...nextRing].reverse() : previousRing);
+/** Returns the normalized cross product of `next - previous` and `upper - lower`. */
+function computeNormal(previous: Point, next: Point, lower: Point, upper: Point): Point {
+  const across = { x: next.x - previous.x, y: next.y - previous.y, z: next.z - previous.z };
+  const along = { x: upper.x - lower.x, y: upper.y - lower.y, z: upper.z - lower.z };
+  const x = across.y * along.z - across.z * along.y;
+  const y = across.z * along.x - across.x * along.z;
+  const z = across.x * along.y - across.y * along.x;
+  const length = Math.sqrt(x * x + y * y + z * z) || 1;
+  return { x: x / length, y: y / length, z: z / length };
+}
 
-  for (let column = 0; column < columnCount; column++) {
-    if (hasOwnNormals) {
-      normal
-        .subVectors(ring[(column + 1) % columnCount], ring[(column || columnCount) - 1])
-        .cross(rowTangent.subVectors(nextRing[column], previousRing[column]))
-        .normalize();
-    }
-    ring[column].toArray(mesh.positions, 3 * (firstVertex + column));
-    normal.toArray(mesh.normals, 3 * (firstVertex + column));
+function listRingNormals(shape: Shape, rowIndex: number): Point[] {
+  const ring = shape[rowIndex];
+  const lowerRing = shape[Math.max(rowIndex - 1, 0)];
+  const upperRing = shape[Math.min(rowIndex + 1, shape.length - 1)];
+  if (isPole(ring)) {
+    const axis = computeRingAxis(rowIndex === 0 ? [...upperRing].reverse() : lowerRing);
+    return ring.map(() => axis);
+  }
+  const columnCount = ring.length;
+  return ring.map((_, column) => {
+    const previous = ring[(column + columnCount - 1) % columnCount];
+    const next = ring[(column + 1) % columnCount];
+    return computeNormal(previous, next, lowerRing[column], upperRing[column]);
+  });
+}
+
+function writePoints(points: Point[], target: Float32Array, firstVertex: number): void {
+  let offset = 3 * firstVertex;
+  for (const { x, y, z } of points) {
+    target[offset++] = x;
+    target[offset++] = y;
+    target[offset++] = z;
   }
 }
 
-/** Appends the triangles between the ring that starts at `firstVertex` and the next ring. */
-function appendStrip(indices: number[], firstVertex: number, columnCount: number): void {
-  for (let column = 0; column < columnCount; column++) {
-    const current = firstVertex + column;
-    const next = firstVertex + ((column + 1) % columnCount);
-    indices.push(current, next, next + columnCount);
-    indices.push(current, next + columnCount, current + columnCount);
+/** Returns two triangles for each quadrilateral between adjacent rings. */
+function listTriangleIndices(shapes: Shape[]): Uint16Array {
+  const quadCount = shapes.reduce((sum, shape) => sum + (shape.length - 1) * shape[0].length, 0);
+  const indices = new Uint16Array(6 * quadCount);
+  let offset = 0;
+  let firstVertex = 0;
+  for (const shape of shapes) {
+    const columnCount = shape[0].length;
+    const shapeQuadCount = (shape.length - 1) * columnCount;
+    for (let quadIndex = 0; quadIndex < shapeQuadCount; quadIndex++) {
+      const current = firstVertex + quadIndex;
+      const isLastColumn = (quadIndex + 1) % columnCount === 0;
+      const next = isLastColumn ? current + 1 - columnCount : current + 1;
+      indices[offset++] = current;
+      indices[offset++] = next;
+      indices[offset++] = next + columnCount;
+      indices[offset++] = current;
+      indices[offset++] = next + columnCount;
+      indices[offset++] = current + columnCount;
+    }
+    firstVertex += shape.length * columnCount;
   }
+  return indices;
 }
 
 /** Joins `shapes` into one indexed mesh with smooth normals. */
 export function triangulateShapes(shapes: Shape[]): TriangleMesh {
   const vertexCount = shapes.reduce((sum, shape) => sum + shape.length * shape[0].length, 0);
-  const mesh = {
-    positions: new Float32Array(3 * vertexCount),
-    normals: new Float32Array(3 * vertexCount),
-    indices: new Uint16Array(),
-  };
-  const indices: number[] = [];
+  const positions = new Float32Array(3 * vertexCount);
+  const normals = new Float32Array(3 * vertexCount);
   let firstVertex = 0;
   for (const shape of shapes) {
     shape.forEach((ring, rowIndex) => {
-      writeRing(shape, rowIndex, mesh, firstVertex);
-      if (rowIndex < shape.length - 1) appendStrip(indices, firstVertex, ring.length);
+      writePoints(ring, positions, firstVertex);
+      writePoints(listRingNormals(shape, rowIndex), normals, firstVertex);
       firstVertex += ring.length;
     });
   }
-  return { ...mesh, indices: new Uint16Array(indices) };
+  return { positions, normals, indices: listTriangleIndices(shapes) };
 }

@@ -16,6 +16,7 @@ function listFigureNodes(): ExportedNode[] {
   return NODE_NAMES.map((name) => ({
     name,
     parentName: skeleton[name].parentName,
+    translation: skeleton[name].position.toArray(),
     primitives: model[name],
   }));
 }

@@ -22,13 +22,20 @@ function computeRange(
   values: Float32Array | Uint16Array,
   componentCount: number,
 ): { min: number[]; max: number[] } {
-  const min = Array.from(values.subarray(0, componentCount));
-  const max = [...min];
-  values.forEach((value, index) => {
-    const component = index % componentCount;
-    if (value < min[component]) min[component] = value;
-    if (value > max[component]) max[component] = value;
-  });
+  const min: number[] = [];
+  const max: number[] = [];
+  const { length } = values;
+  for (let component = 0; component < componentCount; component++) {
+    let minValue = Infinity;
+    let maxValue = -Infinity;
+    for (let index = component; index < length; index += componentCount) {
+      const value = values[index];
+      if (value < minValue) minValue = value;
+      if (value > maxValue) maxValue = value;
+    }
+    min.push(minValue);
+    max.push(maxValue);
+  }
   return { min, max };
 }
 

@@ -1,21 +1,23 @@
-import { Color, MathUtils } from 'three';
+import { Color, MathUtils, type Vector3Tuple } from 'three';
 
+import type { Channel, Keyframe } from './channel';
 import { GLB_CLIP_NAME } from './glb-clip';
 import { GlbWriter } from './glb-writer';
-import type { Keyframe } from './simplify-keyframes';
 import type { SurfaceMaterial } from '../model/materials';
 import type { Primitive } from '../model/primitive';
 
 export interface ExportedNode {
   name: string;
   parentName: string | null;
+  /** For a node without a translation channel. */
+  translation?: Vector3Tuple;
   primitives: Primitive[];
 }
 
-export interface Channel {
-  nodeIndex: number;
-  path: 'translation' | 'rotation' | 'scale';
-  keyframes: Keyframe[];
+const ROUGHNESS = { matte: 0.9, glossy: 0.2 };
+
+function listComponents({ x, y, z, w }: Keyframe, path: Channel['path']): number[] {
+  return path === 'rotation' ? [x, y, z, w] : [x, y, z];
 }
 
 function describeMaterial({ color, gloss }: SurfaceMaterial): object {
@@ -23,7 +25,7 @@ function describeMaterial({ color, gloss }: SurfaceMaterial): object {
     pbrMetallicRoughness: {
       baseColorFactor: [...new Color(color).toArray(), 1],
       metallicFactor: 0,
-      roughnessFactor: MathUtils.lerp(0.9, 0.2, gloss),
+      roughnessFactor: MathUtils.lerp(ROUGHNESS.matte, ROUGHNESS.glossy, gloss),
     },
   };
 }
@@ -57,7 +59,7 @@ function writeMeshes(writer: GlbWriter, nodes: ExportedNode[]): object {
   return { meshes, materials: materials.map(describeMaterial) };
 }
 
-/** Each node rests at its first keyframe. */
+/** A node's initial transform is the first keyframe of each of its channels. */
 function describeHierarchy(nodes: ExportedNode[], channels: Channel[]): object {
   function listChildren(parentName: string | null): number[] | undefined {
     const indices = nodes.flatMap((node, index) => (node.parentName === parentName ? index : []));
@@ -67,24 +69,36 @@ function describeHierarchy(nodes: ExportedNode[], channels: Channel[]): object {
   return {
     scene: 0,
     scenes: [{ nodes: listChildren(null) }],
-    nodes: nodes.map(({ name }, index) => {
+    nodes: nodes.map(({ name, translation }, index) => {
       const transform = channels
         .filter(({ nodeIndex }) => nodeIndex === index)
-        .map(({ path, keyframes }) => [path, keyframes[0].value]);
-      return { name, mesh: index, children: listChildren(name), ...Object.fromEntries(transform) };
+        .map(({ path, keyframes }) => [path, listComponents(keyframes[0], path)]);
+      return {
+        name,
+        mesh: index,
+        children: listChildren(name),
+        translation,
+        ...Object.fromEntries(transform),
+      };
     }),
   };
 }
 
 function isAnimated({ keyframes }: Channel): boolean {
-  const firstValue = keyframes[0].value;
-  return keyframes.some(({ value }) => value.some((entry, index) => entry !== firstValue[index]));
+  const [first] = keyframes;
+  return keyframes.some(
+    ({ x, y, z, w }) => x !== first.x || y !== first.y || z !== first.z || w !== first.w,
+  );
 }
 
-function writeSampler(writer: GlbWriter, { keyframes }: Channel, secondsPerBeat: number): object {
-  const componentCount = keyframes[0].value.length;
+function writeSampler(
+  writer: GlbWriter,
+  { path, keyframes }: Channel,
+  secondsPerBeat: number,
+): object {
   const times = Float32Array.from(keyframes, ({ beat }) => beat * secondsPerBeat);
-  const values = new Float32Array(keyframes.flatMap(({ value }) => value));
+  const values = new Float32Array(keyframes.flatMap((keyframe) => listComponents(keyframe, path)));
+  const componentCount = values.length / times.length;
   return {
     input: writer.addAccessor(times, { componentCount: 1, usage: 'animation', hasRange: true }),
     output: writer.addAccessor(values, { componentCount, usage: 'animation' }),

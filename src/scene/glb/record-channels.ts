@@ -1,81 +1,58 @@
-import { computePose, createPose } from '@/domain/simulation';
-import type { Pose, Quaternion, Simulation, Vector3 } from '@/domain/simulation';
+import type { Simulation } from '@/domain/simulation';
 
-import type { Channel } from './gltf-document';
-import { recordKeyframes, type Signal } from './keyframes';
-import { NODE_NAMES } from '../model/figure';
-import { createFigureRig } from '../rig/figure-rig';
-import type { Skeleton } from '../rig/skeleton';
+import type { Channel } from './channel';
+import { ChannelSampler, type Sample } from './channel-sampler';
+import { simplifyKeyframes } from './simplify-keyframes';
 
-type ChannelSignal = Signal & Omit<Channel, 'keyframes'>;
+const MAX_INTERVAL_BEATS = 1 / 8;
+/** Samples are simplified in batches, which bounds the memory and the duration of a step. */
+const BATCH_BEAT_COUNT = 6;
 
-/** Metres, or quaternion components. Fingers are short, so a larger angle moves them as little. */
-const TOLERANCES = { translation: 0.0033, scale: 0.005, rotation: 0.006, fingerRotation: 0.03 };
+/** A longer clip has larger tolerances, still within 1 cm, which keeps the file under 3 MB. */
+const MAX_PRECISE_BEAT_COUNT = 192;
+const LONG_CLIP_TOLERANCE_FACTOR = 2.4;
 
-/** A grip point has the errors of both the translation and the rotation of its hand. */
-const HAND_TRANSLATION_TOLERANCE = 0.0022;
-
-function listFigureSignals(skeleton: Skeleton): ChannelSignal[] {
-  return NODE_NAMES.flatMap((name, nodeIndex): ChannelSignal[] => {
-    const { position, quaternion, scale } = skeleton[name];
-    const isFinger = nodeIndex >= NODE_NAMES.indexOf('leftFingers');
-    const tolerance = isFinger ? TOLERANCES.fingerRotation : TOLERANCES.rotation;
-    const translation = createVectorSignal(nodeIndex, 'translation', position);
-    return [
-      name.endsWith('Hand')
-        ? { ...translation, tolerance: HAND_TRANSLATION_TOLERANCE }
-        : translation,
-      createVectorSignal(nodeIndex, 'scale', scale),
-      { ...createRotationSignal(nodeIndex, quaternion), tolerance },
-    ];
-  });
-}
-
-function listObjectSignals(pose: Pose): ChannelSignal[] {
-  return pose.objects.flatMap(({ position, rotation }, objectIndex) => [
-    createVectorSignal(NODE_NAMES.length + objectIndex, 'translation', position),
-    createRotationSignal(NODE_NAMES.length + objectIndex, rotation),
-  ]);
-}
-
-function createVectorSignal(
-  nodeIndex: number,
-  path: 'translation' | 'scale',
-  vector: Vector3,
-): ChannelSignal {
-  const tolerance = TOLERANCES[path];
-  return { nodeIndex, path, tolerance, readValue: () => [vector.x, vector.y, vector.z] };
-}
-
-function createRotationSignal(nodeIndex: number, rotation: Quaternion): ChannelSignal {
-  return {
-    nodeIndex,
-    path: 'rotation',
-    tolerance: TOLERANCES.rotation,
-    readValue: () => [rotation.x, rotation.y, rotation.z, rotation.w],
-  };
-}
-
-/**
- * Records the first `beatCount` beats with the rig of the 3D view, and yields between short steps.
- * Nodes are indexed in the order of `NODE_NAMES`, followed by the objects.
- */
+/** Returns the keyframes of the first `beatCount` beats, and yields between short steps. */
 export function* recordChannels(
   simulation: Simulation,
   beatCount: number,
 ): Generator<void, Channel[]> {
-  const rig = createFigureRig();
-  const pose = createPose(simulation.objectCount);
-  const signals = [...listFigureSignals(rig.skeleton), ...listObjectSignals(pose)];
-
-  function seekBeat(beat: number): void {
-    rig.applyPose(computePose(simulation, beat, pose), simulation.settings.objectType);
-  }
-
-  const tracks = yield* recordKeyframes(signals, seekBeat, beatCount);
-  return signals.map(({ nodeIndex, path }, index) => ({
+  const toleranceFactor = beatCount > MAX_PRECISE_BEAT_COUNT ? LONG_CLIP_TOLERANCE_FACTOR : 1;
+  const sampler = new ChannelSampler(simulation);
+  let start = sampler.takeSample(0);
+  const channels = sampler.sources.map(({ nodeIndex, path }, index) => ({
     nodeIndex,
     path,
-    keyframes: tracks[index],
+    keyframes: [start.keyframes[index]],
   }));
+
+  while (start.beat < beatCount) {
+    const endBeat = Math.min(start.beat + BATCH_BEAT_COUNT, beatCount);
+    const samples = yield* sampleBatch(sampler, start, endBeat);
+    for (const [index, { path, tolerance }] of sampler.sources.entries()) {
+      const keyframes = samples.map((sample) => sample.keyframes[index]);
+      const accuracy = { path, tolerance: tolerance * toleranceFactor };
+      channels[index].keyframes.push(...simplifyKeyframes(keyframes, accuracy));
+      yield;
+    }
+    start = samples[samples.length - 1];
+  }
+  return channels;
+}
+
+/** Returns the samples from `start` to `endBeat`, both included. */
+function* sampleBatch(
+  sampler: ChannelSampler,
+  start: Sample,
+  endBeat: number,
+): Generator<void, Sample[]> {
+  const samples = [start];
+  let previous = start;
+  while (previous.beat < endBeat) {
+    const next = sampler.takeSample(previous.beat + MAX_INTERVAL_BEATS, previous);
+    samples.push(...sampler.subdivideInterval(previous, next));
+    previous = next;
+    yield;
+  }
+  return samples;
 }

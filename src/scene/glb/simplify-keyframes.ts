@@ -1,68 +1,75 @@
-export interface Keyframe {
-  beat: number;
-  /** Three components, or the four of a quaternion. */
-  value: number[];
-}
+import type { Quaternion } from '@/domain/simulation';
+
+import type { ChannelSource, Keyframe } from './channel';
+
+type Accuracy = Pick<ChannelSource, 'path' | 'tolerance'>;
 
 /** Above this dot product, Viro interpolates two quaternions linearly instead of spherically. */
 const MAX_SLERP_DOT_PRODUCT = 0.95;
 /** A player takes the shorter arc, so two keyframes must be less than half a turn apart. */
 const MIN_SLERP_DOT_PRODUCT = 0.05;
 
-export function computeDotProduct(first: number[], second: number[]): number {
-  return first[0] * second[0] + first[1] * second[1] + first[2] * second[2] + first[3] * second[3];
+export function computeDotProduct(first: Quaternion, second: Quaternion): number {
+  return first.x * second.x + first.y * second.y + first.z * second.z + first.w * second.w;
 }
 
-/** Returns the distance between `sample` and what a player interpolates from `start` to `end`. */
-export function measureError(start: Keyframe, end: Keyframe, sample: Keyframe): number {
-  const { beat, value } = sample;
-  let endWeight = (beat - start.beat) / (end.beat - start.beat);
-  let startWeight = 1 - endWeight;
-  const dotProduct = value.length === 4 ? computeDotProduct(start.value, end.value) : 1;
-  if (dotProduct < MIN_SLERP_DOT_PRODUCT) return Infinity;
-  if (dotProduct <= MAX_SLERP_DOT_PRODUCT) {
-    const angle = Math.acos(dotProduct);
-    startWeight = Math.sin(startWeight * angle) / Math.sin(angle);
-    endWeight = Math.sin(endWeight * angle) / Math.sin(angle);
+/** Returns whether a player reproduces every sample between two indices from those two alone. */
+export function isSegmentAccurate(
+  samples: readonly Keyframe[],
+  startIndex: number,
+  endIndex: number,
+  { path, tolerance }: Accuracy,
+): boolean {
+  const start = samples[startIndex];
+  const end = samples[endIndex];
+  const dotProduct = path === 'rotation' ? computeDotProduct(start, end) : 1;
+  if (dotProduct < MIN_SLERP_DOT_PRODUCT) return false;
+  const slerpAngle = dotProduct <= MAX_SLERP_DOT_PRODUCT ? Math.acos(dotProduct) : 0;
+
+  for (let index = startIndex + 1; index < endIndex; index++) {
+    const sample = samples[index];
+    const ratio = (sample.beat - start.beat) / (end.beat - start.beat);
+    const startWeight = slerpAngle > 0 ? computeSlerpWeight(1 - ratio, slerpAngle) : 1 - ratio;
+    const endWeight = slerpAngle > 0 ? computeSlerpWeight(ratio, slerpAngle) : ratio;
+    const errorX = start.x * startWeight + end.x * endWeight - sample.x;
+    const errorY = start.y * startWeight + end.y * endWeight - sample.y;
+    const errorZ = start.z * startWeight + end.z * endWeight - sample.z;
+    const errorW = start.w * startWeight + end.w * endWeight - sample.w;
+    const squaredError = errorX * errorX + errorY * errorY + errorZ * errorZ + errorW * errorW;
+    if (squaredError > tolerance * tolerance) return false;
   }
-  let squaredError = 0;
-  for (let index = 0; index < value.length; index++) {
-    const error = start.value[index] * startWeight + end.value[index] * endWeight - value[index];
-    squaredError += error * error;
-  }
-  return Math.sqrt(squaredError);
+  return true;
 }
 
-/**
- * Drops the samples that interpolation reproduces within `tolerance`. Each keyframe is found by
- * bisection, as far as possible from the one before. The result omits the first sample.
- */
-export function simplifyKeyframes(samples: Keyframe[], tolerance: number): Keyframe[] {
-  function isSegmentAccurate(startIndex: number, endIndex: number): boolean {
-    for (let index = startIndex + 1; index < endIndex; index++) {
-      const error = measureError(samples[startIndex], samples[endIndex], samples[index]);
-      if (error > tolerance) return false;
-    }
-    return true;
-  }
-
-  function findSegmentEnd(startIndex: number): number {
-    let accurateIndex = startIndex + 1;
-    let inaccurateIndex = samples.length - 1;
-    if (isSegmentAccurate(startIndex, inaccurateIndex)) return inaccurateIndex;
-    while (inaccurateIndex - accurateIndex > 1) {
-      const middleIndex = Math.floor((accurateIndex + inaccurateIndex) / 2);
-      if (isSegmentAccurate(startIndex, middleIndex)) accurateIndex = middleIndex;
-      else inaccurateIndex = middleIndex;
-    }
-    return accurateIndex;
-  }
-
+/** Drops the samples that interpolation reproduces. The result omits the first sample. */
+export function simplifyKeyframes(samples: readonly Keyframe[], accuracy: Accuracy): Keyframe[] {
   const keyframes: Keyframe[] = [];
   let index = 0;
   while (index < samples.length - 1) {
-    index = findSegmentEnd(index);
+    index = findSegmentEnd(samples, index, accuracy);
     keyframes.push(samples[index]);
   }
   return keyframes;
+}
+
+function computeSlerpWeight(ratio: number, angle: number): number {
+  return Math.sin(ratio * angle) / Math.sin(angle);
+}
+
+/** Finds, by bisection, the end of the longest accurate segment from `startIndex`. */
+function findSegmentEnd(
+  samples: readonly Keyframe[],
+  startIndex: number,
+  accuracy: Accuracy,
+): number {
+  const lastIndex = samples.length - 1;
+  if (isSegmentAccurate(samples, startIndex, lastIndex, accuracy)) return lastIndex;
+  let accurateIndex = startIndex + 1;
+  let inaccurateIndex = lastIndex;
+  while (inaccurateIndex - accurateIndex > 1) {
+    const middleIndex = Math.floor((accurateIndex + inaccurateIndex) / 2);
+    if (isSegmentAccurate(samples, startIndex, middleIndex, accuracy)) accurateIndex = middleIndex;
+    else inaccurateIndex = middleIndex;
+  }
+  return accurateIndex;
 }

@@ -1,6 +1,6 @@
 import { createLayer, createQuadGeometry, type Layer } from './layer';
-import { THEATER_SHADER } from './theater-shader';
-import type { StageUniforms } from './uniforms';
+import { THEATER_SHADER } from '../shaders/theater-shader';
+import type { StageUniforms } from '../shaders/uniforms';
 
 /** Fills the view, so every pixel is opaque although the context has an alpha channel. */
 export function createBackdropLayer(uniforms: StageUniforms): Layer {

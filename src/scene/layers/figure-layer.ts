@@ -1,18 +1,30 @@
-import { BODY } from '@/domain/simulation';
+import { FIRST_PERSON_SHADER } from '../shaders/first-person-shader';
 
 import { createLayer, type Layer } from './layer';
-import { LIGHTING_SHADER } from './lighting-shader';
+import { LIGHTING_SHADER } from '../shaders/lighting-shader';
 import { MATERIAL_UNIFORMS, MERGED_INPUTS, mergePrimitives } from './merge-primitives';
-import { OCCLUSION_SHADER } from './occlusion-shader';
-import type { StageUniforms } from './uniforms';
+import { OCCLUSION_SHADER } from '../shaders/occlusion-shader';
+import type { StageUniforms } from '../shaders/uniforms';
 import { getFigureModel, NODE_NAMES } from '../model/figure';
 
 const vertexShader = /* glsl */ `
   ${MERGED_INPUTS}
   ${LIGHTING_SHADER}
   ${OCCLUSION_SHADER}
-  // Above this firstPersonRatio only the arms are drawn.
-  const float BODY_CUTOFF_RATIO = 0.85;
+  ${FIRST_PERSON_SHADER}
+  // The left cheek, relative to HEAD_CENTER.
+  const vec3 CHEEK_METERS = vec3(0.082, -0.028, 0.092);
+  const vec2 BLUSH_FADE_METERS = vec2(0.005, 0.045);
+  const vec3 BLUSH_TINT = vec3(1.0, 0.68, 0.72);
+  const float OBJECT_LIGHT_INTENSITY = 0.075;
+  const float OBJECT_LIGHT_WHITENESS = 0.08;
+  // Limits the brightness next to an object, where inverse-square light would be unbounded.
+  const float OBJECT_LIGHT_RADIUS_METERS = 0.187;
+  // The key light falls to KEY_FLOOR_BRIGHTNESS over this range of heights.
+  const vec2 KEY_FALLOFF_METERS = vec2(0.2, 1.3);
+  const float KEY_FLOOR_BRIGHTNESS = 0.62;
+  // Beyond the far plane, so a triangle with this position is not drawn.
+  const vec4 CLIPPED_POSITION = vec4(0.0, 0.0, 2.0, 1.0);
   out vec3 worldPosition;
   out vec3 worldNormal;
   out vec3 albedo;
@@ -21,61 +33,50 @@ const vertexShader = /* glsl */ `
   out vec3 objectLight;
   out float exposure;
 
+  // In Glow lighting, each object that is not dimmed is a point light.
   vec3 computeObjectLight() {
     vec3 light = vec3(0.0);
     for (int index = 0; index < objectCount; index++) {
       vec3 offset = objectPositions[index] - worldPosition;
       float incidence = smoothstep(-0.3, 1.0, dot(worldNormal, normalize(offset)));
-      vec3 color = mix(objectColors[index].rgb, vec3(1.0), 0.08) * objectColors[index].a;
-      light += color * incidence * 0.075 / (0.035 + dot(offset, offset));
+      vec3 color = mix(objectColors[index].rgb, vec3(1.0), OBJECT_LIGHT_WHITENESS);
+      float squaredDistance = square(OBJECT_LIGHT_RADIUS_METERS) + dot(offset, offset);
+      light += color * objectColors[index].a * incidence * OBJECT_LIGHT_INTENSITY / squaredDistance;
     }
     return light;
   }
 
+  // Weighted by translucency, so that it tints the skin and not the moustache.
   vec3 applyBlush(vec3 color) {
-    vec3 offset = vec3(abs(position.x), position.yz) - HEAD_CENTER - vec3(0.082, -0.028, 0.092);
-    float blush = finish.y * (1.0 - smoothstep(0.005, 0.045, length(offset)));
-    return color * mix(vec3(1.0), vec3(1.0, 0.68, 0.72), blush);
-  }
-
-  // In the juggler's own view only the arms are lit, and they fade towards the shoulders.
-  float computeFirstPersonLight(int node) {
-    if (node >= FIRST_FOREARM) return 1.0;
-    if (node < FIRST_UPPER_ARM) return 0.0;
-    return smoothstep(0.0, 0.28, position.y) * smoothstep(BODY_CUTOFF_RATIO, 1.0, firstPersonRatio);
-  }
-
-  // The true shoulders would hide the hands, so an upper arm rises from the bottom of the picture.
-  void placeFirstPersonUpperArm(int node) {
-    const mat3 rotation = mat3(1.0, 0.0, 0.0, 0.0, 0.6, 0.8, 0.0, -0.8, 0.6);
-    const vec3 elbow = vec3(0.0, ${BODY.upperArmLength}, 0.0);
-    worldPosition = (nodeMatrices[node] * vec4(elbow, 1.0)).xyz + rotation * (position - elbow);
-    worldNormal = rotation * normal;
+    float cheekDistance = distance(vec3(abs(position.x), position.yz), HEAD_CENTER + CHEEK_METERS);
+    float blushRatio = finish.y * (1.0 - computeRamp(BLUSH_FADE_METERS, cheekDistance));
+    return color * mix(vec3(1.0), BLUSH_TINT, blushRatio);
   }
 
   void main() {
     int node = int(groupIndex);
     worldPosition = (nodeMatrices[node] * vec4(position, 1.0)).xyz;
     worldNormal = mat3(nodeMatrices[node]) * normal;
-    bool isFirstPerson = firstPersonRatio > BODY_CUTOFF_RATIO;
-    if (isFirstPerson && node >= FIRST_UPPER_ARM && node < FIRST_FOREARM) placeFirstPersonUpperArm(node);
+    if (isBodyHidden() && node < FIRST_FOREARM) {
+      worldPosition = computeFirstPersonPosition(node, position);
+      worldNormal = UPPER_ARM_ROTATION * normal;
+    }
     finish = materialFinishes[int(materialIndex)];
     albedo = materialColors[int(materialIndex)];
     if (node == HEAD) albedo = applyBlush(albedo);
 
     visibility = computeVisibility(worldPosition, worldNormal);
-    // The key light is aimed at the chest and falls off towards the floor.
-    visibility.x *= mix(0.62, 1.0, smoothstep(0.2, 1.3, worldPosition.y));
+    visibility.x *= mix(KEY_FLOOR_BRIGHTNESS, 1.0, computeRamp(KEY_FALLOFF_METERS, worldPosition.y));
     objectLight = glowRatio > 0.0 ? glowRatio * computeObjectLight() : vec3(0.0);
-    float fadeRatio = smoothstep(0.3, BODY_CUTOFF_RATIO, firstPersonRatio);
-    exposure = mix(1.0, computeFirstPersonLight(node), fadeRatio);
-    bool isHidden = isFirstPerson && node < FIRST_UPPER_ARM;
-    gl_Position = isHidden ? vec4(0.0, 0.0, 2.0, 1.0) : viewProjection * vec4(worldPosition, 1.0);
+    exposure = computeExposure(node, position);
+    bool isHidden = isBodyHidden() && node < FIRST_UPPER_ARM;
+    gl_Position = isHidden ? CLIPPED_POSITION : viewProjection * vec4(worldPosition, 1.0);
   }
 `;
 
 const fragmentShader = /* glsl */ `
   ${LIGHTING_SHADER}
+  // The encoded colour of the dark part of the backdrop in Stage lighting. Glow halves it.
   const vec3 UNLIT_COLOR = vec3(0.085, 0.075, 0.16);
   in vec3 worldPosition;
   in vec3 worldNormal;

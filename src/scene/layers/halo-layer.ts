@@ -3,14 +3,14 @@ import { Uniform } from 'three';
 import { RING, type ObjectType } from '@/domain/simulation';
 
 import { createLayer, createQuadGeometry, OVERLAY_BLENDING, type Layer } from './layer';
-import { SPRITE_FRAGMENT_SHADER, SPRITE_VERTEX_DECLARATIONS } from './sprite-shader';
-import type { StageUniforms } from './uniforms';
+import { SPRITE_FRAGMENT_SHADER, SPRITE_VERTEX_DECLARATIONS } from '../shaders/sprite-shader';
+import type { StageUniforms } from '../shaders/uniforms';
 import { FULL_TURN } from '../geometry/shape';
 
 const MAX_EMITTER_COUNT = 14;
 const RING_RADIUS = (RING.innerRadius + RING.outerRadius) / 2;
 
-/** The discs that make up a halo: y and z in the space of the object, radius and strength. */
+/** The discs of a halo: y and z in the space of the object, radius in metres, strength. */
 const HALO_EMITTERS: Record<ObjectType, number[][]> = {
   ball: [[0, 0, 0.26, 1]],
   club: [
@@ -36,20 +36,23 @@ export function createHaloLayer(uniforms: StageUniforms): Layer {
     fragmentShader: SPRITE_FRAGMENT_SHADER,
     vertexShader: /* glsl */ `
       ${SPRITE_VERTEX_DECLARATIONS}
+      const float BRIGHTNESS = 0.95;
+      const float OPACITY = 0.25;
+      const float CONCENTRATION = 20.0;
       uniform vec4 emitters[${MAX_EMITTER_COUNT}];
 
       void main() {
         int objectIndex = gl_InstanceID % objectCount;
         vec4 emitter = emitters[gl_InstanceID / objectCount];
         vec4 color = objectColors[objectIndex];
-        vec3 arm = objectScale * rotateVector(objectRotations[objectIndex], vec3(0.0, emitter.xy));
-        vec4 center = viewProjection * vec4(objectPositions[objectIndex] + arm, 1.0);
+        vec3 offset = rotateVector(objectRotations[objectIndex], vec3(0.0, emitter.xy));
+        vec2 center = projectToPoints(objectPositions[objectIndex] + objectScale * offset);
         corner = position.xy;
         // Unencoded colour is more saturated, so the sum with the object does not turn white.
-        tint = glowRatio * emitter.w * color.a * vec4(0.95 * color.rgb, 0.25);
-        concentration = 20.0;
-        vec2 offset = 2.0 * emitter.z * objectScale * pointsPerMeter * corner / viewSize;
-        gl_Position = vec4(center.xy / center.w + offset, 0.0, 1.0);
+        tint = glowRatio * emitter.w * color.a * vec4(BRIGHTNESS * color.rgb, OPACITY);
+        concentration = CONCENTRATION;
+        float radiusPoints = emitter.z * objectScale * pointsPerMeter;
+        gl_Position = vec4(2.0 * (center + radiusPoints * corner) / viewSize, 0.0, 1.0);
       }
     `,
   });

@@ -44,9 +44,13 @@ export function mergePrimitives(groups: Primitive[][]): InstancedBufferGeometry 
       normals.set(primitive.normals, 3 * firstVertex);
       groupIndices.fill(groupIndex, firstVertex, endVertex);
       materialIndices.fill(MATERIAL_LIST.indexOf(primitive.material), firstVertex, endVertex);
-      for (let index = 0; index < primitive.indices.length; index++) {
-        indices[indexCount++] = firstVertex + primitive.indices[index];
+      const primitiveIndices = primitive.indices;
+      // Read once: the length of a typed array is a getter call on Hermes.
+      const { length } = primitiveIndices;
+      for (let index = 0; index < length; index++) {
+        indices[indexCount + index] = firstVertex + primitiveIndices[index];
       }
+      indexCount += length;
       firstVertex = endVertex;
     }
   });

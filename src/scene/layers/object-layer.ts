@@ -3,9 +3,9 @@ import { InstancedBufferGeometry } from 'three';
 import type { ObjectType } from '@/domain/simulation';
 
 import { createLayer, replaceGeometry, type Layer } from './layer';
-import { LIGHTING_SHADER } from './lighting-shader';
+import { LIGHTING_SHADER } from '../shaders/lighting-shader';
 import { MATERIAL_UNIFORMS, MERGED_INPUTS, mergePrimitives } from './merge-primitives';
-import type { StageUniforms } from './uniforms';
+import type { StageUniforms } from '../shaders/uniforms';
 import { createObjectModel } from '../model/objects';
 
 const vertexShader = /* glsl */ `
@@ -33,21 +33,36 @@ const fragmentShader = /* glsl */ `
   // Cancels the warmth of the key light, so that objects match their colours in the interface.
   const vec3 WHITE_BALANCE = vec3(0.88, 0.98, 1.0);
   const vec3 DIMMED_COLOR = vec3(0.05, 0.045, 0.1);
+  const float DIMMED_BRIGHTNESS = 0.08;
+  // Objects receive no shadows.
+  const vec2 VISIBILITY = vec2(0.9, 1.0);
   in vec3 worldPosition;
   in vec3 worldNormal;
   in vec3 albedo;
   in vec2 finish;
   in vec4 objectColor;
 
+  // In both functions, centerRatio falls from 1 where the surface faces the camera to 0 at its edge.
+  vec3 computeEmission(float centerRatio) {
+    // A little emission keeps objects brighter than the figure in Stage lighting too.
+    vec3 stageEmission = (0.02 + 0.15 * centerRatio) * albedo;
+    // The inner light is whiter at the centre, and dark parts of the object block it.
+    vec3 innerLight = 0.7 * (1.0 + centerRatio) * objectColor.rgb + 0.4 * square(centerRatio);
+    float transmission = max(albedo.r, max(albedo.g, albedo.b));
+    return mix(stageEmission, transmission * innerLight, glowRatio);
+  }
+
+  vec3 dimColor(vec3 color, float centerRatio) {
+    return DIMMED_COLOR * (0.5 + centerRatio) + DIMMED_BRIGHTNESS * min(color, 1.0);
+  }
+
   void main() {
     vec3 normal = normalize(worldNormal);
     vec3 toEye = normalize(eyePosition - worldPosition);
-    float facing = square(max(dot(normal, toEye), 0.0));
-    float transmission = max(albedo.r, max(albedo.g, albedo.b));
-    vec3 glow = objectColor.rgb * (0.7 + 0.7 * facing) + 0.4 * square(facing);
-    vec3 color = WHITE_BALANCE * shadeSurface(albedo, finish, normal, toEye, vec2(0.9, 1.0));
-    color += mix((0.02 + 0.15 * facing) * albedo, transmission * glow, glowRatio);
-    color = mix(DIMMED_COLOR * (0.5 + facing) + 0.08 * min(color, 1.0), color, objectColor.a);
+    float centerRatio = square(max(dot(normal, toEye), 0.0));
+    vec3 color = WHITE_BALANCE * shadeSurface(albedo, finish, normal, toEye, VISIBILITY);
+    color += computeEmission(centerRatio);
+    color = mix(dimColor(color, centerRatio), color, objectColor.a);
     outputColor = vec4(encodeColor(color), 1.0);
   }
 `;

@@ -4,7 +4,7 @@ import { BALL, RING, type ObjectType, type Pose } from '@/domain/simulation';
 import { NOTATION_LIMITS } from '@/domain/siteswap';
 
 import { createLayer, createQuadGeometry, OVERLAY_BLENDING, type Layer } from './layer';
-import type { StageUniforms } from './uniforms';
+import type { StageUniforms } from '../shaders/uniforms';
 import { createDistanceField, drawGlyph } from '../text/distance-field';
 import { createGlyph, DIGIT_HEIGHT, PEN_RADIUS } from '../text/glyphs';
 
@@ -15,14 +15,15 @@ const ATLAS_CHARACTERS = '0123456789abcdefx';
 const CELL = { width: 13, height: 16, maxDistance: 2.6 };
 const TEXELS_PER_UNIT = 2;
 
-/** From the centre of an object to the left edge of its badge, in metres. */
-const CLEARANCES: Record<ObjectType, number> = {
+/** From the centre of an object to the left edge of its badge. */
+const CLEARANCES_METERS: Record<ObjectType, number> = {
   ball: BALL.radius,
   club: 0.11,
   ring: 0.8 * RING.outerRadius,
 };
 
-const HELD_BRIGHTNESS = 0.72;
+/** A number is shown during the flight, and at least this long so that a 1 or a hold is readable. */
+const MIN_LABEL_BEATS = 1;
 
 /** In glyph units, from the centre of the digit. */
 const BADGE_CONSTANTS = /* glsl */ `
@@ -33,8 +34,14 @@ const BADGE_CONSTANTS = /* glsl */ `
 // A dark badge holds the value and, for a crossing synchronous throw, the x.
 const vertexShader = /* glsl */ `
   ${BADGE_CONSTANTS}
-  const float POINTS_PER_UNIT = 1.1;
-  uniform vec3 labels[${NOTATION_LIMITS.objectCount}]; // value, 1 for an x, brightness
+  const float MIN_POINTS_PER_UNIT = 0.85;
+  const float MAX_POINTS_PER_UNIT = 1.1;
+  // The range of pointsPerMeter over which a badge grows to its full size.
+  const vec2 GROWTH_RANGE = vec2(120.0, 240.0);
+  const float TEXT_WHITENESS = 0.6;
+  // From the object to its badge, in multiples of clearance.
+  const vec2 BADGE_OFFSET = vec2(1.0, 0.4);
+  uniform vec3 labels[${NOTATION_LIMITS.objectCount}]; // value, 1 for an x, 1 when visible
   uniform float clearance;
   in vec3 position;
   out vec2 badgePoint;
@@ -44,14 +51,15 @@ const vertexShader = /* glsl */ `
   void main() {
     vec4 color = objectColors[gl_InstanceID];
     label = labels[gl_InstanceID];
-    tint = vec4(label.z * mix(encodeColor(color.rgb), vec3(1.0), 0.5), color.a);
+    tint = vec4(mix(encodeColor(color.rgb), vec3(1.0), TEXT_WHITENESS), label.z * color.a);
     vec2 markExtent = vec2(0.5 * MARK_OFFSET * label.y, 0.0);
     badgePoint = markExtent + (BADGE_RADIUS + markExtent) * position.xy;
 
-    vec2 halfSize = POINTS_PER_UNIT * (BADGE_RADIUS + markExtent);
-    vec4 clip = viewProjection * vec4(objectPositions[gl_InstanceID], 1.0);
-    vec2 center = 0.5 * viewSize * clip.xy / clip.w + vec2(halfSize.x, 0.0);
-    center += clearance * objectScale * pointsPerMeter * vec2(1.0, 0.4);
+    float growthRatio = computeRamp(GROWTH_RANGE, pointsPerMeter);
+    float pointsPerUnit = mix(MIN_POINTS_PER_UNIT, MAX_POINTS_PER_UNIT, growthRatio);
+    vec2 halfSize = pointsPerUnit * (BADGE_RADIUS + markExtent);
+    vec2 center = projectToPoints(objectPositions[gl_InstanceID]) + vec2(halfSize.x, 0.0);
+    center += clearance * objectScale * pointsPerMeter * BADGE_OFFSET;
     center = clamp(center, halfSize - 0.5 * viewSize, 0.5 * viewSize - halfSize);
     gl_Position = vec4(2.0 * (center + halfSize * position.xy) / viewSize, 0.0, 1.0);
   }
@@ -59,7 +67,7 @@ const vertexShader = /* glsl */ `
 
 const fragmentShader = /* glsl */ `
   ${BADGE_CONSTANTS}
-  const vec4 BADGE_COLOR = vec4(0.04, 0.035, 0.09, 0.86);
+  const vec4 BADGE_COLOR = vec4(0.04, 0.035, 0.09, 0.55); // premultiplied
   const vec2 CELL_SIZE = vec2(${CELL.width}, ${CELL.height});
   const float CELL_COUNT = float(${ATLAS_CHARACTERS.length});
   uniform sampler2D atlas;
@@ -99,7 +107,9 @@ function createAtlas(): DataTexture {
     const left = scale * (CELL.width * (index + 0.5) - glyph.width / 2);
     drawGlyph(field, glyph, { left, baseline: (scale * (CELL.height + DIGIT_HEIGHT)) / 2, scale });
   });
-  const texels = new Uint8Array(field.distances.map((gap) => (255 * gap) / field.maxDistance));
+  const texels = new Uint8Array(
+    field.distances.map((distance) => (255 * distance) / field.maxDistance),
+  );
   const atlas = new DataTexture(texels, field.width, field.height, RedFormat);
   atlas.minFilter = LinearFilter;
   atlas.magFilter = LinearFilter;
@@ -126,13 +136,13 @@ export class ThrowNumberLayer {
 
   updateLabels({ objects }: Pose, objectType: ObjectType): void {
     this.atlas.value ??= createAtlas();
-    this.clearance.value = CLEARANCES[objectType];
+    this.clearance.value = CLEARANCES_METERS[objectType];
     this.layer.geometry.instanceCount = objects.length;
     for (let index = 0; index < objects.length; index++) {
-      const { throwValue, hasCrossingMark, isInFlight } = objects[index];
+      const { throwValue, hasCrossingMark, isInFlight, beatsSinceThrow } = objects[index];
       this.labels.value[3 * index] = throwValue;
       this.labels.value[3 * index + 1] = hasCrossingMark ? 1 : 0;
-      this.labels.value[3 * index + 2] = isInFlight ? 1 : HELD_BRIGHTNESS;
+      this.labels.value[3 * index + 2] = isInFlight || beatsSinceThrow < MIN_LABEL_BEATS ? 1 : 0;
     }
   }
 

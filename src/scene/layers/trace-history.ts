@@ -60,7 +60,7 @@ export class TraceHistory {
     const startBeat = (this.oldestSampleIndex + startRow) * stepBeats;
     const rowCount = endRow - startRow;
     for (let objectIndex = 0; objectIndex < objectCount; objectIndex++) {
-      sampleObjectPath(simulation, objectIndex, startBeat, stepBeats, rowCount, path, 0);
+      sampleObjectPath(simulation, objectIndex, startBeat, stepBeats, rowCount, path);
       for (let index = 0; index < rowCount; index++) {
         const offset = 3 * ((startRow + index) * objectCount + objectIndex);
         points[offset] = path[3 * index];

@@ -17,13 +17,18 @@ import {
   type Layer,
 } from './layer';
 import { TraceHistory } from './trace-history';
-import type { StageUniforms } from './uniforms';
+import type { StageUniforms } from '../shaders/uniforms';
 
 const POINT_ATTRIBUTES = ['previousPoint', 'startPoint', 'endPoint', 'nextPoint'];
 
 // Each instance is one segment of a ribbon that faces the camera. Newer segments are drawn last.
 const vertexShader = /* glsl */ `
-  const float HALF_WIDTH = 0.015;
+  const float HALF_WIDTH_METERS = 0.015;
+  const float TAIL_WIDTH_RATIO = 0.1;
+  // The range of recency over which the trace becomes opaque.
+  const vec2 FADE_RATIOS = vec2(0.0, 0.75);
+  const float OPACITY = 0.88;
+  const float DIMMED_OPACITY = 0.1;
   const float FEATHER_POINTS = 1.0;
   uniform int segmentCount; // per object
   uniform float traceLength; // in samples
@@ -33,39 +38,42 @@ const vertexShader = /* glsl */ `
   out float across; // from -1 to 1
   out vec4 tint;
 
-  vec2 projectToPoints(vec3 point) {
-    vec4 clip = viewProjection * vec4(point, 1.0);
-    return 0.5 * viewSize * clip.xy / clip.w;
-  }
-
   void main() {
     bool isEnd = position.x > 0.0;
     int stepsFromHead = segmentCount - gl_InstanceID / objectCount - (isEnd ? 1 : 0);
-    float life = 1.0 - clamp((float(stepsFromHead - 1) + newestSampleAge) / traceLength, 0.0, 1.0);
+    float age = float(stepsFromHead - 1) + newestSampleAge;
+    float recency = 1.0 - clamp(age / traceLength, 0.0, 1.0); // 1 at the object, 0 at the tail
     vec4 color = objectColors[gl_InstanceID % objectCount];
 
-    // The newest sample can coincide with the object, so the head looks one sample further.
+    // The newest sample can coincide with the object, so the head uses the sample before it.
     vec2 tangent = projectToPoints(isEnd ? nextPoint : endPoint);
     tangent -= projectToPoints(isEnd && stepsFromHead > 0 ? startPoint : previousPoint);
     vec2 normal = vec2(-tangent.y, tangent.x) / max(length(tangent), 1e-4);
 
-    float halfWidth = HALF_WIDTH * sqrt(objectScale) * pointsPerMeter * mix(0.1, 1.0, square(life));
+    float halfWidth = HALF_WIDTH_METERS * sqrt(objectScale) * pointsPerMeter;
+    halfWidth *= mix(TAIL_WIDTH_RATIO, 1.0, square(recency));
+    float opacity = computeRamp(FADE_RATIOS, recency) * mix(DIMMED_OPACITY, OPACITY, color.a);
     across = position.y;
-    tint = vec4(encodeColor(color.rgb), smoothstep(0.0, 0.75, life) * mix(0.1, 0.88, color.a));
+    tint = vec4(encodeColor(color.rgb), opacity);
     gl_Position = viewProjection * vec4(isEnd ? endPoint : startPoint, 1.0);
     gl_Position.xy += 2.0 * across * (halfWidth + FEATHER_POINTS) * normal / viewSize * gl_Position.w;
   }
 `;
 
 const fragmentShader = /* glsl */ `
+  // The fraction of the width that is not feathered in Stage lighting. Glow feathers all of it.
+  const float SOLID_WIDTH_RATIO = 0.35;
+  const float GLOW_CORE_WHITENESS = 0.22;
+  // In Glow lighting, this fraction of the colour is added to the picture instead of covering it.
+  const float GLOW_ADDITIVE_RATIO = 0.25;
   in float across;
   in vec4 tint;
 
   void main() {
     float edgeRatio = min(abs(across), 1.0);
-    float alpha = tint.a * (1.0 - smoothstep(mix(0.35, 0.0, glowRatio), 1.0, edgeRatio));
-    vec3 color = tint.rgb + 0.22 * glowRatio * tint.a * square(1.0 - edgeRatio);
-    outputColor = vec4(color * alpha, alpha * (1.0 - 0.25 * glowRatio));
+    float alpha = tint.a * (1.0 - smoothstep(SOLID_WIDTH_RATIO * (1.0 - glowRatio), 1.0, edgeRatio));
+    vec3 color = tint.rgb + GLOW_CORE_WHITENESS * glowRatio * tint.a * square(1.0 - edgeRatio);
+    outputColor = vec4(color * alpha, alpha * (1.0 - GLOW_ADDITIVE_RATIO * glowRatio));
   }
 `;
 

@@ -1,12 +1,13 @@
 import { MATERIALS } from './materials';
 import { createPart, createSymmetricPart, type Part } from './part';
-import { deformShape, placeShape, type Shape } from '../geometry/shape';
+import { deformShape, translateShape, type Shape } from '../geometry/shape';
 import { createEllipsoid, createTube } from '../geometry/solids';
 
-// Features are modelled flat: x and y are relative to the centre of the face, z is above the skin.
+// Features are flat, in metres: x and y are relative to the centre of the face, z is above the skin.
 
 const EYE_X = 0.046;
 const EYE_Y = 0.012;
+const SMILE_CURVATURE_PER_METER = 13;
 
 function createEyelid(): Shape {
   const eyelid = createTube(
@@ -19,7 +20,7 @@ function createEyelid(): Shape {
     ],
     6,
   );
-  return placeShape(eyelid, [EYE_X, EYE_Y, 0]);
+  return translateShape(eyelid, [EYE_X, EYE_Y, 0]);
 }
 
 function createEyebrow(): Shape {
@@ -47,7 +48,7 @@ function createMoustacheHalf(): Shape {
 
 /** Raises the corners of `shape` into a smile. */
 function bendUpwards(shape: Shape): Shape {
-  return deformShape(shape, (point) => point.setY(point.y + 13 * point.x ** 2));
+  return deformShape(shape, ({ x, y, z }) => ({ x, y: y + SMILE_CURVATURE_PER_METER * x ** 2, z }));
 }
 
 export function createFaceParts(): Part[] {

@@ -1,11 +1,18 @@
+import type { Vector3Tuple } from 'three';
+
 import { MATERIALS } from './materials';
 import { createPart, type Part } from './part';
 import { createLoft, createProfile } from '../geometry/profile';
-import { deformShape, placeShape, type Shape } from '../geometry/shape';
+import { deformShape, rotateShape, translateShape, type Shape } from '../geometry/shape';
 import { createEllipsoid, createTube } from '../geometry/solids';
+
+// Lengths in this file are in metres.
 
 const CROWN_RADIUS = 0.112;
 const COLUMN_COUNT = 36;
+/** Scales the rise of the brim, which grows with the squares of the overhang and of x. */
+const BRIM_CURL = 340;
+const PIN_POSITION: Vector3Tuple = [0.092, 0.02, 0.079];
 
 function createCrown(): Shape {
   const profile = createProfile(
@@ -30,9 +37,9 @@ function createBrim(): Shape {
     [0.004, 0.145],
     [0.004, 0.1],
   ]);
-  return deformShape(createLoft(profile, COLUMN_COUNT), (point) => {
-    const overhang = Math.max(0, Math.hypot(point.x, point.z) - CROWN_RADIUS);
-    return point.setY(point.y + 340 * (overhang * point.x) ** 2);
+  return deformShape(createLoft(profile, COLUMN_COUNT), ({ x, y, z }) => {
+    const overhang = Math.max(0, Math.hypot(x, z) - CROWN_RADIUS);
+    return { x, y: y + BRIM_CURL * (overhang * x) ** 2, z };
   });
 }
 
@@ -57,13 +64,13 @@ function createFeather(): Shape {
     8,
     2,
   );
-  const flatVane = deformShape(vane, (point) => point.setZ(0.25 * point.z));
-  return placeShape(flatVane, [0.092, 0.02, 0.079], [0, 0.75, -0.12]);
+  const flatVane = deformShape(vane, ({ x, y, z }) => ({ x, y, z: 0.25 * z }));
+  return translateShape(rotateShape(flatVane, [0, 0.75, -0.12]), PIN_POSITION);
 }
 
 /** A bowler hat. The origin is at the centre of its opening. */
 export function createHatParts(): Part[] {
-  const pin = createEllipsoid([0.092, 0.02, 0.079], [0.009, 0.009, 0.009], 8);
+  const pin = createEllipsoid(PIN_POSITION, [0.009, 0.009, 0.009], 8);
   return [
     createPart(MATERIALS.felt, createCrown(), createBrim()),
     createPart(MATERIALS.waistcoat, createBand()),

@@ -10,13 +10,13 @@ import {
   createLoft,
   createProfile,
   projectOntoProfile,
-  roundCorners,
-  sampleRows,
+  sampleProfile,
 } from '../geometry/profile';
-import { createRing, FULL_TURN, placeShape, type Shape } from '../geometry/shape';
+import { createRing, FULL_TURN, rotateShape, translateShape, type Shape } from '../geometry/shape';
 import { createEllipsoid, createTube } from '../geometry/solids';
+import { roundCorners, sampleRows } from '../geometry/table';
 
-// Coordinates in this file are relative to the centre of the skull.
+// Coordinates in this file are in metres from the centre of the skull.
 
 const SKULL_PROFILE = createProfile(
   [
@@ -71,8 +71,8 @@ const HAT_ROTATION: Vector3Tuple = [-0.2, 0, -0.1];
 function createHair(): Shape {
   return HAIR_LAYERS.map(([ratio, thickness]) =>
     createRing(72, (angle) => {
-      const [, hairlineY] = sampleRows(HAIRLINE, Math.min(angle, FULL_TURN - angle));
-      const section = sampleRows(SKULL_PROFILE, MathUtils.lerp(hairlineY, HAIR_TOP, ratio));
+      const hairlineY = sampleRows(HAIRLINE, Math.min(angle, FULL_TURN - angle))[1];
+      const section = sampleProfile(SKULL_PROFILE, MathUtils.lerp(hairlineY, HAIR_TOP, ratio));
       return computeSectionPoint(section, angle, thickness);
     }),
   );
@@ -103,15 +103,19 @@ function createForelocks(): Shape[] {
 }
 
 function placeAtEar(shape: Shape): Shape {
-  return placeShape(shape, [0.126, -0.012, -0.004], [0, 0.75, -0.15]);
+  return translateShape(rotateShape(shape, [0, 0.75, -0.15]), [0.126, -0.012, -0.004]);
 }
 
 function placeOnNeck(shape: Shape): Shape {
-  return placeShape(shape, [0, HEAD_CENTER.y, HEAD_CENTER.z]);
+  return translateShape(shape, [0, HEAD_CENTER.y, HEAD_CENTER.z]);
+}
+
+function placeOnSkull(shape: Shape): Shape {
+  return translateShape(rotateShape(shape, HAT_ROTATION), HAT_POSITION);
 }
 
 function projectOntoSkull(shape: Shape): Shape {
-  return projectOntoProfile(placeShape(shape, [0, FACE_CENTER_Y, 0]), SKULL_PROFILE);
+  return projectOntoProfile(translateShape(shape, [0, FACE_CENTER_Y, 0]), SKULL_PROFILE);
 }
 
 export function createHeadParts(): Part[] {
@@ -123,7 +127,7 @@ export function createHeadParts(): Part[] {
     createSymmetricPart(MATERIALS.flushedSkin, placeAtEar(innerEar)),
     createPart(MATERIALS.hair, createHair(), ...createForelocks()),
     ...transformParts(createFaceParts(), projectOntoSkull),
-    ...transformParts(createHatParts(), (shape) => placeShape(shape, HAT_POSITION, HAT_ROTATION)),
+    ...transformParts(createHatParts(), placeOnSkull),
   ];
   return transformParts(parts, placeOnNeck);
 }

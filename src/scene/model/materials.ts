@@ -3,7 +3,7 @@ export interface SurfaceMaterial {
   color: string;
   /** Strength and tightness of the highlight, from 0 (cloth) to 1 (lacquer). */
   gloss: number;
-  /** How far light bleeds past the terminator, from 0 (opaque) to 1 (skin). */
+  /** How far light scatters into the unlit side, from 0 (opaque) to 1 (skin). */
   translucency: number;
 }
 
@@ -20,10 +20,10 @@ export const MATERIALS = {
   iris: defineMaterial('#6B3F24'),
   pupil: defineMaterial('#1A1014'),
   mouth: defineMaterial('#5C1F28'),
-  shirt: defineMaterial('#B0ABC8', 0, 0.3),
-  linen: defineMaterial('#D3CDDD', 0, 0.3),
-  waistcoat: defineMaterial('#662A4A', 0.1),
-  satin: defineMaterial('#451A38', 0.3),
+  shirt: defineMaterial('#9F9ABB', 0, 0.3),
+  linen: defineMaterial('#BFB9CF', 0, 0.3),
+  waistcoat: defineMaterial('#552B52', 0.1),
+  satin: defineMaterial('#391B3D', 0.3),
   wool: defineMaterial('#34365E', 0.06),
   felt: defineMaterial('#33325A', 0.22),
   gold: defineMaterial('#B98F4C', 0.55),

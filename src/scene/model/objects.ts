@@ -3,14 +3,16 @@ import { BALL, CLUB, RING, type ObjectType } from '@/domain/simulation';
 import { MATERIALS } from './materials';
 import { createPart, transformParts, type Part } from './part';
 import { createPrimitives, type Primitive } from './primitive';
-import { createLoft, createProfile, sampleRows, type Profile } from '../geometry/profile';
-import { placeShape, type Shape } from '../geometry/shape';
+import { createLoft, createProfile, sampleProfile, type Profile } from '../geometry/profile';
+import { rotateShape, translateShape, type Shape } from '../geometry/shape';
 import { createEllipsoid } from '../geometry/solids';
 
 const CLUB_COLUMN_COUNT = 20;
+const RING_COLUMN_COUNT = 56;
+const BALL_COLUMN_COUNT = 32;
 const RING_HALF_THICKNESS = 0.005;
 
-/** Heights are from the end of the knob. */
+/** Heights are in metres from the end of the knob. */
 const CLUB_PROFILE = createProfile(
   [
     [0.015, 0.0105],
@@ -25,9 +27,9 @@ const CLUB_PROFILE = createProfile(
 
 function createClubSegment(bottom: number, top: number): Shape {
   const profile: Profile = [
-    sampleRows(CLUB_PROFILE, bottom),
-    ...CLUB_PROFILE.filter(([y]) => y > bottom && y < top),
-    sampleRows(CLUB_PROFILE, top),
+    sampleProfile(CLUB_PROFILE, bottom),
+    ...CLUB_PROFILE.filter(({ y }) => y > bottom && y < top),
+    sampleProfile(CLUB_PROFILE, top),
   ];
   return createLoft(profile, CLUB_COLUMN_COUNT);
 }
@@ -62,7 +64,7 @@ function createClubParts(): Part[] {
     ),
     createPart(MATERIALS.rubber, createClubFitting(0.212, 0.228, 0.0225)),
   ];
-  return transformParts(parts, (shape) => placeShape(shape, [0, -CLUB.knobDistance, 0]));
+  return transformParts(parts, (shape) => translateShape(shape, [0, -CLUB.knobDistance, 0]));
 }
 
 function createRingParts(): Part[] {
@@ -81,14 +83,17 @@ function createRingParts(): Part[] {
     outline.map(([y, radius]) => [y, radius]),
     0,
   );
-  const ring = placeShape(createLoft(profile, 56), [0, 0, 0], [0, 0, Math.PI / 2]);
+  const ring = rotateShape(createLoft(profile, RING_COLUMN_COUNT), [0, 0, Math.PI / 2]);
   return [createPart(MATERIALS.objectShell, ring)];
 }
 
 function createBallParts(): Part[] {
   const { radius } = BALL;
   return [
-    createPart(MATERIALS.objectShell, createEllipsoid([0, 0, 0], [radius, radius, radius], 32)),
+    createPart(
+      MATERIALS.objectShell,
+      createEllipsoid([0, 0, 0], [radius, radius, radius], BALL_COLUMN_COUNT),
+    ),
   ];
 }
 

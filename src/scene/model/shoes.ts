@@ -2,12 +2,15 @@ import { MATERIALS } from './materials';
 import { createSymmetricPart, type Part } from './part';
 import { ANKLE_X } from './proportions';
 import { createLoft, createProfile } from '../geometry/profile';
-import { deformShape, placeShape, type Shape } from '../geometry/shape';
+import { deformShape, rotateShape, translateShape, type Shape } from '../geometry/shape';
 import { createTube } from '../geometry/solids';
+
+// Lengths in this file are in metres.
 
 const COLUMN_COUNT = 24;
 const SOLE_HEIGHT = 0.016;
-const TOE_OUT_ANGLE = 0.3;
+const SOLE_CENTER_Z = 0.068;
+const TOE_OUT_RADIANS = 0.3;
 
 /** The body of a shoe, from heel to toe along +z, before its underside is flattened. */
 function createShoeBody(): Shape {
@@ -22,20 +25,22 @@ function createShoeBody(): Shape {
     ],
     2,
   );
-  return placeShape(createLoft(profile, 18), [0, 0, 0], [Math.PI / 2, 0, 0]);
+  return rotateShape(createLoft(profile, 18), [Math.PI / 2, 0, 0]);
 }
 
 function createSole(): Shape {
   const profile = createProfile([
-    [0, 0.058, 0.135, 0.068],
-    [SOLE_HEIGHT, 0.06, 0.137, 0.068],
-    [SOLE_HEIGHT + 0.002, 0.052, 0.129, 0.068],
-    [SOLE_HEIGHT + 0.002, 0, 0, 0.068],
+    [0, 0.058, 0.135, SOLE_CENTER_Z],
+    [SOLE_HEIGHT, 0.06, 0.137, SOLE_CENTER_Z],
+    [SOLE_HEIGHT + 0.002, 0.052, 0.129, SOLE_CENTER_Z],
+    [SOLE_HEIGHT + 0.002, 0, 0, SOLE_CENTER_Z],
   ]);
   // Widens the ellipse towards both ends, and most at the toe.
-  return deformShape(createLoft(profile, COLUMN_COUNT), (point) =>
-    point.setX(point.x * (0.92 + 0.9 * point.z + 22 * (point.z - 0.068) ** 2)),
-  );
+  return deformShape(createLoft(profile, COLUMN_COUNT), ({ x, y, z }) => ({
+    x: x * (0.92 + 0.9 * z + 22 * (z - SOLE_CENTER_Z) ** 2),
+    y,
+    z,
+  }));
 }
 
 function createLace([y, z]: number[]): Shape {
@@ -50,9 +55,11 @@ function createLace([y, z]: number[]): Shape {
 }
 
 export function createFootParts(): Part[] {
-  const upper = deformShape(createShoeBody(), (point) =>
-    point.setY(Math.max(point.y, SOLE_HEIGHT + 0.2 * (point.y - SOLE_HEIGHT))),
-  );
+  const upper = deformShape(createShoeBody(), ({ x, y, z }) => ({
+    x,
+    y: Math.max(y, SOLE_HEIGHT + 0.2 * (y - SOLE_HEIGHT)),
+    z,
+  }));
   const laces = [
     [0.089, 0.046],
     [0.083, 0.06],
@@ -60,7 +67,7 @@ export function createFootParts(): Part[] {
   ].map(createLace);
 
   function placeFoot(shape: Shape): Shape {
-    return placeShape(shape, [ANKLE_X, 0, 0], [0, TOE_OUT_ANGLE, 0]);
+    return translateShape(rotateShape(shape, [0, TOE_OUT_RADIANS, 0]), [ANKLE_X, 0, 0]);
   }
 
   return [

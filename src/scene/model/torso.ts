@@ -8,17 +8,17 @@ import {
   createProfile,
   projectOntoProfile,
 } from '../geometry/profile';
-import { createRing, deformShape, listRatios, placeShape, type Shape } from '../geometry/shape';
+import { createRing, deformShape, listRatios, translateShape, type Shape } from '../geometry/shape';
 import { createEllipsoid, createTube } from '../geometry/solids';
 
-// Heights in this file are above the floor.
+// Heights in this file are in metres above the floor.
 
 const BOW_TIE_Y = 1.474;
 const BOW_TIE_Z = 0.076;
 
 /** Only the chest of the shirt shows, through the neckline of the waistcoat. */
 function createShirtFront(): Shape {
-  return TORSO_PROFILE.filter(([y]) => y > 1.2).map((section) =>
+  return TORSO_PROFILE.filter(({ y }) => y > 1.2).map((section) =>
     createRing(24, (angle) => computeSectionPoint(section, angle, 0.008 * Math.cos(angle) - 0.012)),
   );
 }
@@ -29,7 +29,7 @@ function createShirtPlacket(): Shape {
     8,
     0,
   );
-  const flatTube = deformShape(tube, (point) => point.setZ(0.2 * point.z - 0.004));
+  const flatTube = deformShape(tube, ({ x, y, z }) => ({ x, y, z: 0.2 * z - 0.004 }));
   return projectOntoProfile(flatTube, TORSO_PROFILE);
 }
 
@@ -69,7 +69,8 @@ function createBowTieWing(): Shape {
     ],
     2,
   );
-  return placeShape(createLoft(profile, 12), [0, BOW_TIE_Y, BOW_TIE_Z], [-0.35, 0, -Math.PI / 2]);
+  const wing = rotateShape(createLoft(profile, 12), [-0.35, 0, -Math.PI / 2]);
+  return translateShape(wing, [0, BOW_TIE_Y, BOW_TIE_Z]);
 }
 
 export function createTorsoParts(): Part[] {
@@ -83,5 +84,5 @@ export function createTorsoParts(): Part[] {
     createSymmetricPart(MATERIALS.gold, createBowTieWing()),
     ...createWaistcoatParts(),
   ];
-  return transformParts(parts, (shape) => placeShape(shape, [0, -JOINT_HEIGHTS.waist, 0]));
+  return transformParts(parts, (shape) => translateShape(shape, [0, -JOINT_HEIGHTS.waist, 0]));
 }

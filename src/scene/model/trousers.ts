@@ -1,13 +1,19 @@
-import { MathUtils, type Vector3 } from 'three';
+import { MathUtils } from 'three';
 
 import { MATERIALS } from './materials';
 import { createPart, createSymmetricPart, transformParts, type Part } from './part';
 import { ANKLE_X, JOINT_HEIGHTS } from './proportions';
-import { computeSectionPoint, createLoft, createProfile, sampleRows } from '../geometry/profile';
-import { listRatios, placeShape, type Shape } from '../geometry/shape';
+import {
+  computeSectionPoint,
+  createLoft,
+  createProfile,
+  sampleProfile,
+  type Section,
+} from '../geometry/profile';
+import { listRatios, mirrorPoint, translateShape, type Point, type Shape } from '../geometry/shape';
 
-// Heights in this file are above the floor. The feet stay planted, so both legs bend together and
-// each node holds a pair.
+// Heights in this file are in metres above the floor. The feet never move, so both legs bend
+// together and each node holds a pair.
 
 const KNEE_X = 0.108;
 const COLUMN_COUNT = 32;
@@ -29,7 +35,7 @@ const THIGH_PROFILE = createProfile(
   2,
 );
 
-const CROTCH_SECTION = sampleRows(THIGH_PROFILE, CROTCH_Y);
+const CROTCH_SECTION = sampleProfile(THIGH_PROFILE, CROTCH_Y);
 
 /** The x of the profile's inner edge at `CROTCH_Y`, where the two legs meet. */
 const CROTCH_X = computeSectionPoint(CROTCH_SECTION, -Math.PI / 2).x;
@@ -38,34 +44,34 @@ const CROTCH_X = computeSectionPoint(CROTCH_SECTION, -Math.PI / 2).x;
  * Returns the part of `section` beyond `seamX`, from the front to the back, with each x mapped to
  * `sqrt(x² - seamX²)`. It then meets its mirror image at x = 0 without a crease.
  */
-function createThighArc(section: number[]): Vector3[] {
-  const [y, halfWidth, , , centerX] = section;
+function createThighArc(section: Section): Point[] {
+  const { y, halfWidth, centerX } = section;
   const seamX = CROTCH_X * MathUtils.smoothstep(y, JOINT_HEIGHTS.knee, CROTCH_Y);
   const startAngle = Math.asin(Math.max((seamX - centerX) / halfWidth, -1));
   return listRatios(COLUMN_COUNT + 1).map((ratio) => {
-    const point = computeSectionPoint(
+    const { x, z } = computeSectionPoint(
       section,
       MathUtils.lerp(startAngle, Math.PI - startAngle, ratio),
     );
-    return point.setX(Math.sqrt(Math.max(point.x ** 2 - seamX ** 2, 0)));
+    return { x: Math.sqrt(Math.max(x ** 2 - seamX ** 2, 0)), y, z };
   });
 }
 
-function createSeatRing(section: number[]): Vector3[] {
+function createSeatRing(section: Section): Point[] {
   const leftArc = createThighArc(section);
-  const rightArc = leftArc.slice(1, -1).map((point) => point.clone().setX(-point.x));
+  const rightArc = leftArc.slice(1, -1).map(mirrorPoint);
   return [...leftArc, ...rightArc.reverse()];
 }
 
 export function createThighParts(): Part[] {
-  const thighSections = [...THIGH_PROFILE.filter(([y]) => y < CROTCH_Y), CROTCH_SECTION];
-  const seatSections = [CROTCH_SECTION, ...THIGH_PROFILE.filter(([y]) => y > CROTCH_Y)];
+  const thighSections = [...THIGH_PROFILE.filter(({ y }) => y < CROTCH_Y), CROTCH_SECTION];
+  const seatSections = [CROTCH_SECTION, ...THIGH_PROFILE.filter(({ y }) => y > CROTCH_Y)];
   const thigh = thighSections.map((section) => createThighArc(section).slice(0, -1));
   const parts = [
     createSymmetricPart(MATERIALS.wool, thigh),
     createPart(MATERIALS.wool, seatSections.map(createSeatRing)),
   ];
-  return transformParts(parts, (shape) => placeShape(shape, [0, -JOINT_HEIGHTS.knee, 0]));
+  return transformParts(parts, (shape) => translateShape(shape, [0, -JOINT_HEIGHTS.knee, 0]));
 }
 
 function createSockStripe(stripeIndex: number): Shape {
@@ -100,5 +106,5 @@ export function createShinParts(): Part[] {
     createSymmetricPart(MATERIALS.gold, ...[0, 2, 4].map(createSockStripe)),
     createSymmetricPart(MATERIALS.waistcoat, ...[1, 3, 5].map(createSockStripe)),
   ];
-  return transformParts(parts, (shape) => placeShape(shape, [0, -JOINT_HEIGHTS.ankle, 0]));
+  return transformParts(parts, (shape) => translateShape(shape, [0, -JOINT_HEIGHTS.ankle, 0]));
 }

@@ -1,4 +1,4 @@
-import { MathUtils, type Vector3 } from 'three';
+import { MathUtils } from 'three';
 
 import { MATERIALS } from './materials';
 import { createPart, createSymmetricPart, transformParts, type Part } from './part';
@@ -6,13 +6,14 @@ import {
   computeSectionPoint,
   createProfile,
   projectOntoProfile,
-  roundCorners,
-  sampleRows,
+  sampleProfile,
+  type Section,
 } from '../geometry/profile';
-import { createRing, FULL_TURN, listRatios, type Shape } from '../geometry/shape';
+import { createRing, FULL_TURN, listRatios, type Point, type Shape } from '../geometry/shape';
 import { createEllipsoid, createTube } from '../geometry/solids';
+import { roundCorners, sampleRows } from '../geometry/table';
 
-// Heights in this file are above the floor.
+// Heights in this file are in metres above the floor.
 
 /** The outer surface of the waistcoat. */
 export const TORSO_PROFILE = createProfile(
@@ -35,7 +36,7 @@ const NECKLINE_TOP = 1.498;
 /** Below this height the rings bend to follow `HEM`. */
 const HEM_BLEND_TOP = 1.1;
 const BELT_Y = 1.085;
-const FOLD_ANGLE = 0.015;
+const FOLD_RADIANS = 0.015;
 const FABRIC_THICKNESS = 0.012;
 
 /** Rows of [height, half width of the opening, width of the lapel]. */
@@ -59,18 +60,18 @@ const HEM = [
   [Math.PI, 0.975],
 ];
 
-function computeFrontAngle(section: number[], x: number): number {
-  return Math.asin(Math.min(1, x / section[1]));
+function computeFrontAngle(section: Section, x: number): number {
+  return Math.asin(Math.min(1, x / section.halfWidth));
 }
 
 /** Runs from one front edge to the other. Both fold under, which hides the closing chord. */
 function createOpenRing(
   edgeAngle: number,
-  computePoint: (angle: number, offset: number) => Vector3,
-): Vector3[] {
+  computePoint: (angle: number, offset: number) => Point,
+): Point[] {
   const endAngle = FULL_TURN - edgeAngle;
   const angles = listRatios(41).map((ratio) =>
-    MathUtils.lerp(edgeAngle + FOLD_ANGLE, endAngle - FOLD_ANGLE, ratio),
+    MathUtils.lerp(edgeAngle + FOLD_RADIANS, endAngle - FOLD_RADIANS, ratio),
   );
   return [
     computePoint(edgeAngle, -FABRIC_THICKNESS),
@@ -79,23 +80,23 @@ function createOpenRing(
   ];
 }
 
-function createHemRing(ratio: number, offset: number): Vector3[] {
+function createHemRing(ratio: number, offset: number): Point[] {
   return createOpenRing(0, (angle, foldOffset) => {
     const [, hemY] = sampleRows(HEM, Math.min(angle, FULL_TURN - angle));
-    const section = sampleRows(TORSO_PROFILE, MathUtils.lerp(hemY, HEM_BLEND_TOP, ratio));
+    const section = sampleProfile(TORSO_PROFILE, MathUtils.lerp(hemY, HEM_BLEND_TOP, ratio));
     return computeSectionPoint(section, angle, offset + foldOffset);
   });
 }
 
-function createChestRing(section: number[]): Vector3[] {
-  const edgeAngle = computeFrontAngle(section, sampleRows(NECKLINE, section[0])[1]);
+function createChestRing(section: Section): Point[] {
+  const edgeAngle = computeFrontAngle(section, sampleRows(NECKLINE, section.y)[1]);
   return createOpenRing(edgeAngle, (angle, offset) => computeSectionPoint(section, angle, offset));
 }
 
 function createBody(): Shape {
-  const chestSections = [...TORSO_PROFILE, sampleRows(TORSO_PROFILE, NECKLINE_BOTTOM)]
-    .filter(([y]) => y > HEM_BLEND_TOP)
-    .sort(([firstY], [secondY]) => firstY - secondY);
+  const chestSections = [...TORSO_PROFILE, sampleProfile(TORSO_PROFILE, NECKLINE_BOTTOM)]
+    .filter(({ y }) => y > HEM_BLEND_TOP)
+    .sort((first, second) => first.y - second.y);
   return [
     createHemRing(0, -2 * FABRIC_THICKNESS),
     ...[0, 0.04, 0.25, 0.5, 0.75, 1].map((ratio) => createHemRing(ratio, 0)),
@@ -106,7 +107,7 @@ function createBody(): Shape {
 function createLapel(): Shape {
   return listRatios(18).map((ratio) => {
     const y = MathUtils.lerp(NECKLINE_BOTTOM, NECKLINE_TOP, Math.sin((ratio * Math.PI) / 2));
-    const section = sampleRows(TORSO_PROFILE, y);
+    const section = sampleProfile(TORSO_PROFILE, y);
     const [, edgeX, width] = sampleRows(NECKLINE, y);
     return createRing(10, (angle) => {
       const x = edgeX + width * (0.4 + 0.5 * Math.sin(angle));
@@ -121,7 +122,7 @@ function createBackBelt(): Shape {
     const beltAngle = Math.PI + MathUtils.lerp(-0.9, 0.9, ratio);
     const thickness = ratio === 0 || ratio === 1 ? -0.001 : 0.005;
     return createRing(8, (angle) => {
-      const section = sampleRows(TORSO_PROFILE, BELT_Y - 0.016 * Math.sin(angle));
+      const section = sampleProfile(TORSO_PROFILE, BELT_Y - 0.016 * Math.sin(angle));
       return computeSectionPoint(section, beltAngle, thickness * (0.4 + 0.6 * Math.cos(angle)));
     });
   });

@@ -32,9 +32,12 @@ const RAISED: ArmPosture = {
   pole: new Vector3(0.72, -0.9, 0.25),
 };
 
-/** Where each posture takes over, in metres past the centre line and above the floor. */
-const CROSSING_RANGE = { start: -0.16, end: 0.16 };
-const RAISING_RANGE = { start: 1.28, end: 1.8 };
+/** Where each posture blends in: the distance of the hand past the centre line, and its height. */
+const CROSSING_METERS = { start: -0.16, end: 0.16 };
+const RAISING_METERS = { start: 1.28, end: 1.8 };
+
+/** Of two crossed arms, the upper raises its pole by up to `maxOffset` and the lower drops it. */
+const ELBOW_LIFT = { maxOffset: 0.4, heightGapMeters: 0.1 };
 
 /** Poses one arm so that its hand holds the grip point. */
 export class ArmRig {
@@ -72,18 +75,18 @@ export class ArmRig {
     const { pole, shoulder, sideSign, torso } = this;
     const crossRatio = MathUtils.smoothstep(
       -sideSign * position.x,
-      CROSSING_RANGE.start,
-      CROSSING_RANGE.end,
+      CROSSING_METERS.start,
+      CROSSING_METERS.end,
     );
-    const raiseRatio = MathUtils.smoothstep(position.y, RAISING_RANGE.start, RAISING_RANGE.end);
+    const raiseRatio = MathUtils.smoothstep(position.y, RAISING_METERS.start, RAISING_METERS.end);
 
     shoulder.lerpVectors(RELAXED.shoulder, CROSSED.shoulder, crossRatio);
     shoulder.lerp(RAISED.shoulder, raiseRatio).x *= sideSign;
     shoulder.applyQuaternion(torso.quaternion).add(torso.position);
 
     pole.lerpVectors(RELAXED.pole, CROSSED.pole, crossRatio);
-    // Of two crossed arms, the upper lifts its elbow and the lower drops it.
-    pole.y += 0.4 * crossRatio * Math.tanh(10 * (position.y - otherHandPose.position.y));
+    const heightGap = position.y - otherHandPose.position.y;
+    pole.y += ELBOW_LIFT.maxOffset * crossRatio * Math.tanh(heightGap / ELBOW_LIFT.heightGapMeters);
     pole.lerp(RAISED.pole, raiseRatio).x *= sideSign;
     pole.applyQuaternion(torso.quaternion);
   }

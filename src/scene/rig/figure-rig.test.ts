@@ -7,7 +7,7 @@ import { samplePoses, simulatePattern } from '@test/motion-samples';
 import { createFigureRig } from './figure-rig';
 import { GRIPS } from './grips';
 import { updateWorldMatrix } from './skeleton';
-import { sampleRows } from '../geometry/profile';
+import { sampleProfile } from '../geometry/profile';
 import { listRatios } from '../geometry/shape';
 import { NODE_NAMES } from '../model/figure';
 import { HAND, HEAD_CENTER, JOINT_HEIGHTS, THIGH_LENGTH } from '../model/proportions';
@@ -53,7 +53,7 @@ function measureTorsoClearance(skeleton) {
   const worldToTorso = skeleton.torso.worldMatrix.clone().invert();
   const clearances = listPointsOfBothArms(skeleton).map((point) => {
     const { x, y, z } = point.applyMatrix4(worldToTorso);
-    const [, halfWidth, halfDepth] = sampleRows(TORSO_PROFILE, y + JOINT_HEIGHTS.waist);
+    const { halfWidth, halfDepth } = sampleProfile(TORSO_PROFILE, y + JOINT_HEIGHTS.waist);
     return Math.hypot(x, z) * (1 - 1 / Math.hypot(x / halfWidth, z / halfDepth));
   });
   return Math.min(...clearances);
@@ -95,7 +95,7 @@ describe.each(STYLED_TRICKS)('in $name', ({ notation, handStyle }) => {
     skeletons = poses.map((pose) => createPosedSkeleton(pose, 'ball'));
   });
 
-  test('no ball sinks 1 cm into an arm or a palm', () => {
+  test('no ball overlaps an arm or a palm by 1 cm', () => {
     const clearances = skeletons.map((skeleton, index) =>
       measureBallClearance(skeleton, poses[index]),
     );
@@ -123,7 +123,7 @@ describe.each(STYLED_TRICKS)('in $name', ({ notation, handStyle }) => {
     expect(Math.max(...scales)).toBeLessThan(1.05);
   });
 
-  test('no node flips between consecutive samples', () => {
+  test('no node rotates by 45 degrees between consecutive samples', () => {
     const angles = skeletons
       .slice(1)
       .flatMap((skeleton, index) =>

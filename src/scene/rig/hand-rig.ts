@@ -9,8 +9,8 @@ import { HAND } from '../model/proportions';
 
 const HINGE_AXIS = new Vector3(1, 0, 0);
 
-/** The heights between which a hand changes to its overhead posture, in metres. */
-const OVERHEAD_HEIGHTS = { start: 1.55, end: 1.8 };
+/** The heights between which a hand changes to its overhead posture. */
+const OVERHEAD_HEIGHTS_METERS = { start: 1.55, end: 1.8 };
 
 /** Orients one hand about its grip point and closes its fingers. */
 export class HandRig {
@@ -38,31 +38,16 @@ export class HandRig {
 
   /** Points the hand away from `elbow` and returns the resulting position of the wrist. */
   placeWrist(handPose: HandPose, grip: Grip, elbow: Vector3): Vector3 {
-    const { fingerAxis, knuckleAxis, palmNormal } = this;
-    const { position, palmNormal: requestedNormal } = handPose;
-    // The turn to a claw is applied about the forearm, which may itself point along that normal.
-    const upRatio = Math.sign(requestedNormal.y) * Math.hypot(requestedNormal.y, requestedNormal.z);
-    const roll = this.sideSign * grip.pronation * upRatio - Math.atan2(requestedNormal.x, upRatio);
-    const overheadRatio =
-      MathUtils.smoothstep(position.y, OVERHEAD_HEIGHTS.start, OVERHEAD_HEIGHTS.end) *
-      Math.max(upRatio, 0);
-
-    palmNormal.set(0, 1, upRatio * requestedNormal.z).normalize();
-    fingerAxis
-      .subVectors(position, elbow)
-      .addScaledVector(palmNormal, -grip.wristFlexibility * fingerAxis.dot(palmNormal))
-      .addScaledVector(this.overheadBias, grip.wristFlexibility * overheadRatio)
-      .normalize();
-    knuckleAxis.crossVectors(fingerAxis, palmNormal).normalize();
-    palmNormal
-      .crossVectors(knuckleAxis, fingerAxis)
-      .multiplyScalar(Math.cos(roll))
-      .addScaledVector(knuckleAxis, Math.sin(roll));
-
+    // From 1 for palm up to -1 for palm down, whatever the pitch of the hand.
+    const { y, z } = handPose.palmNormal;
+    const upRatio = Math.sign(y) * Math.hypot(y, z);
+    this.aimFingers(handPose, grip, elbow, upRatio);
+    const requestedRoll = -Math.atan2(handPose.palmNormal.x, upRatio);
+    this.rollPalm(requestedRoll + this.sideSign * grip.pronation * upRatio);
     return this.palm.position
-      .copy(position)
-      .addScaledVector(fingerAxis, -grip.wristDistance)
-      .addScaledVector(palmNormal, -grip.palmDistance - HAND.palmHalfThickness);
+      .copy(handPose.position)
+      .addScaledVector(this.fingerAxis, -grip.wristDistance)
+      .addScaledVector(this.palmNormal, -grip.palmDistance - HAND.palmHalfThickness);
   }
 
   /** Applies the orientation that the last `placeWrist` found, and bends the fingers. */
@@ -82,5 +67,29 @@ export class HandRig {
     this.thumb.quaternion.setFromEuler(
       this.thumbAngles.set(thumbLift, 0, this.sideSign * thumbSpread),
     );
+  }
+
+  /** Sets `fingerAxis` between the forearm and the plane of an upturned palm, and `palmNormal` up. */
+  private aimFingers(handPose: HandPose, grip: Grip, elbow: Vector3, upRatio: number): void {
+    const { fingerAxis, palmNormal } = this;
+    const { start, end } = OVERHEAD_HEIGHTS_METERS;
+    const overheadRatio =
+      MathUtils.smoothstep(handPose.position.y, start, end) * Math.max(upRatio, 0);
+    palmNormal.set(0, 1, upRatio * handPose.palmNormal.z).normalize();
+    fingerAxis.subVectors(handPose.position, elbow);
+    fingerAxis
+      .addScaledVector(palmNormal, -grip.wristFlexibility * fingerAxis.dot(palmNormal))
+      .addScaledVector(this.overheadBias, grip.wristFlexibility * overheadRatio)
+      .normalize();
+  }
+
+  /** Makes `palmNormal` perpendicular to `fingerAxis`, then rotates it about that axis. */
+  private rollPalm(rollRadians: number): void {
+    const { fingerAxis, knuckleAxis, palmNormal } = this;
+    knuckleAxis.crossVectors(fingerAxis, palmNormal).normalize();
+    palmNormal
+      .crossVectors(knuckleAxis, fingerAxis)
+      .multiplyScalar(Math.cos(rollRadians))
+      .addScaledVector(knuckleAxis, Math.sin(rollRadians));
   }
 }

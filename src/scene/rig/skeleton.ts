@@ -17,6 +17,16 @@ export interface RigNode {
 
 export type Skeleton = Record<NodeName, RigNode>;
 
+/** The bones of each `TwoBoneChain`, which are the only nodes whose scale changes. */
+export const LIMB_NODE_NAMES: readonly NodeName[] = [
+  'shins',
+  'thighs',
+  'leftUpperArm',
+  'rightUpperArm',
+  'leftForearm',
+  'rightForearm',
+];
+
 function createNode(parentName: NodeName | null = null, x = 0, y = 0, z = 0): RigNode {
   return {
     parentName,

@@ -5,7 +5,10 @@ import type { RigNode } from './skeleton';
 /** Keeps a fully extended chain slightly bent, so that the joint does not snap straight. */
 const MAX_EXTENSION_RATIO = 0.999;
 
-/** Two nodes that extend along their +y axes and share a hinge about x. */
+/**
+ * Inverse kinematics for an arm or a leg: two nodes that extend along their +y axes and share a
+ * hinge about x. The joint could lie anywhere on a circle; a pole direction selects the point.
+ */
 export class TwoBoneChain {
   private readonly axis = new Vector3();
   private readonly bendDirection = new Vector3();
@@ -32,6 +35,7 @@ export class TwoBoneChain {
     const stretch = Math.max(1, distance / reach);
     const firstSquared = (stretch * this.firstLength) ** 2;
     const secondSquared = (stretch * this.secondLength) ** 2;
+    // The law of cosines gives the position of the joint along the axis and its distance from it.
     const axialOffset = (firstSquared - secondSquared + distance ** 2) / (2 * distance);
     const radialOffset = Math.sqrt(Math.max(0, firstSquared - axialOffset ** 2));
 

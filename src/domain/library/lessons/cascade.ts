@@ -12,7 +12,7 @@ export const CASCADE_CHAPTER: LessonChapter = {
       handStyle: 'normal',
       steps: [
         'Stand with your elbows by your sides and your palms up, as if carrying a tray.',
-        'Scoop the ball towards your middle and throw it across, to about eye level.',
+        'Scoop the ball towards your middle and throw it across, as high as the top of your head.',
         'Watch the top of the arc and let the ball fall into your other hand. Do not reach up.',
       ],
       goal: '20 throws in a row without moving your feet',

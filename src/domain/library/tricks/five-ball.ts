@@ -58,6 +58,7 @@ export const FIVE_BALL_TRICKS: readonly Trick[] = [
     notation: '73',
     objectCount: 5,
     handStyle: 'half-shower',
+    matchesNormalStyle: true,
     level: 'expert',
     tip: 'Watch only the high arc. The low throws must look after themselves.',
   },

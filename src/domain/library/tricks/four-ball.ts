@@ -68,6 +68,7 @@ export const FOUR_BALL_TRICKS: readonly Trick[] = [
     notation: '53',
     objectCount: 4,
     handStyle: 'half-shower',
+    matchesNormalStyle: true,
     level: 'intermediate',
     tip: 'Lob the high arc from the outside and tuck the low one beneath it, on an even beat.',
   },

@@ -19,6 +19,7 @@ export const NUMBERS_TRICKS: readonly Trick[] = [
     notation: '75',
     objectCount: 6,
     handStyle: 'half-shower',
+    matchesNormalStyle: true,
     level: 'expert',
     tip: 'The two arcs never meet, so it collides less than the fountain. Keep them well apart.',
   },

@@ -9,7 +9,7 @@ export const ONE_AND_TWO_BALL_TRICKS: readonly Trick[] = [
     objectCount: 1,
     handStyle: 'normal',
     level: 'beginner',
-    tip: 'Aim for the same spot at eye level each time, and let the ball fall into your hand.',
+    tip: 'Aim for the same spot above eye level each time, and let the ball fall into your hand.',
   },
   {
     id: 'two-ball-exchange',

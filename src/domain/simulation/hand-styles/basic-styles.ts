@@ -1,8 +1,19 @@
-import { createNotationFilter, isThreeObjectCascade, isShowerLike } from './pattern-filters';
+import {
+  alignToHighestThrow,
+  createNotationMatcher,
+  isThreeObjectCascade,
+  isShowerLike,
+} from './pattern-filters';
 import type { HandStyle, StyleStep } from './types';
 
 const INSIDE_THROW: StyleStep = { catch: [32, 3], release: [11, 0, 0, 12] };
 const FOUNTAIN_THROW: StyleStep = { catch: [39, 3], release: [20, 0, 0, 5] };
+
+/**
+ * The peak of a 3 under real gravity at the default tempo and dwell. It is above the face, which a
+ * lower cascade would cover for most of each beat.
+ */
+const CASCADE_PEAK_CENTIMETERS = 69;
 
 /** Shared by the styles that adapt to any throw value. */
 const ADAPTIVE_OPTIONS = {
@@ -14,10 +25,10 @@ const ADAPTIVE_OPTIONS = {
 export const NORMAL_STYLE: HandStyle = {
   id: 'normal',
   label: 'Normal',
-  fits: () => true,
   steps: [INSIDE_THROW],
   sameHandStep: FOUNTAIN_THROW,
   columnStep: { catch: [30, 3], release: [30] },
+  minPeakCentimeters: CASCADE_PEAK_CENTIMETERS,
   ...ADAPTIVE_OPTIONS,
   pass: { ...ADAPTIVE_OPTIONS.pass, returnRelease: [26, 6, 0, 15] },
 };
@@ -28,15 +39,16 @@ export const BASIC_STYLES: readonly HandStyle[] = [
   {
     id: 'reverse',
     label: 'Reverse cascade',
-    fits: () => true,
     steps: [{ catch: [11], release: [32, 3, 0, 20] }],
     sameHandStep: { catch: [20], release: [39, 3, 0, 15] },
+    minPeakCentimeters: CASCADE_PEAK_CENTIMETERS,
     ...ADAPTIVE_OPTIONS,
   },
   {
     id: 'half-shower',
     label: 'Half shower',
     fits: isShowerLike,
+    findAlignment: alignToHighestThrow,
     steps: [
       { catch: [18, -5], release: [35, 15, 0, 25] },
       { catch: [35, 15], release: [16, -5, 0, 12] },
@@ -56,7 +68,7 @@ export const BASIC_STYLES: readonly HandStyle[] = [
   {
     id: 'fountain-tennis',
     label: 'Tennis',
-    fits: createNotationFilter('53444'),
+    findAlignment: createNotationMatcher('53444'),
     steps: [
       { catch: [48, 8], release: [48, 10, 0, 25] },
       { catch: FOUNTAIN_THROW.catch, release: INSIDE_THROW.release },
@@ -105,7 +117,7 @@ export const BASIC_STYLES: readonly HandStyle[] = [
       { catch: [25, 81, -12], release: [22, 78, -5, 50] },
       { catch: [6, 0, 8], release: [30, 2, -3, 15] },
     ],
-    peakHeight: 42,
+    peakCentimeters: 42,
     scoopScale: 0.7,
   },
 ];

@@ -2,9 +2,18 @@ import { requireSiteswap } from '@/domain/siteswap';
 import { samplePoses, simulatePattern } from '@test/motion-samples';
 
 import { getHandStyle, listHandStyles } from './catalog';
+import { computePose } from '../compute-pose';
 
 function listStyleIds(notation) {
   return listHandStyles(requireSiteswap(notation)).map(({ id }) => id);
+}
+
+/** Returns the coordinates of both hands in whole millimetres. */
+function computeHands(notation, settingOverrides, beat) {
+  const { left, right } = computePose(simulatePattern(notation, settingOverrides), beat).hands;
+  return [left, right].flatMap(({ position }) =>
+    Object.values(position).map((meters) => Math.round(1000 * meters)),
+  );
 }
 
 function computeSpread(values) {
@@ -25,6 +34,11 @@ describe('listHandStyles', () => {
     ['half-shower', '73'],
     ['box', '(2x,4)*'],
     ['yo-yo', '(4,2)'],
+    ['yo-yo', '(2,4)'],
+    ['inverted-box', '(4,2x)(2x,4)'],
+    ['burkes-barrage', '342'],
+    ['one-up-two-up', '(4,0)(4,4)'],
+    ['half-shower', '35'],
   ])('offers %s for %s', (id, notation) => {
     expect(listStyleIds(notation)).toContain(id);
   });
@@ -43,6 +57,39 @@ describe('listHandStyles', () => {
 
 it('names an unknown ID in the error of getHandStyle', () => {
   expect(() => getHandStyle('penguin')).toThrow('received penguin');
+});
+
+describe('alignStyle', () => {
+  it.each([
+    ['burkes-barrage', '342', '423', 2],
+    ['burkes-barrage', '423423', '423', 0],
+    ['inverted-box', '(2x,4)(4,2x)', '(4,2x)*', 2],
+    ['factory', '(2x,4)(2,4)(2,4x)', '(2,4)(2,4x)(2x,4)', 4],
+  ])(
+    'in %s, gives %s the hands of %s from beat %i',
+    (handStyle, notation, referenceNotation, beatOffset) => {
+      const expectedHands = computeHands(referenceNotation, { handStyle }, beatOffset + 0.5);
+
+      expect(computeHands(notation, { handStyle }, 0.5)).toEqual(expectedHands);
+    },
+  );
+
+  it.each([
+    ['yo-yo', '(2,4)', '(4,2)', 0],
+    ['one-up-two-up', '(0,4)(4,4)', '(4,4)(4,0)', 2],
+    ['half-shower', '35', '53', 1],
+  ])(
+    'in %s, gives %s the mirrored hands of %s from beat %i',
+    (handStyle, notation, referenceNotation, beatOffset) => {
+      const expectedHands = computeHands(
+        referenceNotation,
+        { handStyle, startHand: 'left' },
+        beatOffset + 0.5,
+      );
+
+      expect(computeHands(notation, { handStyle }, 0.5)).toEqual(expectedHands);
+    },
+  );
 });
 
 describe('mills-mess', () => {

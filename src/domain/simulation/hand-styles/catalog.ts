@@ -1,5 +1,6 @@
 import type { Siteswap } from '@/domain/siteswap';
 
+import { getAlignedItem } from './alignment';
 import { BASIC_STYLES, NORMAL_STYLE } from './basic-styles';
 import { CARRY_STYLES } from './carry-styles';
 import { COLUMN_STYLES } from './column-styles';
@@ -27,5 +28,18 @@ export function getHandStyle(id: string): HandStyle {
 
 /** Returns the styles that can be applied to `siteswap`, the default first. */
 export function listHandStyles(siteswap: Siteswap): HandStyle[] {
-  return HAND_STYLES.filter((style) => style.fits(siteswap));
+  return HAND_STYLES.filter((style) => canApplyStyle(style, siteswap));
+}
+
+export function canApplyStyle({ fits, findAlignment }: HandStyle, siteswap: Siteswap): boolean {
+  if (fits && !fits(siteswap)) return false;
+  return !findAlignment || findAlignment(siteswap) !== undefined;
+}
+
+/** Returns `style` with its steps in the order in which `siteswap` writes its throws. */
+export function alignStyle(style: HandStyle, siteswap: Siteswap): HandStyle {
+  const alignment = style.findAlignment?.(siteswap);
+  if (!alignment) return style;
+  const steps = style.steps.map((_, index) => getAlignedItem(style.steps, index, alignment));
+  return { ...style, steps };
 }

@@ -1,4 +1,4 @@
-import { createNotationFilter, hasOnlyStraightFours, isBoxLike } from './pattern-filters';
+import { createNotationMatcher, hasOnlyStraightFours, isBoxLike } from './pattern-filters';
 import type { HandStyle, StyleStep } from './types';
 
 /** A catch and a release at the same point, so that the object rises straight. */
@@ -33,20 +33,20 @@ export const COLUMN_STYLES: readonly HandStyle[] = [
   {
     id: 'one-up-two-up',
     label: 'One up, two up',
-    fits: createNotationFilter('(4,4)(4,0)', '(4x,4x)(4,0)'),
+    findAlignment: createNotationMatcher('(4,4)(4,0)', '(4x,4x)(4,0)'),
     steps: [SIDE_COLUMN, SIDE_COLUMN, CENTER_COLUMN, SIDE_COLUMN],
   },
   {
     id: 'infinity',
     label: 'Infinity',
-    fits: createNotationFilter('(4,4)(4x,0)*'),
+    findAlignment: createNotationMatcher('(4,4)(4x,0)*'),
     steps: [NARROW_COLUMN, NARROW_COLUMN, FIGURE_EIGHT_THROW, FIGURE_EIGHT_THROW],
     rest: [24],
   },
   {
     id: 'w',
     label: 'The W',
-    fits: createNotationFilter('423'),
+    findAlignment: createNotationMatcher('423'),
     steps: [SIDE_COLUMN, SIDE_COLUMN, CENTER_COLUMN],
   },
   {
@@ -59,25 +59,25 @@ export const COLUMN_STYLES: readonly HandStyle[] = [
   {
     id: 'inverted-box',
     label: 'Inverted box',
-    fits: createNotationFilter('(4,2x)*'),
+    findAlignment: createNotationMatcher('(4,2x)*'),
     steps: [LOW_COLUMN, HIGH_PASS, HIGH_PASS, LOW_COLUMN],
-    peakHeight: 44,
+    peakCentimeters: 44,
   },
   {
     id: 'shuffle',
     label: 'Shuffle',
-    fits: createNotationFilter('(4x,2x)'),
+    findAlignment: createNotationMatcher('(4x,2x)'),
     steps: [
       { catch: [14, -4], release: [32, 0, 0, 15] },
       { catch: [34, 38, 0, 20], release: [20, 46, 0, 140] },
     ],
-    peakHeight: 58,
+    peakCentimeters: 58,
   },
   {
     id: 'lukes-shuffle',
     label: 'Luke’s shuffle',
-    fits: createNotationFilter('(4,2x)*'),
+    findAlignment: createNotationMatcher('(4,2x)*'),
     steps: [SIDE_COLUMN, SLAM, SLAM, SIDE_COLUMN],
-    peakHeight: 64,
+    peakCentimeters: 64,
   },
 ];

@@ -1,6 +1,10 @@
 import { isVanilla } from '@/domain/siteswap';
 import type { Siteswap, Throw } from '@/domain/siteswap';
 
+import { findAlignment } from './alignment';
+import type { Alignment } from './alignment';
+import type { HandStyle } from './types';
+
 /** Steps multiply an odd period by up to 6, and a longer loop does not fit in a GLB file. */
 const MAX_CHOREOGRAPHED_PERIOD = 128;
 
@@ -14,8 +18,8 @@ function listReleases({ slots }: Siteswap): Throw[] {
 }
 
 /** For a style whose steps are choreographed for specific throws. */
-export function createNotationFilter(...notations: string[]): (siteswap: Siteswap) => boolean {
-  return ({ notation }) => notations.includes(notation);
+export function createNotationMatcher(...notations: string[]): HandStyle['findAlignment'] {
+  return (siteswap) => notations.map((notation) => findAlignment(siteswap, notation)).find(Boolean);
 }
 
 /** For a style whose arm movements suit any vanilla pattern with a throw above 2. */
@@ -36,14 +40,14 @@ export function hasOnlyStraightFours(siteswap: Siteswap): boolean {
   );
 }
 
-/** True when every throw crosses and the first written throw is the highest. */
 export function isShowerLike(siteswap: Siteswap): boolean {
-  const { slots, maxThrow } = siteswap;
-  return (
-    maxThrow > 2 &&
-    slots[0].some(({ value }) => value === maxThrow) &&
-    listReleases(siteswap).every(({ isCrossing }) => isCrossing)
-  );
+  return siteswap.maxThrow > 2 && listReleases(siteswap).every(({ isCrossing }) => isCrossing);
+}
+
+/** For a style with one step per hand: gives the first step to the hand with the highest throw. */
+export function alignToHighestThrow({ slots, maxThrow }: Siteswap): Alignment {
+  const slotIndex = slots.findIndex((slot) => slot.some(({ value }) => value === maxThrow));
+  return { slotOffset: slotIndex % 2, isMirrored: false };
 }
 
 /** True for up to three objects with both a hand-across and a throw to the same hand. */

@@ -1,5 +1,7 @@
 import type { Siteswap } from '@/domain/siteswap';
 
+import type { Alignment } from './alignment';
+
 /**
  * A grip point in centimetres from the neutral point, which is on the centre line at elbow height.
  * `outward` is toward the hand's own side, so a negative value crosses the body. `palmDegrees` is
@@ -34,7 +36,10 @@ export interface HandStyle {
   /** Stored in favourites and links, so it never changes. */
   readonly id: string;
   readonly label: string;
-  readonly fits: (siteswap: Siteswap) => boolean;
+  /** Limits the style to patterns of one kind. */
+  readonly fits?: (siteswap: Siteswap) => boolean;
+  /** Matches `steps` to specific throws. The style does not fit a pattern without an alignment. */
+  readonly findAlignment?: (siteswap: Siteswap) => Alignment | undefined;
   /** One step per written throw, repeated: right, left, ... or, in pairs, left, right, ... */
   readonly steps: readonly StyleStep[];
   /** Replaces the catch and release of a throw that returns to the same hand. */
@@ -49,8 +54,10 @@ export interface HandStyle {
   /** Scales the scoop and the follow-through. Below 1 where the arms pass close together. */
   readonly scoopScale?: number;
   /**
-   * Peak of the highest throw in centimetres, for a style whose hands work near the peak.
+   * Peak of the highest throw above the hands, for a style whose hands work near the peak.
    * `heightFactor` then scales the peak and every `up` together, by less than usual.
    */
-  readonly peakHeight?: number;
+  readonly peakCentimeters?: number;
+  /** Raises the peak of a low pattern to this height, before `heightFactor` applies. */
+  readonly minPeakCentimeters?: number;
 }

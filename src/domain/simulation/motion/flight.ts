@@ -1,6 +1,7 @@
 import { computeCatchPlacement, computeReleasePlacement } from './hand-placement';
 import type { MotionParameters } from './motion-parameters';
 import { applyGrip, countTurns } from './object-handling';
+import { clonePlacement } from './placement';
 import type { Placement } from './placement';
 import { SIDE_SIGNS } from '../dimensions';
 import type { LinkedThrow } from '../schedule/hand-actions';
@@ -10,18 +11,38 @@ export interface Flight {
   readonly airtimeBeats: number;
   /** Metres per beat squared. */
   readonly gravity: number;
+  readonly throwingHand: Readonly<Placement>;
+  readonly catchingHand: Readonly<Placement>;
+  /** The object at the release. */
   readonly start: Readonly<Placement>;
   /** Per beat, at the release. */
   readonly velocity: Readonly<Placement>;
 }
 
 /** `linkedThrow` is not a hold. */
-export function createFlight(parameters: MotionParameters, linkedThrow: LinkedThrow): Flight {
+export type FlightLookup = (linkedThrow: LinkedThrow) => Flight;
+
+/** Memoizes `createFlight`, because the object and both hands use each flight. */
+export function createFlightLookup(parameters: MotionParameters): FlightLookup {
+  const flights = new Map<LinkedThrow, Flight>();
+  return (linkedThrow) => {
+    let flight = flights.get(linkedThrow);
+    if (!flight) {
+      flight = createFlight(parameters, linkedThrow);
+      flights.set(linkedThrow, flight);
+    }
+    return flight;
+  };
+}
+
+function createFlight(parameters: MotionParameters, linkedThrow: LinkedThrow): Flight {
   const { handling, gravity, dwellRatio } = parameters;
   const { scheduled, source, target } = linkedThrow;
-  const start = computeReleasePlacement(parameters, source);
+  const throwingHand = computeReleasePlacement(parameters, source);
+  const catchingHand = computeCatchPlacement(parameters, target);
+  const start = clonePlacement(throwingHand);
   applyGrip(start, handling, SIDE_SIGNS[source.hand], scheduled.gripIndex);
-  const end = computeCatchPlacement(parameters, target);
+  const end = clonePlacement(catchingHand);
   applyGrip(end, handling, SIDE_SIGNS[target.hand], scheduled.landingGripIndex);
 
   const airtimeBeats = scheduled.value - dwellRatio;
@@ -34,7 +55,7 @@ export function createFlight(parameters: MotionParameters, linkedThrow: LinkedTh
     yaw: (end.yaw - start.yaw) / airtimeBeats,
     roll: 0,
   };
-  return { airtimeBeats, gravity, start, velocity };
+  return { airtimeBeats, gravity, throwingHand, catchingHand, start, velocity };
 }
 
 /** Writes the object's placement `elapsedBeats` after the release to `target`. */

@@ -8,7 +8,7 @@ const EMPTY_GRIP_RATIO = 0.15;
 const CONTACT_GRIP_RATIO = 0.3;
 const FINGER_TRANSITION_BEATS = 0.15;
 
-/** A hand with several objects moves this share of the way from the first to the second. */
+/** A hand with several objects moves this fraction of the way from the first to the second. */
 const MULTIPLEX_SHIFT_RATIO = 0.4;
 
 /** Returns `HandPose.gripRatio` at `beat`, which lies within `curve`. */

@@ -1,4 +1,4 @@
-import type { Flight } from './flight';
+import type { Flight, FlightLookup } from './flight';
 import {
   computeCarryPlacement,
   computeCatchPlacement,
@@ -9,21 +9,21 @@ import type { Placement } from './placement';
 import { getStyleStep } from './style-points';
 import type { StylePoint } from '../hand-styles/types';
 import { findLeadThrow } from '../schedule/hand-actions';
-import type { HandAction, LinkedThrow } from '../schedule/hand-actions';
+import type { HandAction } from '../schedule/hand-actions';
 
 /** A hand acts on every second beat in both rhythms. */
 export const HAND_CYCLE_BEATS = 2;
 
-/** Hand speed over object speed at a catch: the hand gives way without outrunning the object. */
+/** Hand speed over object speed at a catch. Below 1, so that the object reaches the hand. */
 const CATCH_SPEED_RATIO = 0.65;
 /** Wrist rotation speed over object spin at a release. */
 const RELEASE_SPIN_RATIO = 0.9;
 
-/** The longest Bézier handle on each side of a contact, in metres. */
-const WIND_UP_LIMIT = 0.18;
-const FOLLOW_THROUGH_LIMIT = 0.15;
-const CATCH_APPROACH_LIMIT = 0.09;
-const CATCH_CUSHION_LIMIT = 0.19;
+/** The longest Bézier handle on each side of a contact. */
+const RELEASE_APPROACH_LIMIT_METERS = 0.18;
+const RELEASE_DEPARTURE_LIMIT_METERS = 0.15;
+const CATCH_APPROACH_LIMIT_METERS = 0.09;
+const CATCH_DEPARTURE_LIMIT_METERS = 0.19;
 
 /** Per beat. A hand's yaw and roll are at rest at every keyframe. */
 export type HandVelocity = Pick<Placement, 'x' | 'y' | 'z' | 'pitch'>;
@@ -31,8 +31,8 @@ export type HandVelocity = Pick<Placement, 'x' | 'y' | 'z' | 'pitch'>;
 /** The hand's motion at the instant at which it catches or releases. */
 interface Contact {
   readonly velocity: HandVelocity;
-  readonly approachLimit: number;
-  readonly departureLimit: number;
+  readonly approachLimitMeters: number;
+  readonly departureLimitMeters: number;
 }
 
 export interface HandKeyframe {
@@ -48,27 +48,16 @@ export interface HandKeyframe {
 export function listActionKeyframes(
   parameters: MotionParameters,
   action: HandAction,
-  getFlight: (linkedThrow: LinkedThrow) => Flight,
+  getFlight: FlightLookup,
 ): HandKeyframe[] {
-  const arrival = findLeadThrow(action.arrivals);
-  const leadThrow = findLeadThrow(action.throws);
-  const catchKeyframe = {
-    beat: action.beat - parameters.dwellRatio,
-    placement: computeCatchPlacement(parameters, action),
-    contact: arrival && createCatchContact(parameters, getFlight(arrival)),
-    heldCount: action.throws.length,
-  };
-  const releaseKeyframe = {
-    beat: action.beat,
-    placement: computeReleasePlacement(parameters, action),
-    contact: leadThrow && createReleaseContact(parameters, getFlight(leadThrow)),
-    heldCount: action.throws.filter(({ scheduled }) => scheduled.isHold).length,
-  };
+  const catchKeyframe = createCatchKeyframe(parameters, action, getFlight);
+  const releaseKeyframe = createReleaseKeyframe(parameters, action, getFlight);
+  const { carry, recovery } = getStyleStep(parameters.style, action);
 
   function listWaypoints(
     start: HandKeyframe,
     endBeat: number,
-    points: readonly StylePoint[] = [],
+    points: readonly StylePoint[],
   ): HandKeyframe[] {
     const intervalBeats = (endBeat - start.beat) / (points.length + 1);
     return points.map((point, index) => ({
@@ -79,13 +68,42 @@ export function listActionKeyframes(
     }));
   }
 
-  const { carry, recovery } = getStyleStep(parameters.style, action);
-  return [
-    catchKeyframe,
-    ...listWaypoints(catchKeyframe, releaseKeyframe.beat, carry),
-    releaseKeyframe,
-    ...listWaypoints(releaseKeyframe, catchKeyframe.beat + HAND_CYCLE_BEATS, recovery),
-  ];
+  const nextCatchBeat = catchKeyframe.beat + HAND_CYCLE_BEATS;
+  const keyframes = [catchKeyframe];
+  if (carry) keyframes.push(...listWaypoints(catchKeyframe, releaseKeyframe.beat, carry));
+  keyframes.push(releaseKeyframe);
+  if (recovery) keyframes.push(...listWaypoints(releaseKeyframe, nextCatchBeat, recovery));
+  return keyframes;
+}
+
+function createCatchKeyframe(
+  parameters: MotionParameters,
+  action: HandAction,
+  getFlight: FlightLookup,
+): HandKeyframe {
+  const arrival = findLeadThrow(action.arrivals);
+  const flight = arrival && getFlight(arrival);
+  return {
+    beat: action.beat - parameters.dwellRatio,
+    placement: flight?.catchingHand ?? computeCatchPlacement(parameters, action),
+    contact: flight && createCatchContact(parameters, flight),
+    heldCount: action.throws.length,
+  };
+}
+
+function createReleaseKeyframe(
+  parameters: MotionParameters,
+  action: HandAction,
+  getFlight: FlightLookup,
+): HandKeyframe {
+  const leadThrow = findLeadThrow(action.throws);
+  const flight = leadThrow && getFlight(leadThrow);
+  return {
+    beat: action.beat,
+    placement: flight?.throwingHand ?? computeReleasePlacement(parameters, action),
+    contact: flight && createReleaseContact(parameters, flight),
+    heldCount: action.throws.filter(({ scheduled }) => scheduled.isHold).length,
+  };
 }
 
 function createCatchContact({ style }: MotionParameters, flight: Flight): Contact {
@@ -99,8 +117,8 @@ function createCatchContact({ style }: MotionParameters, flight: Flight): Contac
       z: speedRatio * velocity.z,
       pitch: 0,
     },
-    approachLimit: CATCH_APPROACH_LIMIT * scoopScale,
-    departureLimit: CATCH_CUSHION_LIMIT * scoopScale,
+    approachLimitMeters: CATCH_APPROACH_LIMIT_METERS * scoopScale,
+    departureLimitMeters: CATCH_DEPARTURE_LIMIT_METERS * scoopScale,
   };
 }
 
@@ -117,7 +135,7 @@ function createReleaseContact(
       z: speedRatio * velocity.z,
       pitch: RELEASE_SPIN_RATIO * velocity.pitch,
     },
-    approachLimit: WIND_UP_LIMIT * scoopScale,
-    departureLimit: FOLLOW_THROUGH_LIMIT * scoopScale,
+    approachLimitMeters: RELEASE_APPROACH_LIMIT_METERS * scoopScale,
+    departureLimitMeters: RELEASE_DEPARTURE_LIMIT_METERS * scoopScale,
   };
 }

@@ -37,8 +37,8 @@ export function createHandCurves(keyframes: readonly HandKeyframe[]): HandCurve[
       endBeat: end.keyframe.beat,
       start,
       end,
-      startRate: computeRate(start, durationBeats, start.keyframe.contact?.departureLimit),
-      endRate: computeRate(end, durationBeats, end.keyframe.contact?.approachLimit),
+      startRate: computeRate(start, durationBeats, start.keyframe.contact?.departureLimitMeters),
+      endRate: computeRate(end, durationBeats, end.keyframe.contact?.approachLimitMeters),
     };
   });
 }

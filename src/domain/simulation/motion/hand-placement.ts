@@ -6,19 +6,19 @@ import { countTurns } from './object-handling';
 import type { Stance } from './object-handling';
 import type { Placement } from './placement';
 import { getStyleStep, selectCatchPoint, selectReleasePoint } from './style-points';
-import { getShoulderPosition, SIDE_SIGNS } from '../dimensions';
+import { SHOULDER_POSITIONS, SIDE_SIGNS } from '../dimensions';
 import type { StylePoint } from '../hand-styles/types';
 import { computeDistance, computeModulo, convertToRadians } from '../math';
 import { findLeadThrow } from '../schedule/hand-actions';
 import type { HandAction, LinkedThrow } from '../schedule/hand-actions';
 
-/** The origin of style points, in metres. */
-const NEUTRAL_HEIGHT = 1.13;
-const NEUTRAL_DEPTH = 0.32;
-/** From the shoulder, in metres. Shorter than the arm, which leaves room for the scoop. */
-const MAX_POINT_DISTANCE = 0.59;
+/** The origin of style points. */
+const NEUTRAL_HEIGHT_METERS = 1.13;
+const NEUTRAL_DEPTH_METERS = 0.32;
+/** From the shoulder. Shorter than the arm, which leaves room for the scoop. */
+const MAX_REACH_METERS = 0.59;
 /** Clubs and rings point away from the centre line by this many radians per metre of x. */
-const YAW_PER_METER = 0.7;
+const YAW_RADIANS_PER_METER = 0.7;
 
 export function computeCatchPlacement(parameters: MotionParameters, action: HandAction): Placement {
   return computeContactPlacement(parameters, action, 'catch', findLeadThrow(action.arrivals));
@@ -66,14 +66,18 @@ function convertPoint(
   point: StylePoint,
   stance: Stance,
 ): Placement {
-  const [outward, up = 0, forward = 0, palmDegrees = 0] = point;
+  // Read by index: array destructuring is several times slower on Hermes.
+  const outward = point[0];
+  const up = point[1] ?? 0;
+  const forward = point[2] ?? 0;
+  const palmDegrees = point[3] ?? 0;
   const x = SIDE_SIGNS[hand] * outward * METERS_PER_CENTIMETER;
   return {
     x,
-    y: NEUTRAL_HEIGHT + stance.up + up * styleHeightScale * METERS_PER_CENTIMETER,
-    z: NEUTRAL_DEPTH + stance.forward + forward * METERS_PER_CENTIMETER,
+    y: NEUTRAL_HEIGHT_METERS + stance.up + up * styleHeightScale * METERS_PER_CENTIMETER,
+    z: NEUTRAL_DEPTH_METERS + stance.forward + forward * METERS_PER_CENTIMETER,
     pitch: stance.pitch,
-    yaw: x * YAW_PER_METER,
+    yaw: x * YAW_RADIANS_PER_METER,
     roll: -SIDE_SIGNS[hand] * convertToRadians(palmDegrees),
   };
 }
@@ -97,8 +101,8 @@ function applyLaneOffset(
 }
 
 function clampToReach(placement: Placement, hand: Hand): Placement {
-  const shoulder = getShoulderPosition(hand);
-  const scale = MAX_POINT_DISTANCE / computeDistance(placement, shoulder);
+  const shoulder = SHOULDER_POSITIONS[hand];
+  const scale = MAX_REACH_METERS / computeDistance(placement, shoulder);
   if (scale >= 1) return placement;
   return {
     ...placement,

@@ -1,6 +1,8 @@
+import type { Siteswap } from '@/domain/siteswap';
+
 import { OBJECT_HANDLING } from './object-handling';
 import type { ObjectHandling } from './object-handling';
-import { getHandStyle } from '../hand-styles/catalog';
+import { alignStyle, getHandStyle } from '../hand-styles/catalog';
 import type { HandStyle } from '../hand-styles/types';
 import type { PatternSettings } from '../settings';
 
@@ -27,20 +29,28 @@ export interface MotionParameters {
 
 /** Derives gravity so that a throw of `maxThrow` peaks at a natural height. */
 export function createMotionParameters(
+  siteswap: Siteswap,
   settings: PatternSettings,
-  maxThrow: number,
+  maxThrow: number = siteswap.maxThrow,
 ): MotionParameters {
   const { dwellRatio, heightFactor } = settings;
-  const style = getHandStyle(settings.handStyle);
+  const style = alignStyle(getHandStyle(settings.handStyle), siteswap);
   const handling = OBJECT_HANDLING[settings.objectType];
   const referenceValue = Math.max(maxThrow, MIN_REFERENCE_VALUE);
-  const styleHeightScale = style.peakHeight ? heightFactor ** FIXED_PEAK_EXPONENT : 1;
-  const peakMeters = style.peakHeight
-    ? style.peakHeight * METERS_PER_CENTIMETER * styleHeightScale
-    : PEAK_METERS_PER_VALUE *
-      (referenceValue - PEAK_VALUE_OFFSET) *
-      handling.heightScale *
-      heightFactor;
+  const styleHeightScale = style.peakCentimeters ? heightFactor ** FIXED_PEAK_EXPONENT : 1;
+  const peakMeters = style.peakCentimeters
+    ? style.peakCentimeters * METERS_PER_CENTIMETER * styleHeightScale
+    : computeDefaultPeakMeters(referenceValue, style, handling) * heightFactor;
+  // A parabola that lasts t beats peaks at gravity * t^2 / 8.
   const gravity = (8 * peakMeters) / (referenceValue - dwellRatio) ** 2;
   return { style, handling, dwellRatio, gravity, styleHeightScale };
+}
+
+function computeDefaultPeakMeters(
+  throwValue: number,
+  { minPeakCentimeters = 0 }: HandStyle,
+  { heightScale }: ObjectHandling,
+): number {
+  const peakMeters = PEAK_METERS_PER_VALUE * (throwValue - PEAK_VALUE_OFFSET) * heightScale;
+  return Math.max(peakMeters, minPeakCentimeters * METERS_PER_CENTIMETER);
 }

@@ -16,3 +16,7 @@ export interface Placement extends Vector3 {
 export function createPlacement(): Placement {
   return { x: 0, y: 0, z: 0, pitch: 0, yaw: 0, roll: 0 };
 }
+
+export function clonePlacement({ x, y, z, pitch, yaw, roll }: Placement): Placement {
+  return { x, y, z, pitch, yaw, roll };
+}

@@ -5,8 +5,8 @@ import { findLeadThrow } from '../schedule/hand-actions';
 import type { HandAction, LinkedThrow } from '../schedule/hand-actions';
 
 /** Centimetres that an outer point gains per throw value above 3, and the limit of that gain. */
-const WIDTH_GAIN_PER_VALUE = 3.5;
-const MAX_WIDTH_GAIN = 16;
+const WIDTH_GAIN_CENTIMETERS_PER_VALUE = 3.5;
+const MAX_WIDTH_GAIN_CENTIMETERS = 16;
 
 export function getStyleStep({ steps }: HandStyle, { stepIndex }: HandAction): StyleStep {
   return steps[computeModulo(stepIndex, steps.length)];
@@ -42,6 +42,9 @@ function isReturnOfPass({ scheduled, source }: LinkedThrow): boolean {
 
 function widenPoint(style: HandStyle, point: StylePoint, { scheduled }: LinkedThrow): StylePoint {
   if (!style.spreadsByValue) return point;
-  const widthGain = Math.min(WIDTH_GAIN_PER_VALUE * (scheduled.value - 3), MAX_WIDTH_GAIN);
+  const widthGain = Math.min(
+    WIDTH_GAIN_CENTIMETERS_PER_VALUE * (scheduled.value - 3),
+    MAX_WIDTH_GAIN_CENTIMETERS,
+  );
   return [point[0] + widthGain, point[1], point[2], point[3]];
 }

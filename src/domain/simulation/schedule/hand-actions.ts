@@ -75,8 +75,10 @@ export function listHandActions(
 
 /** Returns the highest of `throws` that leaves the hand, which determines how the hand moves. */
 export function findLeadThrow(throws: readonly LinkedThrow[]): LinkedThrow | null {
-  return throws.reduce<LinkedThrow | null>((leadThrow, candidate) => {
+  let leadThrow: LinkedThrow | null = null;
+  for (const candidate of throws) {
     const { isHold, value } = candidate.scheduled;
-    return !isHold && value > (leadThrow?.scheduled.value ?? 0) ? candidate : leadThrow;
-  }, null);
+    if (!isHold && value > (leadThrow?.scheduled.value ?? 0)) leadThrow = candidate;
+  }
+  return leadThrow;
 }

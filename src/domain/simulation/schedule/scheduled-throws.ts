@@ -3,8 +3,8 @@ import type { Siteswap, Throw, ThrowPosition } from '@/domain/siteswap';
 
 /** More lanes would not fit between the chest and the end of the arm's reach. */
 const MAX_DEPTH_LANE_COUNT = 4;
-/** The share of the lanes' spread that is toward the body, where there is less room. */
-const NEAR_SPREAD_SHARE = 0.38;
+/** The fraction of the lanes' spread that is toward the body, where there is less room. */
+const NEAR_SPREAD_RATIO = 0.38;
 
 export interface ScheduledThrow extends Throw {
   /** Position of the object in the throwing hand. Held objects come first, so they never shift. */
@@ -63,7 +63,7 @@ export function getGripIndex(
 function assignDepthLanes({ slots }: Siteswap): Map<number, number> {
   const highThrows = slots.flat().filter(isHighThrow);
   const ranks = [...new Set(highThrows.map(rankThrow))].sort((first, second) => first - second);
-  const nearestLane = NEAR_SPREAD_SHARE * (1 - Math.min(ranks.length, MAX_DEPTH_LANE_COUNT));
+  const nearestLane = NEAR_SPREAD_RATIO * (1 - Math.min(ranks.length, MAX_DEPTH_LANE_COUNT));
   return new Map(ranks.map((rank, index) => [rank, nearestLane + getLaneIndex(index)]));
 }
 

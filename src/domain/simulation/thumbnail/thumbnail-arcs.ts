@@ -1,6 +1,7 @@
 import { SIDE_SIGNS } from '../dimensions';
 import { sampleFlight } from '../motion/flight';
 import { sampleHandCurve } from '../motion/hand-path';
+import { METERS_PER_CENTIMETER } from '../motion/motion-parameters';
 import { applyGrip } from '../motion/object-handling';
 import type { ObjectHandling } from '../motion/object-handling';
 import { createPlacement } from '../motion/placement';
@@ -30,13 +31,13 @@ export function computeArcPoint({ start, control, end }: Arc, progress: number):
   };
 }
 
-/** Returns the objects' paths from the front, in metres: one arc per flight and two per carry. */
+/** Returns the distinct paths from the front, in metres: one arc per flight and two per carry. */
 export function listArcs(clip: Clip, handling: ObjectHandling): Arc[] {
   const arcs = clip.flights.map((flight) =>
     fitArc(0, flight.airtimeBeats, (beat, target) => sampleFlight(flight, beat, target)),
   );
   for (const hand of ['left', 'right'] as const) {
-    for (const curve of new Set(clip.handCurves[hand].flat())) {
+    for (const curve of clip.handTracks[hand].curves) {
       if (curve.start.keyframe.heldCount === 0) continue;
       const middleBeat = (curve.startBeat + curve.endBeat) / 2;
       const sampleCarry = (beat: number, target: Placement): void => {
@@ -49,7 +50,23 @@ export function listArcs(clip: Clip, handling: ObjectHandling): Arc[] {
       );
     }
   }
-  return arcs;
+  return removeDuplicateArcs(arcs);
+}
+
+/** Arcs whose points round to the same centimetre count as equal. */
+function removeDuplicateArcs(arcs: readonly Arc[]): Arc[] {
+  const arcsByKey = new Map<string, Arc>();
+  for (const arc of arcs) {
+    arcsByKey.set(
+      formatPointKey(arc.start) + formatPointKey(arc.control) + formatPointKey(arc.end),
+      arc,
+    );
+  }
+  return [...arcsByKey.values()];
+}
+
+function formatPointKey({ x, y }: Point): string {
+  return `(${Math.round(x / METERS_PER_CENTIMETER)},${Math.round(y / METERS_PER_CENTIMETER)})`;
 }
 
 /** Returns the arc through a path's start, middle and end, which is exact for a parabola. */

@@ -13,7 +13,7 @@ import { createClip } from '../timeline/clip';
 import type { Clip } from '../timeline/clip';
 import { sampleThrowMotion } from '../timeline/sampling';
 
-/** Share of the square's side that the paths may fill. The rest is for the objects' own size. */
+/** Fraction of the square's side that the paths may fill. The rest is for the objects' own size. */
 const CONTENT_SIZES: Readonly<Record<ObjectType, number>> = { ball: 0.68, club: 0.58, ring: 0.62 };
 /** Smaller patterns are not enlarged further, in metres. */
 const MIN_EXTENT_METERS = 0.66;
@@ -22,12 +22,15 @@ const MAX_HORIZONTAL_STRETCH = 3;
 /** The still shows the one of these beats at which the objects are farthest apart. */
 const CANDIDATE_BEATS = [0.3, 0.6, 0.9, 1.3, 1.6, 1.9];
 /** A level club points at the viewer, so clubs are drawn side-on and tilted by this angle. */
-const CLUB_TILT = Math.PI / 3;
+const CLUB_TILT_RADIANS = Math.PI / 3;
 /** The radius for up to three objects. */
 const MAX_OBJECT_RADIUS = 0.068;
 /** A longer pattern is drawn from its opening beats, which bounds the cost of a list row. */
 const MAX_BEAT_COUNT = 32;
 const EXTENT_SAMPLE_RATIOS = [0, 0.5];
+
+/** The centre line and the stroke of a ring, in multiples of `Thumbnail.objectRadius`. */
+export const THUMBNAIL_RING = { radius: 1.1, strokeWidth: 0.5 } as const;
 
 export interface ThumbnailObject extends Point {
   readonly color: string;
@@ -70,7 +73,7 @@ export function createThumbnail(
 }
 
 function createOpeningClip(siteswap: Siteswap, settings: PatternSettings): Clip {
-  const parameters = createMotionParameters(settings, siteswap.maxThrow);
+  const parameters = createMotionParameters(siteswap, settings);
   const schedule = [createPatternSegment(siteswap, 0, settings.startHand)];
   const beatCount = Math.min(countMotionBeats(siteswap, parameters), MAX_BEAT_COUNT);
   return createClip(parameters, schedule, 0, beatCount);
@@ -108,7 +111,12 @@ function listObjects(
   return clip.tracks.map((track, objectIndex) => {
     sampleThrowMotion(clip, handling, track[Math.floor(beat)], beat, placement);
     const { x, y } = projectPoint(placement);
-    return { x, y, angle: placement.pitch + CLUB_TILT, color: settings.colors[objectIndex] };
+    return {
+      x,
+      y,
+      angle: placement.pitch + CLUB_TILT_RADIANS,
+      color: settings.colors[objectIndex],
+    };
   });
 }
 

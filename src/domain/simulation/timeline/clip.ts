@@ -1,7 +1,8 @@
+import { MAX_THROW_VALUE } from '@/domain/siteswap';
 import type { Hand } from '@/domain/siteswap';
 
-import { createFlight } from '../motion/flight';
-import type { Flight } from '../motion/flight';
+import { createFlightLookup } from '../motion/flight';
+import type { Flight, FlightLookup } from '../motion/flight';
 import { HAND_CYCLE_BEATS, listActionKeyframes } from '../motion/hand-keyframes';
 import { createHandCurves } from '../motion/hand-path';
 import type { HandCurve } from '../motion/hand-path';
@@ -22,7 +23,13 @@ export interface ThrowMotion {
   readonly landingHand: Hand;
   /** `null` for a hold. */
   readonly flight: Flight | null;
-  readonly nextThrow: ScheduledThrow;
+}
+
+interface HandTrack {
+  /** Every curve that overlaps the clip, in order. */
+  readonly curves: readonly HandCurve[];
+  /** For each beat, the curves that overlap it. */
+  readonly curvesByBeat: readonly (readonly HandCurve[])[];
 }
 
 /** The motion of `beatCount` beats, as tables indexed by whole beats since `startBeat`. */
@@ -33,8 +40,7 @@ export interface Clip {
   readonly tracks: readonly (readonly ThrowMotion[])[];
   /** Every flight that overlaps the clip, once. */
   readonly flights: readonly Flight[];
-  /** For each beat, the curves that overlap it, in order. */
-  readonly handCurves: Readonly<Record<Hand, readonly (readonly HandCurve[])[]>>;
+  readonly handTracks: Readonly<Record<Hand, HandTrack>>;
 }
 
 export function createClip(
@@ -44,70 +50,81 @@ export function createClip(
   beatCount: number,
 ): Clip {
   const endBeat = startBeat + beatCount;
-  const beats = Array.from({ length: beatCount }, (_, index) => startBeat + index);
+
   const maxThrow = Math.max(...schedule.map((segment) => segment.maxThrow));
-  // Backward, a release depends on the pass before it; forward, a throw names the one after it.
+  // The margin is doubled backward, because a release point depends on the throw caught before it.
   const actions = listHandActions(
     schedule,
     startBeat - CURVE_MARGIN_BEATS - 2 * maxThrow,
-    endBeat + CURVE_MARGIN_BEATS + 2 * maxThrow,
+    endBeat + CURVE_MARGIN_BEATS + maxThrow,
   );
-  const flightCache = new Map<LinkedThrow, Flight>();
+  const getFlight = createFlightLookup(parameters);
 
-  function getFlight(linkedThrow: LinkedThrow): Flight {
-    const flight = flightCache.get(linkedThrow) ?? createFlight(parameters, linkedThrow);
-    flightCache.set(linkedThrow, flight);
-    return flight;
-  }
-
-  function createTrack(firstThrow: LinkedThrow): ThrowMotion[] {
-    let linkedThrow = firstThrow;
-    let motion = createThrowMotion(linkedThrow, getFlight);
-    return beats.map((beat) => {
-      if (beat === linkedThrow.target.beat) {
-        linkedThrow = getNextThrow(linkedThrow);
-        motion = createThrowMotion(linkedThrow, getFlight);
-      }
-      return motion;
-    });
-  }
-
-  function createCurveTable(hand: Hand): HandCurve[][] {
-    const keyframes = actions
+  function createHandTrack(hand: Hand): HandTrack {
+    const keyframes = selectActions(
+      actions,
+      startBeat - CURVE_MARGIN_BEATS,
+      endBeat + CURVE_MARGIN_BEATS,
+    )
       .filter((action) => action.hand === hand)
-      .filter(
-        ({ beat }) => beat >= startBeat - CURVE_MARGIN_BEATS && beat < endBeat + CURVE_MARGIN_BEATS,
-      )
       .flatMap((action) => listActionKeyframes(parameters, action, getFlight));
-    return groupCurvesByBeat(createHandCurves(keyframes), startBeat, endBeat);
+    const curves = createHandCurves(keyframes).filter(
+      (curve) => curve.endBeat > startBeat && curve.startBeat < endBeat,
+    );
+    return { curves, curvesByBeat: groupCurvesByBeat(curves, startBeat, endBeat) };
   }
 
-  const tracks = listPendingThrows(actions, startBeat).map(createTrack);
+  const pendingThrows = listPendingThrows(actions, startBeat);
+  const ownThrows = selectActions(actions, startBeat, endBeat).flatMap(({ throws }) => throws);
   return {
     startBeat,
     beatCount,
-    tracks,
-    flights: [...new Set(tracks.flat())].flatMap(({ flight }) => flight ?? []),
-    handCurves: { left: createCurveTable('left'), right: createCurveTable('right') },
+    tracks: pendingThrows.map((firstThrow) =>
+      createTrack(firstThrow, startBeat, endBeat, getFlight),
+    ),
+    flights: [...pendingThrows, ...ownThrows]
+      .filter(({ scheduled }) => !scheduled.isHold)
+      .map(getFlight),
+    handTracks: { left: createHandTrack('left'), right: createHandTrack('right') },
   };
 }
 
 /** Returns each object's last throw before `beat`, in the order of their next throws. */
 export function listPendingThrows(actions: readonly HandAction[], beat: number): LinkedThrow[] {
-  return actions
-    .filter((action) => action.beat >= beat)
+  return selectActions(actions, beat, beat + MAX_THROW_VALUE)
     .flatMap(({ arrivals }) => arrivals)
     .filter(({ source }) => source.beat < beat);
 }
 
-function getNextThrow({ target, scheduled }: LinkedThrow): LinkedThrow {
-  return target.throws[scheduled.landingGripIndex];
+function selectActions(
+  actions: readonly HandAction[],
+  startBeat: number,
+  endBeat: number,
+): HandAction[] {
+  return actions.filter(({ beat }) => beat >= startBeat && beat < endBeat);
 }
 
-function createThrowMotion(
-  linkedThrow: LinkedThrow,
-  getFlight: (linkedThrow: LinkedThrow) => Flight,
-): ThrowMotion {
+/** Follows one object from `firstThrow`, and returns its motion on each beat. */
+function createTrack(
+  firstThrow: LinkedThrow,
+  startBeat: number,
+  endBeat: number,
+  getFlight: FlightLookup,
+): ThrowMotion[] {
+  const track: ThrowMotion[] = [];
+  let linkedThrow = firstThrow;
+  let motion = createThrowMotion(linkedThrow, getFlight);
+  for (let beat = startBeat; beat < endBeat; beat++) {
+    if (beat === linkedThrow.target.beat) {
+      linkedThrow = linkedThrow.target.throws[linkedThrow.scheduled.landingGripIndex];
+      motion = createThrowMotion(linkedThrow, getFlight);
+    }
+    track.push(motion);
+  }
+  return track;
+}
+
+function createThrowMotion(linkedThrow: LinkedThrow, getFlight: FlightLookup): ThrowMotion {
   const { scheduled, source, target } = linkedThrow;
   return {
     scheduled,
@@ -115,7 +132,6 @@ function createThrowMotion(
     hand: source.hand,
     landingHand: target.hand,
     flight: scheduled.isHold ? null : getFlight(linkedThrow),
-    nextThrow: getNextThrow(linkedThrow).scheduled,
   };
 }
 

@@ -18,7 +18,7 @@ const scratchPlacement = createPlacement();
 
 /** `clipBeat` lies in the range of `clip`; rounding may put it on the end. */
 export function findHandCurve(clip: Clip, hand: Hand, clipBeat: number): HandCurve {
-  const curvesByBeat = clip.handCurves[hand];
+  const { curvesByBeat } = clip.handTracks[hand];
   const curves =
     curvesByBeat[Math.floor(clipBeat) - clip.startBeat] ?? curvesByBeat[clip.beatCount - 1];
   return findActiveItem(curves, clipBeat);
@@ -44,7 +44,7 @@ export function sampleThrowMotion(
 }
 
 /**
- * Writes x, y and z of one object at `sampleCount` beats to `target`, from `targetOffset`.
+ * Writes x, y and z of one object at `sampleCount` beats to `target`.
  * `stepBeats` may be negative. The tables are consulted once per whole beat.
  */
 export function sampleObjectPath(
@@ -54,12 +54,11 @@ export function sampleObjectPath(
   stepBeats: number,
   sampleCount: number,
   target: Float32Array,
-  targetOffset: number,
 ): void {
   const { handling } = simulation.parameters;
   const placement = scratchPlacement;
   let sampleIndex = 0;
-  let targetIndex = targetOffset;
+  let targetIndex = 0;
   let beat = startBeat;
   while (sampleIndex < sampleCount) {
     const wholeBeat = Math.floor(beat);

@@ -21,12 +21,10 @@ export function createSection(
   const nextTrackIndices = rankByNextThrow(lastMotions, startHand);
   const trackCycles = firstTrackIndices.map((firstIndex) => {
     const cycle = [firstIndex];
-    for (
-      let index = nextTrackIndices[firstIndex];
-      index !== firstIndex;
-      index = nextTrackIndices[index]
-    ) {
-      cycle.push(index);
+    let trackIndex = nextTrackIndices[firstIndex];
+    while (trackIndex !== firstIndex) {
+      cycle.push(trackIndex);
+      trackIndex = nextTrackIndices[trackIndex];
     }
     return cycle;
   });

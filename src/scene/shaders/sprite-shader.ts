@@ -1,4 +1,4 @@
-/** A soft disc of premultiplied `tint`. */
+/** A soft disc of premultiplied `tint`. A higher `concentration` gives it a smaller core. */
 export const SPRITE_FRAGMENT_SHADER = /* glsl */ `
   in vec2 corner;
   in vec4 tint;

@@ -11,16 +11,20 @@ import { updateWorldMatrix, type Skeleton } from '../rig/skeleton';
 
 const MAX_OBJECT_COUNT = NOTATION_LIMITS.objectCount;
 
+/** The light on the curtain. Its ratios are to the centre height and the height of the subject. */
+const SPOTLIGHT = { heightRatio: 0.85, minRadiusMeters: 0.5, radiusRatio: 0.42 };
+
 /** The values that all layers share. Each shader uses some of them. */
 export const UNIFORM_DECLARATIONS = /* glsl */ `
-  uniform mat4 viewProjection;
+  uniform mat4 viewProjection; // from world space to clip space
   uniform mat4 inverseViewProjection;
   uniform vec3 eyePosition;
   uniform vec2 viewSize; // in layout points
   uniform float pointsPerMeter;
-  uniform vec2 audienceDirection; // unit x-z vector towards the camera
-  uniform vec2 spotlight; // height and radius of the light on the curtain
-  uniform float firstPersonRatio;
+  uniform vec2 cameraDirection; // unit x-z vector towards the camera
+  uniform float spotlightHeight; // of the light on the curtain, in metres
+  uniform float spotlightRadius; // in metres
+  uniform float firstPersonRatio; // 0 for an audience view, 1 for the juggler's own
   uniform float glowRatio; // 0 for Stage lighting, 1 for Glow
   uniform mat4 nodeMatrices[${NODE_NAMES.length}];
   uniform int objectCount;
@@ -37,8 +41,9 @@ export class StageUniforms {
   readonly eyePosition = new Uniform(new Vector3());
   readonly viewSize = new Uniform(new Vector2());
   readonly pointsPerMeter = new Uniform(1);
-  readonly audienceDirection = new Uniform(new Vector2());
-  readonly spotlight = new Uniform(new Vector2());
+  readonly cameraDirection = new Uniform(new Vector2());
+  readonly spotlightHeight = new Uniform(0);
+  readonly spotlightRadius = new Uniform(1);
   readonly firstPersonRatio = new Uniform(0);
   readonly glowRatio = new Uniform(0);
   readonly nodeMatrices = new Uniform(new Float32Array(16 * NODE_NAMES.length));
@@ -61,8 +66,10 @@ export function writeCameraUniforms(
   uniforms.eyePosition.value.copy(camera.position);
   uniforms.viewSize.value.set(viewSize.width, viewSize.height);
   uniforms.pointsPerMeter.value = camera.pointsPerMeter;
-  uniforms.audienceDirection.value.set(Math.sin(shot.azimuth), Math.cos(shot.azimuth));
-  uniforms.spotlight.value.set(0.85 * camera.subjectCenter.y, 0.5 + 0.42 * camera.subjectHeight);
+  uniforms.cameraDirection.value.set(Math.sin(shot.azimuth), Math.cos(shot.azimuth));
+  uniforms.spotlightHeight.value = SPOTLIGHT.heightRatio * camera.subjectCenter.y;
+  uniforms.spotlightRadius.value =
+    SPOTLIGHT.minRadiusMeters + SPOTLIGHT.radiusRatio * camera.subjectHeight;
   uniforms.firstPersonRatio.value = shot.firstPersonRatio;
 }
 
