@@ -8,7 +8,14 @@ import {
   createProfile,
   projectOntoProfile,
 } from '../geometry/profile';
-import { createRing, deformShape, listRatios, translateShape, type Shape } from '../geometry/shape';
+import {
+  createRing,
+  deformShape,
+  listRatios,
+  rotateShape,
+  translateShape,
+  type Shape,
+} from '../geometry/shape';
 import { createEllipsoid, createTube } from '../geometry/solids';
 
 // Heights in this file are in metres above the floor.
