@@ -18,7 +18,7 @@ import { FAVORITES_FORMAT } from '@/storage/favorites-format';
 
 import type { PersistedStore } from './persisted-store';
 import type { Persistence } from './persistence';
-import type { UnlockStore } from './unlock-store';
+import type { UnlockStore } from './purchase/unlock-store';
 
 export interface FavoritesStore extends PersistedStore<readonly Favorite[]> {
   /**

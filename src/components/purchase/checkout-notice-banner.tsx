@@ -6,7 +6,7 @@ import Store from 'lucide-react-native/icons/store';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ComponentProps, ReactNode } from 'react';
 
-import type { CheckoutNotice } from '@/state/checkout-store';
+import type { CheckoutNotice } from '@/state/purchase/checkout-store';
 import { Banner } from '@/ui/banner';
 import { useAnnouncement } from '@/ui/use-announcement';
 

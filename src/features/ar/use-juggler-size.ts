@@ -1,8 +1,8 @@
 import { useCallback, useMemo, useState } from 'react';
 import { Gesture, type PinchGesture } from 'react-native-gesture-handler';
 
+import { useIsLocked } from '@/state/purchase/use-is-locked';
 import { useStores } from '@/state/stores-context';
-import { useIsLocked } from '@/state/use-is-locked';
 
 import { clampHeight, HEIGHTS_METERS } from './juggler-height';
 

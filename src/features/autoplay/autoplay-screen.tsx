@@ -5,8 +5,8 @@ import { useStore } from 'zustand';
 
 import { StageScreen } from '@/components/stage/stage-screen';
 import type { GeneratorQuery } from '@/domain/generator';
+import { useIsLocked } from '@/state/purchase/use-is-locked';
 import { useStores } from '@/state/stores-context';
-import { useIsLocked } from '@/state/use-is-locked';
 import { COLORS } from '@/theme/colors';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';

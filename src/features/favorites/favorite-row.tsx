@@ -7,7 +7,7 @@ import { useIsActive, useReorderableDrag } from 'react-native-reorderable-list';
 import { describePattern, PatternSummary } from '@/components/pattern-summary';
 import type { Favorite } from '@/domain/favorites';
 import { requireSiteswap } from '@/domain/siteswap';
-import { useIsLocked } from '@/state/use-is-locked';
+import { useIsLocked } from '@/state/purchase/use-is-locked';
 import { SPACING } from '@/theme/metrics';
 import { Badge } from '@/ui/badge';
 import { IconButton } from '@/ui/icon-button';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { findExceededLimit, FREE_LIMITS } from '@/domain/entitlement';
+import { useIsPro } from '@/state/purchase/use-is-pro';
 import { useStores } from '@/state/stores-context';
-import { useIsPro } from '@/state/use-is-pro';
 import { Chip } from '@/ui/chip';
 
 /** Shows `favoriteCount` against the free limit, and opens the unlock sheet. */
@@ -13,8 +13,8 @@ export function FreeLimitChip({ favoriteCount }: { favoriteCount: number }): Rea
 
   // A backup or a refund can leave more favorites than the limit.
   const label = findExceededLimit({ favoriteCount }, isPro)
-    ? 'Limit reached'
-    : `${favoriteCount} of ${FREE_LIMITS.favoriteCount} free`;
+    ? 'Full'
+    : `${favoriteCount} of ${FREE_LIMITS.favoriteCount} used`;
   return (
     <Chip
       label={label}

@@ -5,8 +5,8 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { type GeneratorQuery, QUERY_RANGES } from '@/domain/generator';
+import { useIsLocked } from '@/state/purchase/use-is-locked';
 import { useStores } from '@/state/stores-context';
-import { useIsLocked } from '@/state/use-is-locked';
 import { MIN_TOUCH_SIZE, SPACING } from '@/theme/metrics';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';

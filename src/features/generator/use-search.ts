@@ -3,9 +3,9 @@ import { useCallback, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 
 import type { GeneratorQuery } from '@/domain/generator';
+import { useIsLocked } from '@/state/purchase/use-is-locked';
 import { createResultListStore, type ResultList } from '@/state/result-list-store';
 import { useStores } from '@/state/stores-context';
-import { useIsLocked } from '@/state/use-is-locked';
 
 const PAGE_SIZE = 50;
 

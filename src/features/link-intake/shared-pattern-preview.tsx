@@ -9,7 +9,7 @@ import { findExceededLimit } from '@/domain/entitlement';
 import { getCustomName } from '@/domain/favorites';
 import type { OmittedKey, SharedPattern } from '@/domain/sharing';
 import { requireSiteswap } from '@/domain/siteswap';
-import { useIsPro } from '@/state/use-is-pro';
+import { useIsPro } from '@/state/purchase/use-is-pro';
 import { SPACING } from '@/theme/metrics';
 import { Banner } from '@/ui/banner';
 import { Card, Divider } from '@/ui/card';
@@ -74,6 +74,6 @@ export function SharedPatternPreview({
 const styles = StyleSheet.create({
   content: { paddingTop: SPACING.xs, paddingBottom: 0 },
   card: { flexGrow: 1 },
-  preview: { flexGrow: 1, minHeight: 200 },
+  preview: { flexGrow: 1, minHeight: 160 },
   section: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
 });

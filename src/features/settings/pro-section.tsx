@@ -4,12 +4,12 @@ import { type ReactNode, useCallback } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { CheckoutNoticeBanner } from '@/components/purchase/checkout-notice-banner';
 import { PatternThumbnail } from '@/components/pattern-thumbnail';
+import { CheckoutNoticeBanner } from '@/components/purchase/checkout-notice-banner';
 import { RestorePurchasesButton } from '@/components/purchase/restore-purchases-button';
-import { selectCheckoutNotice } from '@/state/checkout-store';
+import { selectCheckoutNotice } from '@/state/purchase/checkout-store';
+import { useIsPro } from '@/state/purchase/use-is-pro';
 import { useStores } from '@/state/stores-context';
-import { useIsPro } from '@/state/use-is-pro';
 import { SPACING } from '@/theme/metrics';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';

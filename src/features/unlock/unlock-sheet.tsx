@@ -3,7 +3,7 @@ import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 
 import { CheckoutNoticeBanner } from '@/components/purchase/checkout-notice-banner';
-import { selectCheckoutNotice } from '@/state/checkout-store';
+import { selectCheckoutNotice } from '@/state/purchase/checkout-store';
 import { useStores } from '@/state/stores-context';
 import { Sheet } from '@/ui/sheet';
 

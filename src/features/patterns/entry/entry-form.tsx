@@ -4,7 +4,7 @@ import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useIsLocked } from '@/state/use-is-locked';
+import { useIsLocked } from '@/state/purchase/use-is-locked';
 import { MIN_TOUCH_SIZE, SPACING } from '@/theme/metrics';
 import { Button } from '@/ui/button';
 
@@ -49,17 +49,13 @@ interface EntryFeedbackProps {
 
 function EntryFeedback({ entry, onSelectNotation }: EntryFeedbackProps): ReactNode {
   if (entry.kind === 'empty') {
-    return <NotationChips label="Try" notations={EXAMPLE_NOTATIONS} onSelect={onSelectNotation} />;
+    return <NotationChips notations={EXAMPLE_NOTATIONS} onSelect={onSelectNotation} />;
   }
   return (
     <View style={styles.feedback}>
       <EntryStatus entry={entry} />
       {entry.kind !== 'link' && entry.suggestions.length > 0 && (
-        <NotationChips
-          label="Did you mean"
-          notations={entry.suggestions}
-          onSelect={onSelectNotation}
-        />
+        <NotationChips notations={entry.suggestions} onSelect={onSelectNotation} />
       )}
     </View>
   );

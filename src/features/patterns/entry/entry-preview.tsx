@@ -5,8 +5,8 @@ import { useStore } from 'zustand';
 
 import { PatternPreview } from '@/components/scene-view/pattern-preview';
 import { createInitialSettings } from '@/state/initial-settings';
+import { useIsLocked } from '@/state/purchase/use-is-locked';
 import { useStores } from '@/state/stores-context';
-import { useIsLocked } from '@/state/use-is-locked';
 import { STAGE_COLORS } from '@/theme/colors';
 import { SPACING } from '@/theme/metrics';
 import { Badge } from '@/ui/badge';

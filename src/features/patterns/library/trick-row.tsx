@@ -4,7 +4,7 @@ import { LibraryThumbnail } from '@/components/library-thumbnail';
 import { useOpenPattern } from '@/components/player/use-open-pattern';
 import type { Trick } from '@/domain/library';
 import { requireSiteswap } from '@/domain/siteswap';
-import { useIsLocked } from '@/state/use-is-locked';
+import { useIsLocked } from '@/state/purchase/use-is-locked';
 import { Badge } from '@/ui/badge';
 import { ListRow } from '@/ui/list-row';
 

@@ -5,7 +5,7 @@ import { PatternPreview } from '@/components/scene-view/pattern-preview';
 import { createDefaultSettings } from '@/domain/simulation';
 import { requireSiteswap } from '@/domain/siteswap';
 import type { WorkoutPattern } from '@/domain/workout';
-import { useIsLocked } from '@/state/use-is-locked';
+import { useIsLocked } from '@/state/purchase/use-is-locked';
 import { SPACING } from '@/theme/metrics';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useToday } from '@/components/use-today';
 import { FREE_LIMITS } from '@/domain/entitlement';
 import type { Workout } from '@/domain/workout';
-import { useIsLocked } from '@/state/use-is-locked';
+import { useIsLocked } from '@/state/purchase/use-is-locked';
 import { useAllWorkouts } from '@/state/workouts/use-all-workouts';
 import { usePersonalBests } from '@/state/workouts/use-personal-best';
 import { SPACING } from '@/theme/metrics';

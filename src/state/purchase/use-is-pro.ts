@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 
-import { useStores } from './stores-context';
+import { useStores } from '../stores-context';
 
 export function useIsPro(): boolean {
   const { entitlement } = useStores();

@@ -3,9 +3,9 @@ import type { Clock } from '@/services/clock';
 import type { PurchaseService } from '@/services/purchase';
 import { ENTITLEMENT_FORMAT } from '@/storage/entitlement-format';
 
-import type { PersistedState } from './persisted-store';
-import type { Persistence } from './persistence';
-import type { ReadonlyStore } from './readonly-store';
+import type { PersistedState } from '../persisted-store';
+import type { Persistence } from '../persistence';
+import type { ReadonlyStore } from '../readonly-store';
 
 /** The cached entitlement. Only a report from the platform store changes it. */
 export interface EntitlementStore extends ReadonlyStore<PersistedState<Entitlement>> {

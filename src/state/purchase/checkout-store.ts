@@ -4,8 +4,8 @@ import type { Ownership } from '@/domain/entitlement';
 import { PurchaseError, type PurchaseErrorCode, type PurchaseService } from '@/services/purchase';
 
 import type { EntitlementStore } from './entitlement-store';
-import type { ReadonlyStore } from './readonly-store';
-import type { ToastStore } from './toast-store';
+import type { ReadonlyStore } from '../readonly-store';
+import type { ToastStore } from '../toast-store';
 
 const STORE_TIMEOUT_MS = 15_000;
 

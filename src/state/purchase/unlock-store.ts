@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { type ExceededLimit, findExceededLimit, type Usage } from '@/domain/entitlement';
 
 import type { EntitlementStore } from './entitlement-store';
-import type { ReadonlyStore } from './readonly-store';
+import type { ReadonlyStore } from '../readonly-store';
 
 interface UnlockState {
   readonly isOpen: boolean;
