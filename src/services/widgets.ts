@@ -1,7 +1,7 @@
-import type { TimelineEntry, WidgetName } from '@/domain/widgets';
+import type { WidgetName, WidgetSource } from '@/domain/widgets';
 
 /** The system's home-screen and lock-screen widgets. */
 export interface WidgetService {
-  /** Replaces what every instance of the widget shows. `timeline[0]` is the present. */
-  updateWidget(name: WidgetName, timeline: readonly TimelineEntry[]): Promise<void>;
+  /** Redraws every instance of the widget from `source`. */
+  updateWidget(name: WidgetName, source: WidgetSource, now: Date): Promise<void>;
 }

@@ -2,7 +2,6 @@ import { startOfDay } from 'date-fns/startOfDay';
 import { shallow } from 'zustand/vanilla/shallow';
 
 import {
-  createTimeline,
   WIDGET_NAMES,
   type WidgetName,
   type WidgetOptions,
@@ -69,9 +68,7 @@ export function createWidgetStore({
     const inputs = [records, source.options, startOfDay(now).getTime()];
     if (shallow(sentInputsByName.get(name), inputs)) return;
     sentInputsByName.set(name, inputs);
-    services.widgets
-      .updateWidget(name, createTimeline(name, source, now))
-      .catch(() => sentInputsByName.delete(name));
+    services.widgets.updateWidget(name, source, now).catch(() => sentInputsByName.delete(name));
   }
 
   /** While a read or write awaits its retry, the stores differ from storage and may be empty. */

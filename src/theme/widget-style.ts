@@ -1,3 +1,5 @@
+import { clampValue } from '@/domain/simulation';
+
 import { COLORS, STAGE_COLORS } from './colors';
 
 /** A longer value shrinks, down to `MIN_VALUE_SCALE`, and is then truncated. */
@@ -34,6 +36,6 @@ export const WIDGET_STYLE = {
 } as const;
 
 export function computeValueFontSize(value: string, fullSize: number): number {
-  const scale = Math.min(1, Math.max(MIN_VALUE_SCALE, FULL_SIZE_VALUE_LENGTH / value.length));
+  const scale = clampValue(FULL_SIZE_VALUE_LENGTH / value.length, MIN_VALUE_SCALE, 1);
   return Math.round(fullSize * scale);
 }

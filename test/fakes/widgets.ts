@@ -1,4 +1,4 @@
-import type { TimelineEntry, WidgetName } from '@/domain/widgets';
+import { createTimeline, type TimelineEntry, type WidgetName } from '@/domain/widgets';
 import type { WidgetService } from '@/services/widgets';
 
 interface FakeWidgetService extends WidgetService {
@@ -12,10 +12,10 @@ export function createFakeWidgetService(): FakeWidgetService {
     isFailing: false,
     updateCount: 0,
     timelines: {},
-    async updateWidget(name, timeline) {
-      if (fake.isFailing) throw new Error('isFailing is true');
+    async updateWidget(name, source, now) {
+      if (fake.isFailing) throw new Error('updateWidget failed because isFailing is true');
       fake.updateCount += 1;
-      fake.timelines[name] = timeline;
+      fake.timelines[name] = createTimeline(name, source, now);
     },
   };
   return fake;

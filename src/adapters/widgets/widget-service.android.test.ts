@@ -1,6 +1,6 @@
 import { AppRegistry, NativeModules } from 'react-native';
 
-import { createTimeline, DEFAULT_WIDGET_OPTIONS } from '@/domain/widgets';
+import { DEFAULT_WIDGET_OPTIONS } from '@/domain/widgets';
 import { writeStoredValue } from '@/storage/stored-value';
 import { WIDGET_OPTIONS_FORMAT } from '@/storage/widget-options-format';
 import { defineWorkoutMonthFormat } from '@/storage/workout-formats';
@@ -128,10 +128,7 @@ test('updateWidget draws every instance in the layout for its size', async () =>
     workouts: [],
     options: DEFAULT_WIDGET_OPTIONS,
   };
-  await service.updateWidget(
-    'TodaysFavorite',
-    createTimeline('TodaysFavorite', source, new Date()),
-  );
+  await service.updateWidget('TodaysFavorite', source, new Date());
   await flushPromises();
 
   expect(AndroidWidget.drawWidgetById.mock.calls.map(([{ light }]) => getText(light))).toEqual([

@@ -24,10 +24,12 @@ export function createWidgetService({
   });
 
   return {
-    updateWidget: (widgetName, [{ card }]) =>
-      requestWidgetUpdate({
+    async updateWidget(widgetName, source, now) {
+      const card = createWidgetCard(widgetName, source, now);
+      await requestWidgetUpdate({
         widgetName,
         renderWidget: (widgetInfo) => <AndroidWidgetLayout card={card} size={widgetInfo} />,
-      }),
+      });
+    },
   };
 }

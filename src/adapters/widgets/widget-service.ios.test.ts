@@ -1,4 +1,4 @@
-import { createTimeline, DEFAULT_WIDGET_OPTIONS } from '@/domain/widgets';
+import { DEFAULT_WIDGET_OPTIONS } from '@/domain/widgets';
 import { buildFavorite } from '@test/build-favorite';
 import { createIosWidgetRuntime } from '@test/ios-widget-runtime';
 import { buildWorkout } from '@test/workout-fixtures';
@@ -45,7 +45,7 @@ function getText(tree) {
 }
 
 async function storeWidget(name, source) {
-  await createWidgetService().updateWidget(name, createTimeline(name, source, NOW));
+  await createWidgetService().updateWidget(name, source, NOW);
   return mockStoredWidgets[name];
 }
 

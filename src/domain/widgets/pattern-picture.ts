@@ -5,6 +5,7 @@ import {
   type ObjectType,
   type PatternSettings,
   type Point,
+  THUMBNAIL_RING,
   type ThumbnailObject,
 } from '@/domain/simulation';
 import type { Siteswap } from '@/domain/siteswap';
@@ -18,6 +19,9 @@ const PATH_TOLERANCE = 0.003;
 /** Each capsule is one view in an iOS widget, whose process has little memory. */
 const MAX_PATH_SEGMENT_COUNT = 160;
 const RING_SEGMENT_COUNT = 12;
+/** In ball radii, along the club's axis from its centre. */
+const CLUB_HANDLE = { start: -1.9, end: 0, thickness: 0.45 };
+const CLUB_BODY = { start: 0.3, end: 1.5, thickness: 1.15 };
 
 /** A quadratic curve of n equal steps deviates by |start - 2 control + end| / (4 n^2). */
 function drawArc(arc: Arc): CapsuleShape[] {
@@ -32,16 +36,10 @@ function drawArc(arc: Arc): CapsuleShape[] {
   );
 }
 
-/** Draws each distinct arc once, and omits those that exceed the segment limit. */
+/** Omits the arcs that would exceed `MAX_PATH_SEGMENT_COUNT`. */
 function drawPaths(arcs: readonly Arc[]): CapsuleShape[] {
-  const drawnKeys = new Set<string>();
   const segments: CapsuleShape[] = [];
   for (const arc of arcs) {
-    const key = [arc.start, arc.control, arc.end]
-      .map(({ x, y }) => `${x.toFixed(2)},${y.toFixed(2)}`)
-      .join();
-    if (drawnKeys.has(key)) continue;
-    drawnKeys.add(key);
     const arcSegments = drawArc(arc);
     if (segments.length + arcSegments.length > MAX_PATH_SEGMENT_COUNT) break;
     segments.push(...arcSegments);
@@ -49,13 +47,13 @@ function drawPaths(arcs: readonly Arc[]): CapsuleShape[] {
   return segments;
 }
 
-/** Lengths are in multiples of `ballRadius`. */
 function drawObject(
   object: ThumbnailObject,
   objectType: ObjectType,
   ballRadius: number,
 ): CapsuleShape[] {
   const { color } = object;
+  /** `distance` is in ball radii from the object's centre. */
   function getPoint(distance: number, angle = object.angle): Point {
     return {
       x: object.x + distance * ballRadius * Math.cos(angle),
@@ -66,15 +64,14 @@ function drawObject(
     case 'ball':
       return [createCapsule(object, object, 2 * ballRadius, color)];
     case 'club':
-      return [
-        createCapsule(getPoint(-1.9), object, 0.45 * ballRadius, color),
-        createCapsule(getPoint(0.3), getPoint(1.5), 1.15 * ballRadius, color),
-      ];
+      return [CLUB_HANDLE, CLUB_BODY].map(({ start, end, thickness }) =>
+        createCapsule(getPoint(start), getPoint(end), thickness * ballRadius, color),
+      );
     case 'ring':
       return createPolyline(
-        (progress) => getPoint(1.35, 2 * Math.PI * progress),
+        (progress) => getPoint(THUMBNAIL_RING.radius, 2 * Math.PI * progress),
         RING_SEGMENT_COUNT,
-        0.55 * ballRadius,
+        THUMBNAIL_RING.strokeWidth * ballRadius,
         color,
       );
   }

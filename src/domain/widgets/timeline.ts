@@ -43,7 +43,7 @@ function createWorkoutsTimeline(source: WidgetSource, dates: readonly Date[]): T
   return dates.map((date) => ({ date, card: createWorkoutsCard({ ...source, workouts }, date) }));
 }
 
-/** Returns the cards for `now` and the coming local midnights. */
+/** Returns the cards for `now` and the coming local midnights, which iOS shows without the app. */
 export function createTimeline(name: WidgetName, source: WidgetSource, now: Date): TimelineEntry[] {
   const midnights = Array.from({ length: MIDNIGHT_COUNT }, (_, index) =>
     startOfDay(addDays(now, index + 1)),
