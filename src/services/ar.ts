@@ -40,6 +40,8 @@ export interface ArViewProps extends ArSceneProps {
 export interface ArService {
   /** Never rejects. */
   checkSupport(): Promise<boolean>;
+  /** Returns the last result of `checkSupport`, or false before the first. */
+  getCachedSupport(): boolean;
   /** Shows the system prompt if it may still be shown. Resolves with whether access is granted. */
   requestCameraPermission(): Promise<boolean>;
   /** Never shows the prompt. */

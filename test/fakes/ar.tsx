@@ -11,6 +11,8 @@ export interface FakeArService extends ArService {
 
 /** Its view draws and reports nothing: a test calls the view's callbacks itself. */
 export function createFakeArService(): FakeArService {
+  let cachedSupport = false;
+
   function FakeArView({ ref }: ArViewProps) {
     useImperativeHandle(ref, () => ({
       async captureImage() {
@@ -28,7 +30,11 @@ export function createFakeArService(): FakeArService {
     permission: 'granted',
     permissionRequestCount: 0,
     isCaptureFailing: false,
-    checkSupport: async () => fake.isSupported,
+    async checkSupport() {
+      cachedSupport = fake.isSupported;
+      return cachedSupport;
+    },
+    getCachedSupport: () => cachedSupport,
     requestCameraPermission() {
       fake.permissionRequestCount += 1;
       return fake.checkCameraPermission();

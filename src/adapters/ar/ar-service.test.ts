@@ -37,6 +37,13 @@ test('a build without Viro reports no support', async () => {
   await expect(checkSupport()).resolves.toBe(false);
 });
 
+test('a confirmed support is cached', async () => {
+  arModule.isARSupported.mockImplementation((callback) => callback(null, { isARSupported: true }));
+  arModule.isARSupportedOnDevice.mockImplementation((callback) => callback('SUPPORTED'));
+  await checkSupport();
+  expect(service.getCachedSupport()).toBe(true);
+});
+
 describeOnIos('ARKit', () => {
   test.each([true, false])('support is %s', async (isARSupported) => {
     arModule.isARSupported.mockImplementation((callback) => callback(null, { isARSupported }));

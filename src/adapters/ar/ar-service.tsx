@@ -35,12 +35,15 @@ function ArView(props: ArViewProps): ReactNode {
 }
 
 export function createArService(): ArService {
+  let isSupported = false;
   return {
     async checkSupport() {
       // A build with `JUGGLING_OMIT_AR` omits Viro's native code.
       if (!NativeModules.VRTARSceneNavigatorModule) return false;
-      return querySupport(MAX_SUPPORT_RETRY_COUNT);
+      isSupported = await querySupport(MAX_SUPPORT_RETRY_COUNT);
+      return isSupported;
     },
+    getCachedSupport: () => isSupported,
     // Without the list, Viro includes the microphone, storage and location.
     async requestCameraPermission() {
       const viro = await loadViro();

@@ -27,7 +27,7 @@ export function ArHeader({ title, canMove, onMove }: ArHeaderProps): ReactNode {
         <Text
           role="heading"
           variant="figure"
-          numberOfLines={1}
+          numberOfLines={2}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
         >
           {title}

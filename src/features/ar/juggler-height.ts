@@ -1,10 +1,10 @@
-import { BODY } from '@/domain/simulation';
+import { BODY, clampValue } from '@/domain/simulation';
 
 /** The two positions of the size switch, and the bounds of a pinch. */
 export const HEIGHTS_METERS = { figurine: 0.15, fullSize: BODY.height };
 
 export function clampHeight(heightMeters: number): number {
-  return Math.min(Math.max(heightMeters, HEIGHTS_METERS.figurine), HEIGHTS_METERS.fullSize);
+  return clampValue(heightMeters, HEIGHTS_METERS.figurine, HEIGHTS_METERS.fullSize);
 }
 
 export function formatHeight(heightMeters: number): string {
