@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { describeObjects, type FavoriteDraft, getCustomName } from '@/domain/favorites';
 import { SPACING } from '@/theme/metrics';
@@ -15,14 +15,18 @@ interface PatternSummaryProps {
   children?: ReactNode;
 }
 
-/** Returns text such as `3 clubs · siteswap 441`, or `3 clubs` when the name is the notation. */
+/** Returns text such as `3 clubs · 441`, or `3 clubs` when the name is the notation. */
 export function describePattern(pattern: FavoriteDraft): string {
   const objects = describeObjects(pattern);
-  return getCustomName(pattern) === null ? objects : `${objects} · siteswap ${pattern.notation}`;
+  if (getCustomName(pattern) === null) return objects;
+  // A single digit would read as a second object count.
+  const prefix = pattern.notation.length === 1 ? 'siteswap ' : '';
+  return `${objects} · ${prefix}${pattern.notation}`;
 }
 
 /** The thumbnail of a pattern beside its name and description. */
 export function PatternSummary({ pattern, children }: PatternSummaryProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
   const name = getCustomName(pattern);
   return (
     <View style={styles.summary}>
@@ -39,7 +43,7 @@ export function PatternSummary({ pattern, children }: PatternSummaryProps): Reac
           <Text
             variant="caption"
             color="textSecondary"
-            numberOfLines={1}
+            numberOfLines={fontScale > 1 ? 2 : 1}
             style={styles.description}
           >
             {describePattern(pattern)}

@@ -3,7 +3,7 @@ import { dragWithoutRelease } from '../browser/gestures';
 import { buildFavorite } from '../build-favorite';
 
 function getRows(page) {
-  return page.getByRole('button', { name: /, \d (balls|clubs)( · siteswap \S+)?$/ });
+  return page.getByRole('button', { name: /, \d (balls|clubs)( · \S+)?$/ });
 }
 
 test('a saved pattern is renamed with a swipe and survives a reload', async ({ page }) => {
@@ -55,5 +55,5 @@ test('a shared message is imported on an empty installation', async ({ page }) =
   await page.getByRole('button', { name: 'Close' }).click();
   await page.getByRole('tab', { name: 'Favourites' }).click();
 
-  await expect(getRows(page)).toHaveAccessibleName(`${name}, 3 clubs · siteswap (4,2x)*`);
+  await expect(getRows(page)).toHaveAccessibleName(`${name}, 3 clubs · (4,2x)*`);
 });

@@ -70,6 +70,7 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     gap: SPACING.md,
     paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
   },
   label: { flex: 1 },
 }));

@@ -26,7 +26,7 @@ describe('list', () => {
   test('shows how many free favorites are used', async () => {
     await launchWithFavorites(FAVORITES);
 
-    expect(screen.getByText('2 of 5 free')).toBeOnTheScreen();
+    expect(screen.getByText('2 of 5 used')).toBeOnTheScreen();
   });
 
   test('distinguishes a failed read from an empty list', async () => {
@@ -77,7 +77,7 @@ describe('list', () => {
 
     await selectMenuAction('Tower', 'Show in widget');
 
-    expect(getRow('Tower')).toHaveAccessibleName('Tower, 3 balls · siteswap 441, Widget');
+    expect(getRow('Tower')).toHaveAccessibleName('Tower, 3 balls · 441, Widget');
   });
 
   test('reorders through a screen-reader action', async () => {

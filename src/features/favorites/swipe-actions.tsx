@@ -45,5 +45,5 @@ export function SwipeActions({ onSelect }: SwipeActionsProps): ReactNode {
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row' },
-  action: { width: 74, alignItems: 'center', justifyContent: 'center', gap: SPACING.xs },
+  action: { width: 68, alignItems: 'center', justifyContent: 'center', gap: SPACING.xs },
 });

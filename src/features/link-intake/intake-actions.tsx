@@ -3,6 +3,7 @@ import Heart from 'lucide-react-native/icons/heart';
 import Lock from 'lucide-react-native/icons/lock';
 import Play from 'lucide-react-native/icons/play';
 import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useOpenPattern } from '@/components/player/use-open-pattern';
@@ -10,8 +11,11 @@ import { useFavoriteToggle } from '@/components/use-favorite-toggle';
 import { findEqualFavorite, findFavorite } from '@/domain/favorites';
 import type { SharedPattern } from '@/domain/sharing';
 import { useStores } from '@/state/stores-context';
+import { SPACING } from '@/theme/metrics';
 import { Button } from '@/ui/button';
+import { Icon } from '@/ui/icon';
 import { ScreenFooter } from '@/ui/screen';
+import { Text } from '@/ui/text';
 
 interface IntakeActionsProps {
   pattern: SharedPattern;
@@ -47,13 +51,33 @@ export function IntakeActions({ pattern, isLocked }: IntakeActionsProps): ReactN
         label="Animate"
         onPress={animatePattern}
       />
-      <Button
-        variant="secondary"
-        icon={favorite ? Check : Heart}
-        label={favorite ? 'In your Favourites' : 'Add to Favourites'}
-        isDisabled={favorite !== undefined}
-        onPress={addFavorite}
-      />
+      {favorite ? (
+        <SavedStatus />
+      ) : (
+        <Button variant="secondary" icon={Heart} label="Add to Favourites" onPress={addFavorite} />
+      )}
     </ScreenFooter>
   );
 }
+
+function SavedStatus(): ReactNode {
+  return (
+    <View style={styles.status}>
+      <Icon icon={Check} color="success" size={20} />
+      <Text variant="bodyStrong" color="success">
+        In your Favourites
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: {
+    // The height of the button that it replaces.
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+  },
+});

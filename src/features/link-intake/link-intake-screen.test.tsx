@@ -52,7 +52,8 @@ test('does not offer to add a pattern that is already saved', async () => {
 
   await launchFromLink(TOWER_LINK, services);
 
-  expect(screen.getByRole('button', { name: 'In your Favourites' })).toBeDisabled();
+  expect(screen.getByText('In your Favourites')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Add to Favourites' })).toBeNull();
 });
 
 test('animates the pattern', async () => {
@@ -94,11 +95,10 @@ describe.each([
     expect(screen.queryByRole('button', { name: 'Add to Favourites' })).toBeNull();
   });
 
-  test('stores no pattern', async () => {
+  test('writes nothing to storage', async () => {
     const { services } = await launchFromLink(link);
 
-    // Every launch writes the result of the purchase check.
-    expect(await services.storage.getAllKeys()).toEqual(['entitlement']);
+    expect(await services.storage.getAllKeys()).toEqual([]);
   });
 });
 

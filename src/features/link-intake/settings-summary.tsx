@@ -8,7 +8,8 @@ import { formatCount, formatDwellRatio, formatHeightFactor, formatTempo } from '
 import { SPACING } from '@/theme/metrics';
 import { Figure } from '@/ui/figure';
 
-const MAX_THREE_COLUMN_FONT_SCALE = 1.2;
+/** The window width, in points at 100% text size. */
+const MIN_THREE_COLUMN_WIDTH = 350;
 
 function describeSettings(pattern: SharedPattern): Record<string, string> {
   const { bpm, heightFactor, dwellRatio, handStyle, traceOn, traceBeats } = pattern.settings;
@@ -23,8 +24,8 @@ function describeSettings(pattern: SharedPattern): Record<string, string> {
 }
 
 export function SettingsSummary({ pattern }: { pattern: SharedPattern }): ReactNode {
-  const { fontScale } = useWindowDimensions();
-  const width = fontScale > MAX_THREE_COLUMN_FONT_SCALE ? '50%' : '33.3%';
+  const { width, fontScale } = useWindowDimensions();
+  const cellWidth = width / fontScale < MIN_THREE_COLUMN_WIDTH ? '50%' : '33.3%';
   return (
     <View style={styles.grid}>
       {Object.entries(describeSettings(pattern)).map(([label, value]) => (
@@ -33,7 +34,7 @@ export function SettingsSummary({ pattern }: { pattern: SharedPattern }): ReactN
           variant="figure"
           label={label}
           value={value}
-          style={[styles.cell, { width }]}
+          style={[styles.cell, { width: cellWidth }]}
         />
       ))}
     </View>

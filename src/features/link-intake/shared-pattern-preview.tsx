@@ -72,7 +72,7 @@ export function SharedPatternPreview({
 }
 
 const styles = StyleSheet.create({
-  content: { paddingTop: SPACING.xs, paddingBottom: 0 },
+  content: { paddingTop: SPACING.xs, paddingBottom: SPACING.md },
   card: { flexGrow: 1 },
   preview: { flexGrow: 1, minHeight: 160 },
   section: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },

@@ -15,7 +15,7 @@ import { Sheet } from '@/ui/sheet';
 import { GifProgress } from './gif-progress';
 import { LinkQrCode } from './link-qr-code';
 import { ShareButtons } from './share-buttons';
-import { useGifExport } from './use-gif-export';
+import { type GifExportState, useGifExport } from './use-gif-export';
 
 const GIF_FAILURES = {
   failed: {
@@ -41,12 +41,7 @@ export function ShareSheet(): ReactNode {
 function ShareOptions({ pattern, scene }: ShareRequest): ReactNode {
   const { state: gifState, startExport, cancelExport } = useGifExport(pattern);
   const hasTwoColumns = useWindowDimensions().width >= MAX_CONTENT_WIDTH;
-  const figure =
-    gifState.status === 'running' ? (
-      <GifProgress progress={gifState.progress} />
-    ) : (
-      <LinkQrCode link={encodePatternLink(pattern)} />
-    );
+  const figure = <ShareFigure pattern={pattern} gifState={gifState} />;
 
   return (
     <View style={styles.columns}>
@@ -54,9 +49,6 @@ function ShareOptions({ pattern, scene }: ShareRequest): ReactNode {
       <View style={styles.column}>
         <PatternSummary pattern={pattern} />
         {!hasTwoColumns && figure}
-        {(gifState.status === 'failed' || gifState.status === 'too-long') && (
-          <Banner tone="error" icon={CircleAlert} {...GIF_FAILURES[gifState.status]} />
-        )}
         {gifState.status === 'running' ? (
           <Button variant="secondary" label="Cancel" onPress={cancelExport} />
         ) : (
@@ -70,6 +62,22 @@ function ShareOptions({ pattern, scene }: ShareRequest): ReactNode {
       </View>
     </View>
   );
+}
+
+interface ShareFigureProps extends Pick<ShareRequest, 'pattern'> {
+  gifState: GifExportState;
+}
+
+/** The QR code, until the progress or failure of a GIF export replaces it. */
+function ShareFigure({ pattern, gifState }: ShareFigureProps): ReactNode {
+  switch (gifState.status) {
+    case 'idle':
+      return <LinkQrCode link={encodePatternLink(pattern)} />;
+    case 'running':
+      return <GifProgress progress={gifState.progress} />;
+    default:
+      return <Banner tone="error" icon={CircleAlert} {...GIF_FAILURES[gifState.status]} />;
+  }
 }
 
 const styles = StyleSheet.create({

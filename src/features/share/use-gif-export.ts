@@ -7,7 +7,7 @@ import type { SharedScene } from '@/state/share-request';
 import { createSnapshotFileName } from '@/state/snapshot-store';
 import { useStores } from '@/state/stores-context';
 
-type GifExportState =
+export type GifExportState =
   | { readonly status: 'idle' | 'failed' | 'too-long' }
   | { readonly status: 'running'; readonly progress: number };
 

@@ -1,22 +1,20 @@
 import { Redirect } from 'expo-router';
-import Share from 'lucide-react-native/icons/share';
 import { type ReactNode, useEffect } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { Snapshot } from '@/state/snapshot-store';
 import { useStores } from '@/state/stores-context';
 import { SPACING } from '@/theme/metrics';
-import { Button } from '@/ui/button';
-import { ButtonRow } from '@/ui/button-row';
-import { navigateBack } from '@/ui/navigate-back';
 import { Screen, ScreenScrollView } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { ColorSchemeContext } from '@/ui/theme';
 
 import { FittedImage } from './fitted-image';
-import { SnapshotNotice } from './snapshot-notice';
+import { SnapshotControls } from './snapshot-controls';
 import { useSnapshotActions } from './use-snapshot-actions';
+
+const SIDE_COLUMN_WIDTH = 340;
 
 const TITLES: Record<Snapshot['format'], string> = {
   png: 'Snapshot',
@@ -40,37 +38,34 @@ export function SnapshotScreen(): ReactNode {
 }
 
 function SnapshotPreview({ snapshot }: { snapshot: Snapshot }): ReactNode {
-  const { status, saveSnapshot, shareSnapshot } = useSnapshotActions(snapshot);
+  const { width, height } = useWindowDimensions();
+  const actions = useSnapshotActions(snapshot);
+  const isLandscape = width > height;
   const title = TITLES[snapshot.format];
+  const image = <FittedImage uri={snapshot.fileUri} label={`${title} of the juggler`} />;
   return (
     <Screen>
-      <ScreenScrollView contentContainerStyle={styles.content}>
-        <Text role="heading" variant="heading" align="center" style={styles.title}>
-          {title}
-        </Text>
-        <FittedImage uri={snapshot.fileUri} label={`${title} of the juggler`} />
-        <SnapshotNotice status={status} />
-        <ButtonRow minButtonWidth={156}>
-          <Button label="Save to Photos" isBusy={status === 'saving'} onPress={saveSnapshot} />
-          <Button
-            variant="secondary"
-            icon={Share}
-            label="Share"
-            isBusy={status === 'sharing'}
-            onPress={shareSnapshot}
-          />
-        </ButtonRow>
-        {status === 'shared' ? (
-          <Button variant="text" label="Done" onPress={navigateBack} />
-        ) : (
-          <Button variant="destructiveText" label="Discard" onPress={navigateBack} />
-        )}
-      </ScreenScrollView>
+      <View style={styles.columns}>
+        {isLandscape && <View style={styles.imageColumn}>{image}</View>}
+        <View style={isLandscape ? styles.sideColumn : styles.singleColumn}>
+          <ScreenScrollView contentContainerStyle={styles.content}>
+            <Text role="heading" variant="heading" align="center" style={styles.title}>
+              {title}
+            </Text>
+            {!isLandscape && image}
+            <SnapshotControls {...actions} />
+          </ScreenScrollView>
+        </View>
+      </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: SPACING.md },
+  columns: { flex: 1, flexDirection: 'row' },
+  singleColumn: { flex: 1 },
+  imageColumn: { flex: 1, paddingTop: SPACING.lg, paddingLeft: SPACING.lg },
+  sideColumn: { width: SIDE_COLUMN_WIDTH },
+  content: { justifyContent: 'center', paddingBottom: SPACING.md },
   title: { paddingVertical: SPACING.xs },
 });

@@ -16,7 +16,7 @@ export type SnapshotStatus =
   | 'shared'
   | 'share-failed';
 
-interface SnapshotActions {
+export interface SnapshotActions {
   status: SnapshotStatus;
   saveSnapshot(): void;
   shareSnapshot(): void;
