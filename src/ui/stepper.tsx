@@ -64,5 +64,5 @@ const useStyles = createThemedStyles((colors) => ({
   },
   label: { paddingHorizontal: SPACING.xs },
   controls: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  button: { borderRadius: RADII.control },
+  button: { borderRadius: RADII.control, backgroundColor: colors.border },
 }));
