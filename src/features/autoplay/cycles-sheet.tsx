@@ -12,8 +12,8 @@ export function CyclesSheet(props: StageSheetProps): ReactNode {
   const { autoplayOptions, changeAutoplayOptions } = useStores().generator;
   const options = useStore(autoplayOptions).value;
   return (
-    <StageSheet {...props} title="How long each pattern plays">
-      <Text color="textSecondary">In one cycle, both hands make all their throws once.</Text>
+    <StageSheet {...props} title="Time per pattern">
+      <Text color="textSecondary">A cycle lasts until both hands repeat.</Text>
       <Stepper
         label="Cycles"
         value={options.cycleCount}

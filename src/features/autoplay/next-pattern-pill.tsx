@@ -1,11 +1,9 @@
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { formatValue } from '@/domain/siteswap';
 import type { ColorName } from '@/theme/colors';
 import { RADII, SPACING } from '@/theme/metrics';
-import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { createThemedStyles } from '@/ui/theme';
 
@@ -36,14 +34,11 @@ export function NextPatternPill({ state, showsPlayingPattern }: NextPatternPillP
       style={[styles.pill, transition && styles.activePill]}
     >
       {showsPlayingPattern && (
-        <>
-          <LabeledNotation
-            label="Now"
-            text={getPlayingEntry(state).siteswap.notation}
-            color="textPrimary"
-          />
-          <Icon icon={ArrowRight} color="textSecondary" size={16} />
-        </>
+        <LabeledNotation
+          label="Now"
+          text={getPlayingEntry(state).siteswap.notation}
+          color="textPrimary"
+        />
       )}
       <LabeledNotation
         label={nextLabel}
@@ -64,6 +59,7 @@ function LabeledNotation({ label, text, color }: LabeledNotationProps): ReactNod
   const textProps = {
     align: 'center',
     numberOfLines: 1,
+    adjustsFontSizeToFit: true,
     maxFontSizeMultiplier: MAX_FONT_SCALE,
   } as const;
   return (
@@ -89,8 +85,10 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     minWidth: 2 * PILL_HEIGHT,
-    gap: SPACING.sm,
+    gap: SPACING.lg,
     minHeight: PILL_HEIGHT,
+    // Centers the pill on the shorter buttons beside it.
+    marginBottom: -SPACING.xs,
     paddingHorizontal: SPACING.lg,
     borderRadius: RADII.pill,
     borderWidth: 1,

@@ -61,5 +61,5 @@ const styles = StyleSheet.create({
   content: { ...CONTENT_COLUMN_STYLE, paddingBottom: SPACING.xl },
   // Keeps the scroll offset, so that the form does not move when a change of query clears the rows.
   footerWithoutRows: { minHeight: MIN_RESULTS_HEIGHT + SPACING.xxl },
-  form: { gap: SPACING.md, paddingTop: SPACING.md },
+  form: { gap: SPACING.md, paddingTop: SPACING.md, paddingBottom: SPACING.xs },
 });

@@ -8,7 +8,7 @@ test.each([
   [{ count: 0, isComplete: false }, { title: 'Counting…' }],
   [
     { count: 12, isComplete: false },
-    { title: '12', caption: 'found so far' },
+    { title: '12', caption: 'so far' },
   ],
   [
     { count: 4133, isComplete: true },

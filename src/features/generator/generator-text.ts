@@ -34,7 +34,7 @@ export function describeResultCount({ count, isComplete }: ResultCount): {
   if (count === 0) return { title: 'Counting…' };
   return {
     title: count.toLocaleString('en-GB'),
-    caption: isComplete ? 'patterns' : 'found so far',
+    caption: isComplete ? 'patterns' : 'so far',
   };
 }
 

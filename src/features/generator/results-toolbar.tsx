@@ -25,7 +25,7 @@ export function ResultsToolbar({ query }: { query: GeneratorQuery }): ReactNode 
   const openPattern = useOpenPattern();
   const countStore = generator.getResultCountStore(query);
   const resultCount = useStore(countStore);
-  const { count, progress, isComplete } = resultCount;
+  const { count, isComplete } = resultCount;
   useFocusEffect(countStore.startCounting);
 
   async function openRandomPattern(): Promise<void> {
@@ -58,11 +58,6 @@ export function ResultsToolbar({ query }: { query: GeneratorQuery }): ReactNode 
         <Button label="Random" icon={Dices} onPress={openRandomPattern} {...buttonProps} />
         <Button label="Autoplay" icon={Play} onPress={openAutoplay} {...buttonProps} />
       </View>
-      {!isComplete && (
-        <View style={styles.progress}>
-          <ProgressBar label="Counting patterns" progress={progress} />
-        </View>
-      )}
     </View>
   );
 }
@@ -70,13 +65,22 @@ export function ResultsToolbar({ query }: { query: GeneratorQuery }): ReactNode 
 function ResultCountLabel({ resultCount }: { resultCount: ResultCount }): ReactNode {
   const { title, caption } = describeResultCount(resultCount);
   return (
-    <View accessible role="heading" style={styles.count}>
-      <Text variant="heading">{title}</Text>
-      {caption ? (
-        <Text variant="caption" color="textSecondary">
-          {caption}
-        </Text>
-      ) : null}
+    <View style={styles.count}>
+      <Text role="heading" variant="heading">
+        {title}
+      </Text>
+      <View style={styles.countDetails}>
+        {caption ? (
+          <Text variant="caption" color="textSecondary">
+            {caption}
+          </Text>
+        ) : null}
+        {!resultCount.isComplete && (
+          <View style={styles.progress}>
+            <ProgressBar label="Counting patterns" progress={resultCount.progress} />
+          </View>
+        )}
+      </View>
     </View>
   );
 }
@@ -87,19 +91,12 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     gap: SPACING.sm,
-    paddingVertical: SPACING.lg,
+    paddingVertical: SPACING.md,
   },
   // The count takes the spare width of a shared line; the buttons fill a line of their own.
   count: { minWidth: MIN_COUNT_WIDTH, flexGrow: 100 },
+  countDetails: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  progress: { flex: 1, paddingVertical: SPACING.xs, paddingRight: SPACING.sm },
   buttons: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   button: { flexGrow: 1, paddingHorizontal: SPACING.md },
-  // Inside the padding, so that the rows do not move when counting ends.
-  progress: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    bottom: 0,
-    height: SPACING.lg,
-    justifyContent: 'center',
-  },
 });
