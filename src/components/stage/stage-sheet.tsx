@@ -11,6 +11,7 @@ import { SidePanel } from './side-panel';
 import type { StageLayout } from './use-stage-layout';
 
 const MAX_HEIGHT_RATIO = 0.55;
+const MAX_COMPACT_HEIGHT_RATIO = 0.6;
 
 export interface StageSheetProps {
   isOpen: boolean;
@@ -28,7 +29,8 @@ interface StageSheetContent {
 export function StageSheet(props: StageSheetProps & StageSheetContent): ReactNode {
   const { layout, ...sheetProps } = props;
   const { isOpen, title, accessory, children, onClose } = sheetProps;
-  const maxHeight = Math.round(useWindowDimensions().height * MAX_HEIGHT_RATIO);
+  const maxHeightRatio = layout.isCompact ? MAX_COMPACT_HEIGHT_RATIO : MAX_HEIGHT_RATIO;
+  const maxHeight = Math.round(useWindowDimensions().height * maxHeightRatio);
 
   if (!layout.hasSidePanel) {
     return (

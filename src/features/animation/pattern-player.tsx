@@ -52,7 +52,7 @@ export function PatternPlayer({ pattern }: { pattern: CurrentPattern }): ReactNo
         view={view}
         layout={layout}
         // In a low window the scrubber would cover the hands, and in full screen the feet.
-        avoidsButtonRow={mode === 'fullScreen' || (hasScrubber && layout.isCompact)}
+        avoidsButtonRow={layout.isCompact ? hasScrubber : mode === 'fullScreen'}
       />
       <ControlsOverlay
         mode={mode}
