@@ -12,6 +12,7 @@ interface FigureProps {
   /** Replaces `value` and `unit` for screen readers. */
   spokenValue?: string;
   variant?: 'figure' | 'title' | 'display';
+  maxFontSizeMultiplier?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -22,18 +23,23 @@ export function Figure({
   unit,
   spokenValue = unit ? `${value} ${unit}` : value,
   variant = 'title',
+  maxFontSizeMultiplier,
   style,
 }: FigureProps): ReactNode {
   return (
     <View accessible aria-label={`${label}: ${spokenValue}`} style={style}>
-      <Text variant="caption" color="textSecondary">
+      <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={maxFontSizeMultiplier}>
         {label}
       </Text>
       <View style={styles.quantity}>
-        <Text variant={variant} style={styles.value}>
+        <Text variant={variant} maxFontSizeMultiplier={maxFontSizeMultiplier} style={styles.value}>
           {value}
         </Text>
-        {unit ? <Text color="textSecondary">{unit}</Text> : null}
+        {unit ? (
+          <Text color="textSecondary" maxFontSizeMultiplier={maxFontSizeMultiplier}>
+            {unit}
+          </Text>
+        ) : null}
       </View>
     </View>
   );

@@ -4,12 +4,14 @@ import { createFakeServices } from '@test/fakes/services';
 import { pressControl } from '@test/render-app';
 import { renderWorkouts, startAndEndWorkout } from '@test/workout-flows';
 
+const START_DATE = new Date('2027-01-08T12:00');
 const WORKOUT_ROW_NAME = /^Free practice, 2 minutes, Today, 12:00/;
 
 async function saveTwoMinuteWorkout() {
   const services = createFakeServices();
   services.health.status = 'granted';
   await renderWorkouts([], services);
+  services.clock.setCurrentDate(START_DATE);
   await startAndEndWorkout(services, 120);
   await pressControl('Save');
   return services;
@@ -21,7 +23,7 @@ it('acceptance 10: a saved 2-minute workout is in the history, the health store 
   expect(screen.getByRole('button', { name: WORKOUT_ROW_NAME })).toBeOnTheScreen();
   expect(screen.getByLabelText('Today: 2 min')).toBeOnTheScreen();
   expect(services.health.workouts).toMatchObject([
-    { startDate: new Date('2027-01-08T12:00'), endDate: new Date('2027-01-08T12:02'), kcal: 9.3 },
+    { startDate: START_DATE, endDate: new Date('2027-01-08T12:02'), kcal: 9.3 },
   ]);
 });
 

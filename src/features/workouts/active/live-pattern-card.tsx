@@ -22,7 +22,15 @@ const FREE_PRACTICE_PATTERN: DrawablePattern = {
 const MIN_PREVIEW_HEIGHT = 120;
 /** The preview's fraction of the window height that remains after `OTHER_CONTENT_HEIGHT`. */
 const PREVIEW_HEIGHT_RATIO = 0.6;
+/** At 100% text size. */
 const OTHER_CONTENT_HEIGHT = 380;
+
+/** A flex height would change with the keyboard, and a resized 3D view remounts. */
+function usePreviewHeight(): number {
+  const { height, fontScale } = useWindowDimensions();
+  const remainingHeight = height - OTHER_CONTENT_HEIGHT * fontScale;
+  return Math.max(MIN_PREVIEW_HEIGHT, Math.round(remainingHeight * PREVIEW_HEIGHT_RATIO));
+}
 
 interface LivePatternCardProps {
   pattern: WorkoutPattern;
@@ -38,9 +46,7 @@ export function LivePatternCard({
   const { siteswap, settings } = useDrawablePattern(pattern) ?? FREE_PRACTICE_PATTERN;
   const tracedSettings = useMemo(() => ({ ...settings, traceOn: true }), [settings]);
   const isLocked = useIsLocked(siteswap);
-  // Not a flexible height: the keyboard would change that, and a resized 3D view remounts.
-  const freeHeight = useWindowDimensions().height - OTHER_CONTENT_HEIGHT;
-  const height = Math.max(MIN_PREVIEW_HEIGHT, Math.round(freeHeight * PREVIEW_HEIGHT_RATIO));
+  const height = usePreviewHeight();
   const actionLabel = pattern.patternNotation === null ? 'Choose' : 'Change';
 
   return (

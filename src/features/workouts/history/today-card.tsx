@@ -62,6 +62,6 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
     marginBottom: -SPACING.xs,
   },
-  details: { alignItems: 'flex-end', paddingBottom: SPACING.sm },
+  details: { flexGrow: 1, alignItems: 'flex-end', paddingBottom: SPACING.sm },
   streak: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
 });

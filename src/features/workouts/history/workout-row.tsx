@@ -39,7 +39,7 @@ export const WorkoutRow = memo(function WorkoutRow({
   isPersonalBest,
 }: WorkoutRowProps): ReactNode {
   const { id, activeSeconds, kcal } = workout;
-  const summary = `${formatStartTime(workout, today)} · ${formatKcal(kcal)} kcal`;
+  const summary = `${formatStartTime(workout, today)} · ${formatKcal(kcal)}\u00a0kcal`;
   const details = formatDetails(workout);
   const spokenParts = [
     getPatternTitle(workout),
