@@ -67,11 +67,11 @@ const SYNTAX_TEXTS: Record<SyntaxCause, ErrorText> = {
   },
   'unclosed-bracket': {
     title: 'A bracket is still open',
-    detail: 'A pair looks like (4,4), and a multiplex like [43]23.',
+    detail: 'Close it, as in (4,4) or [43]23.',
   },
   'unopened-bracket': {
     title: 'A bracket was never opened',
-    detail: 'A pair looks like (4,4), and a multiplex like [43]23.',
+    detail: 'Open it, as in (4,4) or [43]23.',
   },
   'empty-brackets': {
     title: 'The brackets are empty',

@@ -36,7 +36,7 @@ async function captureEntry(page, text, name) {
   await captureScreenshot(page, name);
 }
 
-test('first launch and each kind of entry', async ({ page }) => {
+test('first launch, valid notation and errors', async ({ page }) => {
   await openApp(page);
   await page.getByText('Enter a siteswap such as 3 or 531').waitFor();
   await captureScreenshot(page, 'patterns-empty');
@@ -44,6 +44,10 @@ test('first launch and each kind of entry', async ({ page }) => {
   await captureEntry(page, '432', 'patterns-collision');
   await captureEntry(page, '33 4', 'patterns-average');
   await captureEntry(page, '(4,2x)(2x,4', 'patterns-syntax');
+});
+
+test('names, links and long entries', async ({ page }) => {
+  await openApp(page);
   await captureEntry(page, 'db97531', 'patterns-over-limit');
   await captureEntry(page, 'mills', 'patterns-trick-search');
   await captureEntry(page, 'chainsaw', 'patterns-unknown-name');

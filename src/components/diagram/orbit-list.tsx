@@ -1,5 +1,5 @@
 import { type ReactNode, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { listObjectOrbits } from '@/domain/simulation';
 import { formatOrbit, listOrbits, type Siteswap } from '@/domain/siteswap';
@@ -7,13 +7,15 @@ import { formatCount } from '@/domain/text';
 import { RADII, SPACING } from '@/theme/metrics';
 import { Text } from '@/ui/text';
 
+import { MAX_PANEL_FONT_SCALE } from './panel-layout';
+
 interface OrbitListProps {
   siteswap: Siteswap;
   /** One color per object. */
   colors: readonly string[];
 }
 
-/** Shows each orbit after a dot for each of its objects. */
+/** Shows each orbit after a dot for each of its objects. Fills the rest of its row and scrolls. */
 export function OrbitList({ siteswap, colors }: OrbitListProps): ReactNode {
   const orbits = useMemo(() => {
     const orbitIndices = listObjectOrbits(siteswap);
@@ -29,29 +31,37 @@ export function OrbitList({ siteswap, colors }: OrbitListProps): ReactNode {
 
   return (
     <View accessible aria-label={`Orbits: ${descriptions.join(', ')}`} style={styles.list}>
-      <Text variant="caption" color="textSecondary">
+      <Text maxFontSizeMultiplier={MAX_PANEL_FONT_SCALE} variant="caption" color="textSecondary">
         {formatCount(orbits.length, 'orbit')}
       </Text>
-      <View style={styles.orbits}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.orbits}
+      >
         {orbits.map(({ notation, objectColors }, orbitIndex) => (
           <View key={orbitIndex} style={styles.orbit}>
             {objectColors.map((backgroundColor, index) => (
               <View key={index} style={[styles.dot, { backgroundColor }]} />
             ))}
-            <Text variant="figure" style={styles.notation}>
+            <Text
+              maxFontSizeMultiplier={MAX_PANEL_FONT_SCALE}
+              variant="figure"
+              style={styles.notation}
+            >
               {notation}
             </Text>
           </View>
         ))}
-      </View>
+      </ScrollView>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { maxWidth: '100%' },
-  orbits: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md },
-  orbit: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 2 },
-  notation: { flexShrink: 1, marginLeft: 2 },
+  list: { flexGrow: 1, width: '30%' },
+  orbits: { gap: SPACING.md },
+  orbit: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  notation: { marginLeft: 2 },
   dot: { width: SPACING.sm, height: SPACING.sm, borderRadius: RADII.pill },
 });

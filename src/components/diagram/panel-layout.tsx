@@ -5,6 +5,9 @@ import { SPACING } from '@/theme/metrics';
 
 import { LADDER_HEIGHT } from './ladder-layout';
 
+/** The largest font scale that fits the fixed height of the panel. */
+export const MAX_PANEL_FONT_SCALE = 1.25;
+
 interface PanelLayoutProps {
   header: ReactNode;
   children: ReactNode;

@@ -29,7 +29,7 @@ test.each([
 
 test('a left-hand start mirrors the starting hands', () => {
   renderDetails('3', 'left');
-  expect(screen.getByLabelText('Start with: 2 left, 1 right')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Start with: 1 right, 2 left')).toBeOnTheScreen();
 });
 
 test('a synchronous pattern shows no transitions', () => {

@@ -13,6 +13,7 @@ import { SPACING } from '@/theme/metrics';
 import { Figure } from '@/ui/figure';
 
 import { OrbitList } from './orbit-list';
+import { MAX_PANEL_FONT_SCALE } from './panel-layout';
 
 interface PatternDetailsProps {
   siteswap: Siteswap;
@@ -27,12 +28,14 @@ export function PatternDetails({ siteswap, startHand, colors }: PatternDetailsPr
   );
   return (
     <ScrollView nestedScrollEnabled persistentScrollbar contentContainerStyle={styles.grid}>
-      {facts.map(({ label, value, column }) => (
+      {facts.map(({ label, value, spokenValue, column }) => (
         <Figure
           key={label}
           variant="figure"
           label={label}
           value={value}
+          spokenValue={spokenValue}
+          maxFontSizeMultiplier={MAX_PANEL_FONT_SCALE}
           style={[styles.cell, columnStyles[column]]}
         />
       ))}
@@ -44,12 +47,13 @@ export function PatternDetails({ siteswap, startHand, colors }: PatternDetailsPr
 interface PatternFact {
   readonly label: string;
   readonly value: string;
+  readonly spokenValue?: string;
   readonly column: keyof typeof columnStyles;
 }
 
 function listGeneralFacts(siteswap: Siteswap, startHand: Hand): PatternFact[] {
   return [
-    { label: 'Start with', value: describeStart(siteswap, startHand), column: 'wide' },
+    createStartFact(siteswap, startHand),
     { label: 'State', value: siteswap.isGroundState ? 'Ground' : 'Excited', column: 'medium' },
     { label: 'Period', value: String(siteswap.period), column: 'narrow' },
     {
@@ -60,10 +64,17 @@ function listGeneralFacts(siteswap: Siteswap, startHand: Hand): PatternFact[] {
   ];
 }
 
-/** A left-hand start mirrors the pattern. */
-function describeStart(siteswap: Siteswap, startHand: Hand): string {
-  const { left, right } = countStartingObjects(siteswap);
-  return startHand === 'right' ? `${right} right, ${left} left` : `${right} left, ${left} right`;
+function createStartFact(siteswap: Siteswap, startHand: Hand): PatternFact {
+  const counts = countStartingObjects(siteswap);
+  // A left-hand start mirrors the pattern.
+  const rightCount = startHand === 'right' ? counts.right : counts.left;
+  const leftCount = siteswap.objectCount - rightCount;
+  return {
+    label: 'Start with',
+    value: `${rightCount} R · ${leftCount} L`,
+    spokenValue: `${rightCount} right, ${leftCount} left`,
+    column: 'wide',
+  };
 }
 
 function listTransitionFacts(siteswap: Siteswap): PatternFact[] {
@@ -80,9 +91,9 @@ function listTransitionFacts(siteswap: Siteswap): PatternFact[] {
 
 /** Each row starts with a wide and a medium column, so that the rows align. */
 const columnStyles = StyleSheet.create({
-  wide: { minWidth: '37%' },
+  wide: { minWidth: '32%' },
   medium: { minWidth: '27%' },
-  narrow: { minWidth: '17%' },
+  narrow: { minWidth: '20%' },
 });
 
 const styles = StyleSheet.create({

@@ -8,14 +8,13 @@ import { Text } from '@/ui/text';
 import { createThemedStyles } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 
+import { MAX_PANEL_FONT_SCALE } from './panel-layout';
 import { PatternThumbnail } from '../pattern-thumbnail';
 
 const THUMBNAIL_SIZE = 44;
 const MIN_STEP_WIDTH = 90;
 /** Leaves part of the next step in view, which shows that the row scrolls. */
 const MAX_LABEL_WIDTH = 200;
-/** The largest text that fits the fixed height of the panel. */
-const MAX_FONT_SCALE = 1.25;
 
 interface PracticeStepsProps {
   target: Siteswap;
@@ -57,7 +56,7 @@ export function PracticeSteps({
                 color={isPlaying ? 'accentText' : 'textPrimary'}
                 align="center"
                 numberOfLines={1}
-                maxFontSizeMultiplier={MAX_FONT_SCALE}
+                maxFontSizeMultiplier={MAX_PANEL_FONT_SCALE}
               >
                 {notation}
               </Text>
@@ -65,7 +64,7 @@ export function PracticeSteps({
                 variant="micro"
                 color="textSecondary"
                 align="center"
-                maxFontSizeMultiplier={MAX_FONT_SCALE}
+                maxFontSizeMultiplier={MAX_PANEL_FONT_SCALE}
               >
                 {objects}
               </Text>

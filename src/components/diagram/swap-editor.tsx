@@ -1,4 +1,5 @@
 import { useIsFocused } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { type ReactNode, useMemo, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
@@ -6,7 +7,6 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import type { Simulation } from '@/domain/simulation';
 import { canSwapLandings } from '@/domain/siteswap';
 import { MIN_TOUCH_SIZE, SPACING } from '@/theme/metrics';
-import { Button } from '@/ui/button';
 import { IconButton } from '@/ui/icon-button';
 import { Text } from '@/ui/text';
 import { useAnnouncement } from '@/ui/use-announcement';
@@ -80,7 +80,7 @@ export function SwapEditor({
         {prompt}
       </Text>
       <IconButton icon={Undo2} label="Undo swap" disabled={!edits.canUndoSwap} onPress={undoSwap} />
-      <Button variant="secondary" size="small" label="Done" onPress={onClose} />
+      <IconButton icon={Check} color="accentText" label="Done" onPress={onClose} />
     </View>
   );
 

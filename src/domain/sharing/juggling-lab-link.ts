@@ -1,5 +1,6 @@
 import { normalizeFavoriteName } from '@/domain/favorites';
 import {
+  clampValue,
   createDefaultSettings,
   OBJECT_TYPES,
   type PatternSettings,
@@ -75,11 +76,11 @@ function convertSettings(
   return {
     ...defaults,
     objectType: OBJECT_TYPES.find((objectType) => objectType === propName) ?? defaults.objectType,
-    bpm: clampToRange(Math.round(bpm), SETTING_RANGES.bpm),
-    dwellRatio: clampToRange(dwellRatio, SETTING_RANGES.dwellRatio),
+    bpm: clampValue(Math.round(bpm), SETTING_RANGES.bpm.min, SETTING_RANGES.bpm.max),
+    dwellRatio: clampValue(
+      dwellRatio,
+      SETTING_RANGES.dwellRatio.min,
+      SETTING_RANGES.dwellRatio.max,
+    ),
   };
-}
-
-function clampToRange(value: number, { min, max }: { min: number; max: number }): number {
-  return Math.min(Math.max(value, min), max);
 }

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 
-import { parseSiteswap, requireSiteswap } from './parsing/parse';
 import { listPracticeSteps } from './analysis/practice';
+import { parseSiteswap, requireSiteswap } from './parsing/parse';
 import { formatCanonicalNotation } from './rotation';
 import { suggestSiteswaps } from './suggestions/suggest';
 

@@ -1,6 +1,8 @@
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
 import { type ReactNode, useMemo } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { NotationStrip } from '@/components/player/notation-strip';
@@ -18,8 +20,8 @@ import { IconButton } from '@/ui/icon-button';
 import { ColorSchemeContext } from '@/ui/theme';
 
 const PRESENTATIONS = {
-  motion: { initialSpeed: 1, windowHeightRatio: 0.3, showsThrowNumbers: false },
-  notation: { initialSpeed: 0.4, windowHeightRatio: 0.27, showsThrowNumbers: true },
+  motion: { initialSpeed: 1, showsThrowNumbers: false },
+  notation: { initialSpeed: 0.4, showsThrowNumbers: true },
 };
 
 interface ExamplePlayerProps extends LibraryPattern {
@@ -27,15 +29,14 @@ interface ExamplePlayerProps extends LibraryPattern {
   emphasis: keyof typeof PRESENTATIONS;
   /** The title of the pattern in the full player. */
   name?: string;
+  sceneHeight: number;
+  /** Replaces the row of controls with a play button on the scene. */
+  isCompact?: boolean;
 }
 
-export function ExamplePlayer({
-  notation,
-  handStyle,
-  emphasis,
-  name,
-}: ExamplePlayerProps): ReactNode {
-  const { initialSpeed, windowHeightRatio, showsThrowNumbers } = PRESENTATIONS[emphasis];
+export function ExamplePlayer(props: ExamplePlayerProps): ReactNode {
+  const { notation, handStyle, emphasis, name, sceneHeight, isCompact = false } = props;
+  const { initialSpeed, showsThrowNumbers } = PRESENTATIONS[emphasis];
   const siteswap = useMemo(() => requireSiteswap(notation), [notation]);
   const simulation = useMemo(() => {
     const settings = createLibrarySettings({ notation: siteswap.notation, handStyle });
@@ -46,7 +47,6 @@ export function ExamplePlayer({
     isInitiallyPaused: useReducedMotion(),
   });
   const openPattern = useOpenPattern();
-  const sceneHeight = Math.round(useWindowDimensions().height * windowHeightRatio);
 
   return (
     <Card isPadded={false}>
@@ -66,21 +66,34 @@ export function ExamplePlayer({
           onPress={() => openPattern({ notation, name, settings: { handStyle, traceOn: true } })}
           style={styles.openButton}
         />
-      </ColorSchemeContext>
-      <View style={styles.controls}>
-        <PlayButton isPlaying={isPlaying} onPress={togglePlayback} />
-        {emphasis === 'motion' ? (
-          <SpeedSlider speed={speed} onChange={setSpeed} />
-        ) : (
-          <NotationStrip tokens={siteswap.tokens} simulation={simulation} clock={clock} />
+        {isCompact && (
+          <IconButton
+            label={isPlaying ? 'Pause' : 'Play'}
+            icon={isPlaying ? Pause : Play}
+            isFilled
+            variant="stage"
+            onPress={togglePlayback}
+            style={styles.playButton}
+          />
         )}
-      </View>
+      </ColorSchemeContext>
+      {!isCompact && (
+        <View style={styles.controls}>
+          <PlayButton isPlaying={isPlaying} onPress={togglePlayback} />
+          {emphasis === 'motion' ? (
+            <SpeedSlider speed={speed} onChange={setSpeed} />
+          ) : (
+            <NotationStrip tokens={siteswap.tokens} simulation={simulation} clock={clock} />
+          )}
+        </View>
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   openButton: { position: 'absolute', top: SPACING.md, right: SPACING.md },
+  playButton: { position: 'absolute', top: SPACING.md, left: SPACING.md },
   controls: {
     flexDirection: 'row',
     alignItems: 'center',

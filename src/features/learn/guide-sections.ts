@@ -12,7 +12,7 @@ interface GuideSection {
 
 export const GUIDE_SECTIONS: readonly GuideSection[] = [
   {
-    title: 'One number for each throw',
+    title: 'One number per throw',
     text: 'The hands take turns on a steady beat. Each number says how many beats pass before that ball is thrown again. At the end the numbers repeat, and the length of one round is the period.',
     examples: [
       { notation: '3', label: 'Cascade' },

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import type { Lesson } from '@/domain/library';
 import { RADII, SPACING } from '@/theme/metrics';
 import { Card } from '@/ui/card';
+import { FirstLineBox } from '@/ui/first-line-box';
 import { IconTile } from '@/ui/icon-tile';
 import { Text } from '@/ui/text';
 import { createThemedStyles } from '@/ui/theme';
@@ -18,11 +19,13 @@ export function LessonInstructions({ lesson }: { lesson: Lesson }): ReactNode {
       <View style={styles.steps}>
         {lesson.steps.map((step, index) => (
           <View key={step} accessible style={styles.step}>
-            <View style={styles.stepNumber}>
-              <Text variant="label" color="accentText" maxFontSizeMultiplier={1.2}>
-                {index + 1}
-              </Text>
-            </View>
+            <FirstLineBox variant="body">
+              <View style={styles.stepNumber}>
+                <Text variant="label" color="accentText" maxFontSizeMultiplier={1.2}>
+                  {index + 1}
+                </Text>
+              </View>
+            </FirstLineBox>
             <Text style={styles.fill}>{step}</Text>
           </View>
         ))}
@@ -41,7 +44,7 @@ export function LessonInstructions({ lesson }: { lesson: Lesson }): ReactNode {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  steps: { gap: SPACING.md, padding: SPACING.xs },
+  steps: { gap: SPACING.md, paddingVertical: SPACING.xs },
   step: { flexDirection: 'row', gap: SPACING.md },
   stepNumber: {
     width: STEP_NUMBER_SIZE,

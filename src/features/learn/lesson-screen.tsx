@@ -1,6 +1,6 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { LESSONS } from '@/domain/library';
 import { SPACING } from '@/theme/metrics';
@@ -12,12 +12,20 @@ import { ExamplePlayer } from './example-player';
 import { LessonActions } from './lesson-actions';
 import { LessonInstructions } from './lesson-instructions';
 
+const MIN_SCENE_HEIGHT_RATIO = 0.3;
+/** The height of everything but the scene, which takes the remainder of a tall window. */
+const RESERVED_HEIGHT = 600;
+
 export function LessonScreen(): ReactNode {
   const { lessonId } = useLocalSearchParams();
+  const { height } = useWindowDimensions();
   const lessonIndex = LESSONS.findIndex((lesson) => lesson.id === lessonId);
   if (lessonIndex === -1) return <Redirect href="/lessons" />;
 
   const lesson = LESSONS[lessonIndex];
+  const sceneHeight = Math.round(
+    Math.max(height * MIN_SCENE_HEIGHT_RATIO, height - RESERVED_HEIGHT),
+  );
   return (
     <Screen>
       <NavigationBar
@@ -39,6 +47,7 @@ export function LessonScreen(): ReactNode {
           handStyle={lesson.handStyle}
           name={lesson.title}
           emphasis="motion"
+          sceneHeight={sceneHeight}
         />
         <LessonInstructions lesson={lesson} />
       </ScreenScrollView>

@@ -39,7 +39,7 @@ function ProgressCard({ learnedIds }: { learnedIds: readonly string[] }): ReactN
         </Text>
         <Text color="textSecondary">
           {nextLesson
-            ? 'Ten minutes a day beats an hour a week, and every drop is part of it.'
+            ? 'Ten minutes a day beats an hour a week. Drops are part of it.'
             : 'That is all of them. The library has plenty more to try.'}
         </Text>
       </View>

@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACING } from '@/theme/metrics';
 import { Card } from '@/ui/card';
@@ -12,13 +12,24 @@ import { ExamplePlayer } from './example-player';
 import { GUIDE_SECTIONS } from './guide-sections';
 import { ThrowHeightChart } from './throw-height-chart';
 
+const SCENE_HEIGHT_RATIO = 0.27;
+/** At 100% text size. In a lower window, the pinned controls leave too little space for the text. */
+const MIN_FULL_PLAYER_WINDOW_HEIGHT = 640;
+
 export function SiteswapGuideScreen(): ReactNode {
   const [playingNotation, setPlayingNotation] = useState('531');
+  const { height, fontScale } = useWindowDimensions();
   return (
     <Screen>
       <NavigationBar title="What is a siteswap?" />
       <View style={styles.player}>
-        <ExamplePlayer notation={playingNotation} handStyle="normal" emphasis="notation" />
+        <ExamplePlayer
+          notation={playingNotation}
+          handStyle="normal"
+          emphasis="notation"
+          sceneHeight={Math.round(height * SCENE_HEIGHT_RATIO)}
+          isCompact={height < MIN_FULL_PLAYER_WINDOW_HEIGHT * fontScale}
+        />
       </View>
       <ScreenScrollView reachesBottomEdge contentContainerStyle={styles.sections}>
         {GUIDE_SECTIONS.map(({ title, text, hasThrowHeightChart, examples }) => (

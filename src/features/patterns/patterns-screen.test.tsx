@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
+import { enterFavoriteName } from '@test/favorites-flows';
 import { animatePattern, enterText } from '@test/patterns-flows';
 import { advanceTime, pressControl, renderApp } from '@test/render-app';
 
@@ -219,8 +220,7 @@ describe('recent patterns', () => {
     await animatePattern('441');
     await pressControl('Save to Favourites');
     await pressControl('Rename');
-    fireEvent.changeText(screen.getByLabelText('Name'), 'Tower');
-    await pressControl('Done');
+    await enterFavoriteName('Tower');
     await pressControl('Back');
 
     await pressControl(/^Tower, /);

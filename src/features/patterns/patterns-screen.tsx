@@ -47,9 +47,10 @@ export function PatternsScreen(): ReactNode {
       >
         <SectionHeader variant="largeTitle" title="Patterns" accessory={<LearnButton />} />
         <Card isPadded={false} onLayout={onCardLayout}>
-          {/* Screen readers skip this shortcut for the button below and read the preview. */}
+          {/* This duplicates the Animate button, so screen readers get only the preview inside it. */}
           <Touchable
             accessible={false}
+            role="none"
             label="Open in the full player"
             pressEffect="opacity"
             disabled={entry.kind === 'invalid'}

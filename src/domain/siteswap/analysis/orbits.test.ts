@@ -3,8 +3,8 @@ import fc from 'fast-check';
 import { siteswapArbitrary } from '@test/arbitraries/siteswap';
 
 import { listOrbits } from './orbits';
-import { requireSiteswap } from '../parsing/parse';
 import { formatOrbit } from './practice';
+import { requireSiteswap } from '../parsing/parse';
 
 test.each([
   ['531', ['501', '030']],

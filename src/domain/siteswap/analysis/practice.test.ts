@@ -2,8 +2,8 @@ import fc from 'fast-check';
 
 import { siteswapArbitrary } from '@test/arbitraries/siteswap';
 
-import { requireSiteswap } from '../parsing/parse';
 import { listPracticeSteps } from './practice';
+import { requireSiteswap } from '../parsing/parse';
 
 function listStepNotations(text) {
   return listPracticeSteps(requireSiteswap(text)).map(({ notation }) => notation);

@@ -2,8 +2,8 @@ import fc from 'fast-check';
 
 import { siteswapArbitrary } from '@test/arbitraries/siteswap';
 
-import { requireSiteswap } from '../parsing/parse';
 import { canSwapLandings, swapLandings } from './swap';
+import { requireSiteswap } from '../parsing/parse';
 
 function createPosition(slotIndex, throwIndex = 0) {
   return { slotIndex, throwIndex };

@@ -2,8 +2,8 @@ import fc from 'fast-check';
 
 import { vanillaSiteswapArbitrary } from '@test/arbitraries/siteswap';
 
-import { requireSiteswap } from '../parsing/parse';
 import { findGroundTransitions, findTransition } from './transition';
+import { requireSiteswap } from '../parsing/parse';
 
 const siteswaps = fc.sample(vanillaSiteswapArbitrary, { seed: 5, numRuns: 80 });
 const pairs = siteswaps.flatMap((source) =>

@@ -1,5 +1,5 @@
-import type { SiteswapError } from '../parsing/errors';
 import { MAX_THROW_VALUE } from '../limits';
+import type { SiteswapError } from '../parsing/errors';
 import { normalizeText } from '../parsing/normalize';
 import { isSymbol, tokenizeNotation } from '../parsing/tokenize';
 

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
-import { parseSiteswap } from '../parsing/parse';
 import { suggestSiteswaps } from './suggest';
+import { parseSiteswap } from '../parsing/parse';
 
 test('a reordering comes before the smallest edits', () => {
   expect(suggestSiteswaps('432')).toEqual(['423', '441', '531']);

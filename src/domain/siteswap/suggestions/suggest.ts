@@ -1,11 +1,11 @@
 import { formatTokens } from '../format';
-import { parseSiteswap, readSequence } from '../parsing/parse';
-import { formatCanonicalNotation } from '../rotation';
-import type { SlotSequence } from '../types';
-import { convertToken, validateSequence } from '../parsing/validate';
 import { listEdits } from './edits';
 import { generateReorderings } from './reorderings';
 import { listSyntaxRepairs, rewriteAsNumbers } from './rewrites';
+import { parseSiteswap, readSequence } from '../parsing/parse';
+import { convertToken, validateSequence } from '../parsing/validate';
+import { formatCanonicalNotation } from '../rotation';
+import type { SlotSequence } from '../types';
 
 const MAX_SUGGESTION_COUNT = 3;
 /** Longer notations are hard to tell apart and slow to check, so only the likeliest is offered. */

@@ -11,6 +11,7 @@ import { describeSiteswapError } from '@/components/siteswap-error-text';
 import { formatCount } from '@/domain/text';
 import type { ColorName } from '@/theme/colors';
 import { MIN_TOUCH_SIZE, SPACING } from '@/theme/metrics';
+import { FirstLineBox } from '@/ui/first-line-box';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 
@@ -40,7 +41,9 @@ export function EntryStatus({ entry }: { entry: NonEmptyEntry }): ReactNode {
 
   return (
     <View accessible style={styles.status}>
-      <Icon icon={icon} color={color} size={20} />
+      <FirstLineBox variant="label">
+        <Icon icon={icon} color={color} size={20} />
+      </FirstLineBox>
       <View style={styles.labels}>
         <Text variant="label" color={color}>
           {title}

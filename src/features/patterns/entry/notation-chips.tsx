@@ -9,16 +9,15 @@ import { Text } from '@/ui/text';
 const MAX_VISIBLE_NOTATION_LENGTH = 24;
 
 interface NotationChipsProps {
-  label: string;
   notations: readonly string[];
   onSelect: (notation: string) => void;
 }
 
-export function NotationChips({ label, notations, onSelect }: NotationChipsProps): ReactNode {
+export function NotationChips({ notations, onSelect }: NotationChipsProps): ReactNode {
   return (
     <View style={styles.row}>
       <Text variant="caption" color="textSecondary">
-        {label}
+        Try
       </Text>
       <View style={styles.chips}>
         {notations.map((notation) => {

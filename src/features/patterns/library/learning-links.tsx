@@ -19,7 +19,7 @@ export function LearningLinks(): ReactNode {
         title="Learn to juggle"
         subtitle={
           learnedCount === 0
-            ? `${LESSONS.length} lessons, from one ball to five`
+            ? `${LESSONS.length} short lessons`
             : `${learnedCount} of ${LESSONS.length} lessons learned`
         }
         leading={<IconTile icon={GraduationCap} size={ROW_THUMBNAIL_SIZE} />}
@@ -28,7 +28,7 @@ export function LearningLinks(): ReactNode {
       <Divider />
       <ListRow
         title="What is a siteswap?"
-        subtitle="Read the numbers in two minutes"
+        subtitle="A two-minute guide"
         leading={<IconTile icon={BookOpen} size={ROW_THUMBNAIL_SIZE} />}
         onPress={() => router.navigate('/siteswap-guide')}
       />
