@@ -1,6 +1,8 @@
 import { captureScreenshot, expect, test } from '../browser/fixture';
 import { openWithQuery } from '../browser/generator';
 
+const LONGEST_PERIOD = { periodMin: 8, periodMax: 8 };
+
 test('query and results', { tag: ['@tablet'] }, async ({ page }) => {
   await openWithQuery(page, '/generator', { periodMin: 3, excludeZeroTwo: true });
   await expect(page.getByText('19 patterns')).toBeAttached();
@@ -24,12 +26,7 @@ test('query and results', { tag: ['@tablet'] }, async ({ page }) => {
 });
 
 test('more options', async ({ page }) => {
-  await openWithQuery(page, '/generator', {
-    objectCount: 5,
-    maxThrow: 9,
-    periodMin: 8,
-    periodMax: 8,
-  });
+  await openWithQuery(page, '/generator', { objectCount: 5, maxThrow: 9, ...LONGEST_PERIOD });
   await page.getByRole('button', { name: 'More options' }).click();
   await captureScreenshot(page, 'generator-options');
 
@@ -54,8 +51,7 @@ test('free limit and a long search', async ({ page }) => {
   await openWithQuery(page, '/generator', {
     objectCount: 9,
     maxThrow: 15,
-    periodMin: 8,
-    periodMax: 8,
+    ...LONGEST_PERIOD,
     maxMultiplexSize: 3,
     requiredThrows: [0, 1, 3, 4, 5, 6, 7, 8, 9, 10],
   });

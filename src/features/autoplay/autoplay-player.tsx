@@ -69,7 +69,11 @@ export function AutoplayPlayer(props: AutoplayPlayerProps): ReactNode {
     />
   );
   const panel = (
-    <TransportPanel playback={playback} isCompact={layout.isCompact} tools={tools}>
+    <TransportPanel
+      playback={playback}
+      isCompact={layout.isCompact && !layout.hasSidePanel}
+      tools={tools}
+    >
       <PlaylistRow run={run} simulation={simulation} clock={clock} />
     </TransportPanel>
   );

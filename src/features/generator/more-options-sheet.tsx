@@ -34,15 +34,14 @@ interface MoreOptionsSheetProps {
 
 export function MoreOptionsSheet(props: MoreOptionsSheetProps): ReactNode {
   const { query, isOpen, onClose, onShowResults } = props;
-  const { changeQuery, getResultCountStore } = useStores().generator;
-  const showResultsLabel = useStore(getResultCountStore(query), formatShowResultsLabel);
+  const { changeQuery } = useStores().generator;
   const throwValues = listAllowedThrows({ ...query, excludedThrows: [] });
   return (
     <Sheet
       isOpen={isOpen}
       onClose={onClose}
       title="More options"
-      accessory={<Button label={showResultsLabel} size="small" onPress={onShowResults} />}
+      accessory={<ShowResultsButton query={query} onPress={onShowResults} />}
     >
       <OptionGroup title="Rhythm">
         <SegmentedControl
@@ -91,6 +90,17 @@ export function MoreOptionsSheet(props: MoreOptionsSheetProps): ReactNode {
       />
     </Sheet>
   );
+}
+
+interface ShowResultsButtonProps {
+  query: GeneratorQuery;
+  onPress: () => void;
+}
+
+/** A separate component, so that a running count does not render the whole sheet. */
+function ShowResultsButton({ query, onPress }: ShowResultsButtonProps): ReactNode {
+  const label = useStore(useStores().generator.getResultCountStore(query), formatShowResultsLabel);
+  return <Button label={label} size="small" onPress={onPress} />;
 }
 
 interface OptionGroupProps {
