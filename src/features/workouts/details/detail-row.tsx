@@ -2,8 +2,8 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '@/theme/metrics';
 import { Icon } from '@/ui/icon';
+import { CARD_ROW_STYLE } from '@/ui/row-style';
 import { Text } from '@/ui/text';
 import { Touchable } from '@/ui/touchable';
 
@@ -29,7 +29,7 @@ export function DetailRow({
       label={`${label}, ${spokenValue}`}
       pressEffect="opacity"
       onPress={onPress}
-      style={styles.row}
+      style={CARD_ROW_STYLE}
     >
       {leading}
       <View style={styles.content}>
@@ -44,12 +44,5 @@ export function DetailRow({
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
-  },
   content: { flex: 1 },
 });

@@ -15,6 +15,7 @@ import type { Workout } from '@/domain/workout';
 import { SPACING } from '@/theme/metrics';
 import { Icon } from '@/ui/icon';
 import { ROW_THUMBNAIL_SIZE } from '@/ui/list-row';
+import { CARD_ROW_STYLE } from '@/ui/row-style';
 import { Text } from '@/ui/text';
 import { Touchable } from '@/ui/touchable';
 
@@ -54,7 +55,7 @@ export const WorkoutRow = memo(function WorkoutRow({
       label={spokenParts.filter(Boolean).join(', ')}
       pressEffect="opacity"
       onPress={() => router.navigate({ pathname: '/workout/[id]', params: { id } })}
-      style={styles.row}
+      style={CARD_ROW_STYLE}
     >
       <WorkoutThumbnail pattern={workout} size={ROW_THUMBNAIL_SIZE} />
       <View style={styles.fill}>
@@ -93,13 +94,6 @@ function DetailsLine({ text, isPersonalBest }: DetailsLineProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
-  },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   detailsLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   fill: { flex: 1 },
