@@ -16,13 +16,13 @@ import { createObjectLayer, setObjectModel } from './layers/object-layer';
 import { createReflectionLayer } from './layers/reflection-layer';
 import { ThrowNumberLayer } from './layers/throw-number-layer';
 import { TraceLayer } from './layers/trace-layer';
+import { createFigureRig } from './rig/figure-rig';
 import {
   StageUniforms,
   writeCameraUniforms,
   writeColorUniforms,
   writePoseUniforms,
 } from './shaders/uniforms';
-import { createFigureRig } from './rig/figure-rig';
 
 /** The scene graph and its camera. It needs no GL context. */
 export class Stage {

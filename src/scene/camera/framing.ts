@@ -8,7 +8,7 @@ const CROPS = {
   floor: { cropHeight: -0.24, cropSlack: 2 },
   thighs: { cropHeight: 0.72, cropSlack: 0.08 },
   hips: { cropHeight: 0.88, cropSlack: 0.24 },
-  firstPerson: { cropHeight: 0.88, cropSlack: 0.06 },
+  firstPerson: { cropHeight: 1, cropSlack: 0 },
 } satisfies Record<string, Crop>;
 
 const COMPACT_HEIGHT_POINTS = 340;

@@ -1,11 +1,10 @@
-import { FIRST_PERSON_SHADER } from '../shaders/first-person-shader';
-
 import { createLayer, type Layer } from './layer';
-import { LIGHTING_SHADER } from '../shaders/lighting-shader';
 import { MATERIAL_UNIFORMS, MERGED_INPUTS, mergePrimitives } from './merge-primitives';
+import { getFigureModel, NODE_NAMES } from '../model/figure';
+import { FIRST_PERSON_SHADER } from '../shaders/first-person-shader';
+import { LIGHTING_SHADER } from '../shaders/lighting-shader';
 import { OCCLUSION_SHADER } from '../shaders/occlusion-shader';
 import type { StageUniforms } from '../shaders/uniforms';
-import { getFigureModel, NODE_NAMES } from '../model/figure';
 
 const vertexShader = /* glsl */ `
   ${MERGED_INPUTS}

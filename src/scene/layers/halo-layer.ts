@@ -3,9 +3,9 @@ import { Uniform } from 'three';
 import { RING, type ObjectType } from '@/domain/simulation';
 
 import { createLayer, createQuadGeometry, OVERLAY_BLENDING, type Layer } from './layer';
+import { FULL_TURN } from '../geometry/shape';
 import { SPRITE_FRAGMENT_SHADER, SPRITE_VERTEX_DECLARATIONS } from '../shaders/sprite-shader';
 import type { StageUniforms } from '../shaders/uniforms';
-import { FULL_TURN } from '../geometry/shape';
 
 const MAX_EMITTER_COUNT = 14;
 const RING_RADIUS = (RING.innerRadius + RING.outerRadius) / 2;

@@ -3,10 +3,10 @@ import { InstancedBufferGeometry } from 'three';
 import type { ObjectType } from '@/domain/simulation';
 
 import { createLayer, replaceGeometry, type Layer } from './layer';
-import { LIGHTING_SHADER } from '../shaders/lighting-shader';
 import { MATERIAL_UNIFORMS, MERGED_INPUTS, mergePrimitives } from './merge-primitives';
-import type { StageUniforms } from '../shaders/uniforms';
 import { createObjectModel } from '../model/objects';
+import { LIGHTING_SHADER } from '../shaders/lighting-shader';
+import type { StageUniforms } from '../shaders/uniforms';
 
 const vertexShader = /* glsl */ `
   ${MERGED_INPUTS}

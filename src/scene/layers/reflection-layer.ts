@@ -1,11 +1,11 @@
 import { BackSide } from 'three';
 
 import { createLayer, type Layer } from './layer';
-import { LIGHTING_SHADER } from '../shaders/lighting-shader';
 import { MATERIAL_UNIFORMS, MERGED_INPUTS, mergePrimitives } from './merge-primitives';
+import { getFigureModel } from '../model/figure';
+import { LIGHTING_SHADER } from '../shaders/lighting-shader';
 import { THEATER_SHADER } from '../shaders/theater-shader';
 import type { StageUniforms } from '../shaders/uniforms';
-import { getFigureModel } from '../model/figure';
 
 /** The legs mirrored in the floor. It repaints the floor, so overlapping parts never add up. */
 export function createReflectionLayer(uniforms: StageUniforms): Layer {

@@ -7,7 +7,7 @@ import {
   Uniform,
 } from 'three';
 
-import type { Pose, Simulation } from '@/domain/simulation';
+import { RING, type Pose, type Simulation } from '@/domain/simulation';
 
 import {
   createLayer,
@@ -30,6 +30,9 @@ const vertexShader = /* glsl */ `
   const float OPACITY = 0.88;
   const float DIMMED_OPACITY = 0.1;
   const float FEATHER_POINTS = 1.0;
+  // A trace fades out inside its own ring, where it would end abruptly at the centre.
+  const vec2 RING_FADE_METERS = vec2(${RING.innerRadius / 2}, ${RING.outerRadius});
+  uniform float ringRatio; // 1 for rings, or else 0
   uniform int segmentCount; // per object
   uniform float traceLength; // in samples
   uniform float newestSampleAge; // in samples, from 0 to 1
@@ -43,7 +46,9 @@ const vertexShader = /* glsl */ `
     int stepsFromHead = segmentCount - gl_InstanceID / objectCount - (isEnd ? 1 : 0);
     float age = float(stepsFromHead - 1) + newestSampleAge;
     float recency = 1.0 - clamp(age / traceLength, 0.0, 1.0); // 1 at the object, 0 at the tail
-    vec4 color = objectColors[gl_InstanceID % objectCount];
+    int objectIndex = gl_InstanceID % objectCount;
+    vec4 color = objectColors[objectIndex];
+    vec3 point = isEnd ? endPoint : startPoint;
 
     // The newest sample can coincide with the object, so the head uses the sample before it.
     vec2 tangent = projectToPoints(isEnd ? nextPoint : endPoint);
@@ -53,9 +58,11 @@ const vertexShader = /* glsl */ `
     float halfWidth = HALF_WIDTH_METERS * sqrt(objectScale) * pointsPerMeter;
     halfWidth *= mix(TAIL_WIDTH_RATIO, 1.0, square(recency));
     float opacity = computeRamp(FADE_RATIOS, recency) * mix(DIMMED_OPACITY, OPACITY, color.a);
+    float objectDistance = distance(point, objectPositions[objectIndex]) / objectScale;
+    opacity *= mix(1.0, computeRamp(RING_FADE_METERS, objectDistance), ringRatio);
     across = position.y;
     tint = vec4(encodeColor(color.rgb), opacity);
-    gl_Position = viewProjection * vec4(isEnd ? endPoint : startPoint, 1.0);
+    gl_Position = viewProjection * vec4(point, 1.0);
     gl_Position.xy += 2.0 * across * (halfWidth + FEATHER_POINTS) * normal / viewSize * gl_Position.w;
   }
 `;
@@ -81,6 +88,7 @@ const fragmentShader = /* glsl */ `
 export class TraceLayer {
   readonly layer: Layer;
   private readonly traceUniforms = {
+    ringRatio: new Uniform(0),
     segmentCount: new Uniform(1),
     traceLength: new Uniform(1),
     newestSampleAge: new Uniform(0),
@@ -107,6 +115,7 @@ export class TraceLayer {
     }
     this.history.advanceTo(simulation, beat, pose);
     this.buffer.needsUpdate = true;
+    this.traceUniforms.ringRatio.value = simulation.settings.objectType === 'ring' ? 1 : 0;
     const samplePosition = beat * this.history.samplesPerBeat;
     this.traceUniforms.newestSampleAge.value = MathUtils.euclideanModulo(samplePosition, 1);
   }

@@ -1,5 +1,5 @@
-import { FULL_TURN } from '../geometry/shape';
 import { UNIFORM_DECLARATIONS } from './uniforms';
+import { FULL_TURN } from '../geometry/shape';
 
 /** Precedes every vertex and fragment shader. */
 export const SHADER_HEADER = /* glsl */ `

@@ -86,6 +86,12 @@ it.each(['3', '4', '5', '423', '441', '531', '534', '7531', '(4x,4x)', '(6x,6x)'
   },
 );
 
+it('keeps two clubs in one hand from touching', () => {
+  const poses = samplePoses(simulatePattern('[22]', { objectType: 'club' }));
+
+  expect(poses.filter(hasTouchingClubs)).toHaveLength(0);
+});
+
 it('passes one ring of (4x,4x) clear above its mirror image', () => {
   const poses = samplePoses(simulatePattern('(4x,4x)', { objectType: 'ring' }), { endBeat: 3 });
 

@@ -42,14 +42,17 @@ export interface ObjectHandling {
   readonly gripOffsets: readonly GripOffset[];
 }
 
+/** The width of a club handle, or of a finger between two rings. */
+const FAN_SPACING_METERS = 0.028;
+
 function createClusterOffset(outward: number, up: number, forward: number): GripOffset {
   return { outward, up, forward, pitch: 0, outwardYaw: 0 };
 }
 
 /** Spreads clubs or rings to alternate sides of the first one. */
-function createFanOffsets(spacing: number, pitchDegrees: number, yawDegrees: number): GripOffset[] {
+function createFanOffsets(pitchDegrees: number, yawDegrees: number): GripOffset[] {
   return [0, -1, 1, -2, 2].map((fanIndex) => ({
-    outward: fanIndex * spacing,
+    outward: fanIndex * FAN_SPACING_METERS,
     up: 0,
     forward: 0,
     pitch: convertToRadians(Math.abs(fanIndex) * pitchDegrees),
@@ -104,7 +107,7 @@ export const OBJECT_HANDLING: Readonly<Record<ObjectType, ObjectHandling>> = {
       release: createStance(-0.02, 0.06, 15),
     },
     multiplexGripRatio: 0.85,
-    gripOffsets: createFanOffsets(0.012, -10, 24),
+    gripOffsets: createFanOffsets(25, 14),
   },
   ring: {
     gripDistance: (RING.outerRadius + RING.innerRadius) / 2,
@@ -121,7 +124,7 @@ export const OBJECT_HANDLING: Readonly<Record<ObjectType, ObjectHandling>> = {
       release: createStance(0.08, 0.04, 35),
     },
     multiplexGripRatio: 0.85,
-    gripOffsets: createFanOffsets(0.018, -8, 12),
+    gripOffsets: createFanOffsets(-8, 8),
   },
 };
 

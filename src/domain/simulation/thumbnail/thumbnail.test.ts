@@ -33,6 +33,12 @@ it('draws each object with its type and color', () => {
   });
 });
 
+it('lists a repeated path once', () => {
+  const expectedCount = createThumbnail(requireSiteswap('3')).arcs.length;
+
+  expect(createThumbnail(requireSiteswap('3333')).arcs).toHaveLength(expectedCount);
+});
+
 it('draws the peak of a flight at the top', () => {
   const [flightArc] = createThumbnail(requireSiteswap('5')).arcs;
 

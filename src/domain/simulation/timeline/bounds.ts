@@ -1,11 +1,11 @@
 import type { Clip } from './clip';
+import { clampValue } from '../math';
 import { sampleFlight } from '../motion/flight';
 import type { Flight } from '../motion/flight';
 import { sampleHandCurve } from '../motion/hand-path';
 import type { HandCurve } from '../motion/hand-path';
 import type { ObjectHandling } from '../motion/object-handling';
 import { createPlacement } from '../motion/placement';
-import { clampValue } from '../math';
 import type { Vector3 } from '../pose';
 
 /** An axis-aligned box in metres. */
