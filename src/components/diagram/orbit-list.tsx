@@ -1,5 +1,5 @@
 import { type ReactNode, useMemo } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { listObjectOrbits } from '@/domain/simulation';
 import { formatOrbit, listOrbits, type Siteswap } from '@/domain/siteswap';
@@ -15,7 +15,7 @@ interface OrbitListProps {
   colors: readonly string[];
 }
 
-/** Shows each orbit after a dot for each of its objects. Fills the rest of its row and scrolls. */
+/** Shows each orbit after a dot for each of its objects. Fills the rest of its row. */
 export function OrbitList({ siteswap, colors }: OrbitListProps): ReactNode {
   const orbits = useMemo(() => {
     const orbitIndices = listObjectOrbits(siteswap);
@@ -34,11 +34,7 @@ export function OrbitList({ siteswap, colors }: OrbitListProps): ReactNode {
       <Text maxFontSizeMultiplier={MAX_PANEL_FONT_SCALE} variant="caption" color="textSecondary">
         {formatCount(orbits.length, 'orbit')}
       </Text>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.orbits}
-      >
+      <View style={styles.orbits}>
         {orbits.map(({ notation, objectColors }, orbitIndex) => (
           <View key={orbitIndex} style={styles.orbit}>
             {objectColors.map((backgroundColor, index) => (
@@ -53,15 +49,15 @@ export function OrbitList({ siteswap, colors }: OrbitListProps): ReactNode {
             </Text>
           </View>
         ))}
-      </ScrollView>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   list: { flexGrow: 1, width: '30%' },
-  orbits: { gap: SPACING.md },
-  orbit: { flexDirection: 'row', alignItems: 'center', gap: 2 },
-  notation: { marginLeft: 2 },
+  orbits: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md },
+  orbit: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 2 },
+  notation: { flexShrink: 1, marginLeft: 2 },
   dot: { width: SPACING.sm, height: SPACING.sm, borderRadius: RADII.pill },
 });

@@ -102,7 +102,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignContent: 'space-evenly',
-    rowGap: SPACING.xs,
+    rowGap: 2,
   },
   cell: { maxWidth: '100%', paddingRight: SPACING.sm },
 });
