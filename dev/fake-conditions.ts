@@ -54,6 +54,7 @@ export function listFakeConditions(services: DevServices): FakeCondition[] {
       'denied',
       'unavailable',
     ]),
+    describeField('Health store', health, 'displayName', ['Apple Health', 'Health Connect']),
     describeField('Health prompt result', health, 'promptResult', ['granted', 'denied']),
     describeField('Health failure', health, 'failureMode', ['none', 'before-write', 'after-write']),
     describeField('Photos permission', photoLibrary, 'permission', ['granted', 'denied']),

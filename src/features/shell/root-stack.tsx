@@ -23,6 +23,7 @@ export function RootStack(): ReactNode {
         screenOptions={({ route }) => ({
           headerShown: false,
           presentation: getPresentation(route.name),
+          animation: route.name === 'active-workout' ? 'slide_from_bottom' : 'default',
         })}
       />
       {!hasTabBar && <StorageFailureBanner bottomInset={insets.bottom} />}
