@@ -6,6 +6,7 @@ import { SPACING } from '@/theme/metrics';
 import type { TextVariant } from '@/theme/typography';
 
 import { Icon } from './icon';
+import { CARD_ROW_STYLE } from './row-style';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
@@ -79,15 +80,7 @@ export function ListRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   rowWithAction: { paddingRight: SPACING.sm },
-  content: {
-    flex: 1,
-    minHeight: 56,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
-  },
+  content: { ...CARD_ROW_STYLE, flex: 1, minHeight: 56 },
   contentBeforeAction: { paddingRight: SPACING.xs },
   labels: { flex: 1 },
 });
