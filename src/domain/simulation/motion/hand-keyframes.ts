@@ -9,7 +9,7 @@ import type { Placement } from './placement';
 import { getStyleStep } from './style-points';
 import type { StylePoint } from '../hand-styles/types';
 import { findLeadThrow } from '../schedule/hand-actions';
-import type { HandAction } from '../schedule/hand-actions';
+import type { HandAction, LinkedThrow } from '../schedule/hand-actions';
 
 /** A hand acts on every second beat in both rhythms. */
 export const HAND_CYCLE_BEATS = 2;
@@ -76,13 +76,17 @@ export function listActionKeyframes(
   return keyframes;
 }
 
+function findLeadFlight(throws: readonly LinkedThrow[], getFlight: FlightLookup): Flight | null {
+  const leadThrow = findLeadThrow(throws);
+  return leadThrow && getFlight(leadThrow);
+}
+
 function createCatchKeyframe(
   parameters: MotionParameters,
   action: HandAction,
   getFlight: FlightLookup,
 ): HandKeyframe {
-  const arrival = findLeadThrow(action.arrivals);
-  const flight = arrival && getFlight(arrival);
+  const flight = findLeadFlight(action.arrivals, getFlight);
   return {
     beat: action.beat - parameters.dwellRatio,
     placement: flight?.catchingHand ?? computeCatchPlacement(parameters, action),
@@ -96,8 +100,7 @@ function createReleaseKeyframe(
   action: HandAction,
   getFlight: FlightLookup,
 ): HandKeyframe {
-  const leadThrow = findLeadThrow(action.throws);
-  const flight = leadThrow && getFlight(leadThrow);
+  const flight = findLeadFlight(action.throws, getFlight);
   return {
     beat: action.beat,
     placement: flight?.throwingHand ?? computeReleasePlacement(parameters, action),
