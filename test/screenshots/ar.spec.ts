@@ -36,7 +36,7 @@ test('placing and resizing with Pro', { tag: ['@tablet', '@landscape'] }, async 
 });
 
 test('denied permission, limited tracking and the free limit', async ({ page }) => {
-  await openAr(page, '(4,2x)(4x,2)(2x,4)(4,2)', {
+  await openAr(page, '(6x,4)(2,4x)(4,6x)(4x,2)', {
     configureServices: ({ ar }) => Object.assign(ar, { permission: 'denied', hasSurface: false }),
   });
   await captureMessage(page, 'Camera access is off', 'ar-permission-denied');

@@ -8,7 +8,7 @@ const MAX_CONTROLS_WIDTH = { portrait: 420, landscape: 280 };
 
 interface ArOverlayProps {
   header: ReactNode;
-  /** Centred in the area that the controls leave free. It takes no touches. */
+  /** Centred above the controls. It takes no touches. */
   illustration: ReactNode;
   /** The controls, from top to bottom. */
   children: ReactNode;
@@ -22,8 +22,10 @@ export function ArOverlay({ header, illustration, children }: ArOverlayProps): R
   return (
     <View style={[styles.overlay, safeArea]}>
       {header}
-      <View style={[styles.body, isLandscape && styles.landscapeBody]}>
-        <View style={styles.illustration}>{illustration}</View>
+      <View style={styles.body}>
+        <View style={[styles.illustration, isLandscape && styles.landscapeIllustration]}>
+          {illustration}
+        </View>
         <View style={[styles.controls, isLandscape && styles.landscapeControls]}>{children}</View>
       </View>
     </View>
@@ -37,9 +39,9 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.sm,
     pointerEvents: 'box-none',
   },
-  body: { flex: 1, pointerEvents: 'box-none' },
-  landscapeBody: { flexDirection: 'row' },
+  body: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   illustration: { flex: 1, alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
+  landscapeIllustration: { position: 'absolute', top: 0, width: '100%' },
   controls: {
     width: '100%',
     maxWidth: MAX_CONTROLS_WIDTH.portrait,

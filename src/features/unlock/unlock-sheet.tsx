@@ -11,14 +11,15 @@ import { BenefitList } from './benefit-list';
 import { CheckoutActions } from './checkout-actions';
 import { UnlockHeader } from './unlock-header';
 
-/** In a shorter window the content shrinks and a notice replaces the list, so the buttons fit. */
+/** At 100% text size. In a shorter window the content shrinks and a notice replaces the list. */
 const MIN_REGULAR_WINDOW_HEIGHT = 740;
 
 export function UnlockSheet(): ReactNode {
   const { checkout, unlock } = useStores();
   const { isOpen, limit } = useStore(unlock);
   const notice = useStore(checkout, selectCheckoutNotice);
-  const isWindowShort = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  const isWindowShort = height < MIN_REGULAR_WINDOW_HEIGHT * fontScale;
   const isCompact = isWindowShort || notice !== null;
   const hasRoomForList = !isWindowShort || notice === null;
 
