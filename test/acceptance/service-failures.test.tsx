@@ -89,7 +89,7 @@ const FAILURE_CASES = [
     serviceName: 'photoLibrary',
     methodName: 'openSettings',
     openScreen: openDeniedPhotosNotice,
-    performAction: () => pressControl('Settings'),
+    performAction: () => pressControl('Turn on'),
     expectedText: 'Allow Photos access in your phone’s settings.',
   },
   {

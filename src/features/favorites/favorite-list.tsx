@@ -84,7 +84,7 @@ export const FavoriteList = memo(function FavoriteList({
 function GestureHint(): ReactNode {
   return (
     <Text variant="caption" color="textSecondary" align="center" style={styles.hint}>
-      Hold a favourite to move it. Swipe left for more.
+      Hold to reorder. Swipe left for more.
     </Text>
   );
 }

@@ -1,5 +1,5 @@
+import CircleX from 'lucide-react-native/icons/circle-x';
 import Search from 'lucide-react-native/icons/search';
-import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { TextInput, View } from 'react-native';
 
@@ -36,7 +36,7 @@ export function SearchField({ query, onChange }: SearchFieldProps): ReactNode {
       {query !== '' && (
         <IconButton
           variant="plain"
-          icon={X}
+          icon={CircleX}
           color="textSecondary"
           label="Clear search"
           onPress={() => onChange('')}
