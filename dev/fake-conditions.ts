@@ -3,7 +3,7 @@ import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'dat
 import type { DevServices } from './dev-services';
 
 /** One switchable field of a fake. */
-export interface FakeCondition {
+interface FakeCondition {
   label: string;
   options: { label: string; isSelected: boolean; selectOption: () => void }[];
 }

@@ -4,7 +4,7 @@ import { runOnUIAsync } from 'react-native-worklets';
 // The router's testing library installs a Reanimated mock that lacks `useFrameCallback`.
 jest.dontMock('react-native-reanimated');
 
-jest.mock('expo-gl', () => jest.requireActual('./gl-view'));
+jest.mock('expo-gl', () => jest.requireActual('./mocks/gl-view'));
 
 // Jest has no layout engine, and FlashList renders no row in a list without a size.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {

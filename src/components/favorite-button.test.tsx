@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildFavorite } from '@test/build-favorite';
-import { launchWithFavorites, listVisibleNames } from '@test/favorites-flows';
-import { animatePattern } from '@test/patterns-flows';
+import { buildFavorite } from '@test/fixtures/favorite';
+import { launchWithFavorites, listVisibleNames } from '@test/flows/favorites';
+import { animatePattern } from '@test/flows/patterns';
 import { pressControl, renderApp } from '@test/render-app';
 
 test('reports a failed write instead of confirming the save', async () => {

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { type Favorite, type FavoriteDraft, findMatchingFavorite } from '@/domain/favorites';
 import { findTrick } from '@/domain/library';
 import type { Siteswap } from '@/domain/siteswap';
-import { createInitialSettings } from '@/state/initial-settings';
+import { createInitialSettings } from '@/state/pattern/initial-settings';
 import { useStores } from '@/state/stores-context';
 
 import { useOpenPattern } from './player/use-open-pattern';

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { createFakeGlContext } from '@test/fakes/gl-context';
-import { simulatePattern } from '@test/motion-samples';
+import { simulatePattern } from '@test/motion/samples';
 
 import { createStageRenderer } from './stage-renderer';
 

@@ -1,9 +1,9 @@
 import { serializeBackup } from '@/storage/backup-file';
-import { exportBackupText, importBackupText, launchStores } from '@test/backup-flows';
-import { buildBackup } from '@test/build-backup';
-import { buildFavorite } from '@test/build-favorite';
 import { createFakeServices } from '@test/fakes/services';
-import { buildWorkout } from '@test/workout-fixtures';
+import { buildBackup } from '@test/fixtures/backup';
+import { buildFavorite } from '@test/fixtures/favorite';
+import { buildWorkout } from '@test/fixtures/workout';
+import { exportBackupText, importBackupText, loadStores } from '@test/flows/backup';
 
 import { exportBackup, importBackup } from './backup';
 
@@ -16,7 +16,7 @@ let stores;
 beforeEach(async () => {
   services = createFakeServices();
   services.health.status = 'granted';
-  stores = await launchStores(services);
+  stores = await loadStores(services);
 });
 
 describe('importBackup', () => {
@@ -30,7 +30,7 @@ describe('importBackup', () => {
   it('adds nothing the second time', async () => {
     await importBackupText(stores, TEXT);
 
-    expect(await importBackupText(await launchStores(services), TEXT)).toEqual({
+    expect(await importBackupText(await loadStores(services), TEXT)).toEqual({
       ok: true,
       summary: { favoriteCount: 0, workoutCount: 0, lessonCount: 0, hasChangedSettings: false },
     });
@@ -80,13 +80,13 @@ describe('importBackup', () => {
       serializeBackup({ ...BACKUP, pro: true, entitlement: { pro: true } }),
     );
 
-    expect((await launchStores(services)).entitlement.getState().value.pro).toBe(false);
+    expect((await loadStores(services)).entitlement.getState().value.pro).toBe(false);
   });
 
   it('writes nothing to the health store, even at a later launch', async () => {
     const workouts = [buildWorkout(new Date().toISOString(), { isImported: false })];
     await importBackupText(stores, serializeBackup(buildBackup({ workouts })));
-    stores = await launchStores(services);
+    stores = await loadStores(services);
     await stores.health.refreshStatus();
 
     expect(stores.workouts.getState().workouts).toMatchObject([{ isImported: true }]);
@@ -123,7 +123,7 @@ describe('importBackup', () => {
     services.storage.failingOperation = 'none';
     await importBackupText(stores, TEXT);
 
-    expect(JSON.parse(await exportBackupText(await launchStores(services), services))).toEqual(
+    expect(JSON.parse(await exportBackupText(await loadStores(services), services))).toEqual(
       JSON.parse(TEXT),
     );
   });
@@ -133,7 +133,7 @@ describe('exportBackup', () => {
   it('exports everything that was imported, old months included', async () => {
     await importBackupText(stores, TEXT);
 
-    expect(JSON.parse(await exportBackupText(await launchStores(services), services))).toEqual(
+    expect(JSON.parse(await exportBackupText(await loadStores(services), services))).toEqual(
       JSON.parse(TEXT),
     );
   });

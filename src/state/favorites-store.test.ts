@@ -1,6 +1,6 @@
-import { buildFavorite } from '@test/build-favorite';
 import { createFakeServices } from '@test/fakes/services';
-import { seedFavorites } from '@test/seed-favorites';
+import { buildFavorite } from '@test/fixtures/favorite';
+import { seedFavorites } from '@test/fixtures/stored-favorites';
 
 import { createStores } from './stores';
 

@@ -1,16 +1,19 @@
 import type { Favorite } from '@/domain/favorites';
 import type { Services } from '@/services/services';
 
-import { createCurrentPatternStore, type CurrentPatternStore } from './current-pattern-store';
 import { createFavoritesStore, type FavoritesStore } from './favorites-store';
-import { createGeneratorStore, type GeneratorStore } from './generator-store';
+import { createGeneratorStore, type GeneratorStore } from './generator/generator-store';
 import { createLearnedLessonsStore, type LearnedLessonsStore } from './learned-lessons-store';
+import {
+  createCurrentPatternStore,
+  type CurrentPatternStore,
+} from './pattern/current-pattern-store';
+import { createRecentsStore, type RecentsStore } from './pattern/recents-store';
 import { createPersistence, type Persistence } from './persistence';
 import { createPreferencesStore, type PreferencesStore } from './preferences-store';
 import { type CheckoutStore, createCheckoutStore } from './purchase/checkout-store';
 import { createEntitlementStore, type EntitlementStore } from './purchase/entitlement-store';
 import { createUnlockStore, type UnlockStore } from './purchase/unlock-store';
-import { createRecentsStore, type RecentsStore } from './recents-store';
 import type { ShareRequest } from './share-request';
 import { createSheetStore, type SheetStore } from './sheet-store';
 import { createSnapshotStore, type SnapshotStore } from './snapshot-store';

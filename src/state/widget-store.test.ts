@@ -1,8 +1,8 @@
-import { buildFavorite } from '@test/build-favorite';
 import { createFakeServices } from '@test/fakes/services';
+import { buildFavorite } from '@test/fixtures/favorite';
+import { seedFavorites } from '@test/fixtures/stored-favorites';
+import { buildWorkout } from '@test/fixtures/workout';
 import { launchStores } from '@test/launch-stores';
-import { seedFavorites } from '@test/seed-favorites';
-import { buildWorkout } from '@test/workout-fixtures';
 
 import { refreshStores } from './stores';
 

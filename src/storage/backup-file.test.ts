@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { buildBackup } from '@test/build-backup';
+import { buildBackup } from '@test/fixtures/backup';
 
 import { parseBackup, serializeBackup } from './backup-file';
 

@@ -1,6 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 
-import { emitSliderValue } from '@test/move-slider';
+import { emitSliderValue } from '@test/flows/slider';
 
 import { Slider } from './slider';
 

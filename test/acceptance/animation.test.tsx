@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { moveSlider, openAnimation, waitForFrames } from '../animation-flows';
-import { glContexts } from '../gl-view';
+import { moveSlider, openAnimation, waitForFrames } from '../flows/animation';
+import { glContexts } from '../mocks/gl-view';
 import { pressControl } from '../render-app';
 
 const QUARTER_SPEED_STOP_INDEX = 3;

@@ -1,13 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildFavorite } from '../build-favorite';
+import { buildFavorite } from '../fixtures/favorite';
 import {
   enterFavoriteName,
   launchWithFavorites,
   listVisibleNames,
   selectMenuAction,
-} from '../favorites-flows';
-import { animatePattern } from '../patterns-flows';
+} from '../flows/favorites';
+import { animatePattern } from '../flows/patterns';
 import { advanceTime, pressControl, renderApp } from '../render-app';
 
 const EMPTY_HINT = 'Save a pattern from the animation or generator';

@@ -3,8 +3,8 @@
  * test pass: add a migration or a new format version instead.
  */
 import { decodePatternLink } from '@/domain/sharing';
-import { importBackupText, launchStores } from '@test/backup-flows';
 import { createFakeServices } from '@test/fakes/services';
+import { importBackupText, loadStores } from '@test/flows/backup';
 
 const SETTINGS_JSON = `{"objectType":"club","colors":["#111111","#222222","#333333"],
   "heightFactor":1.5,"dwellRatio":0.5,"traceBeats":8,"bpm":120,"handStyle":"reverse",
@@ -88,7 +88,7 @@ describe('version 1 storage', () => {
     for (const [key, text] of Object.entries(STORED_TEXT_BY_KEY)) {
       await services.storage.setItem(key, text);
     }
-    stores = await launchStores(services);
+    stores = await loadStores(services);
   });
 
   test.each([
@@ -150,7 +150,7 @@ describe('version 1 storage', () => {
 
 describe('a version 1 backup', () => {
   beforeEach(async () => {
-    stores = await launchStores(services);
+    stores = await loadStores(services);
     await importBackupText(stores, BACKUP_TEXT);
   });
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { listResultRows } from '@test/generator-flows';
+import { listResultRows } from '@test/flows/generator';
 import { advanceTime, pressControl, renderApp } from '@test/render-app';
 
 const SHEET_CLOSE_MS = 400;

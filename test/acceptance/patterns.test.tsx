@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { enterText } from '../patterns-flows';
+import { enterText } from '../flows/patterns';
 import { pressControl, renderApp } from '../render-app';
 
 test('acceptance 2: 432 reports its collision and offers 423 first', async () => {

@@ -1,4 +1,4 @@
-import { animatePattern } from '@test/patterns-flows';
+import { animatePattern } from '@test/flows/patterns';
 import { pressControl, renderApp } from '@test/render-app';
 
 /** `ownershipStatus` changes after the launch check, so only Restore can grant it. */

@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildFavorite } from '@test/build-favorite';
 import { createFakeServices } from '@test/fakes/services';
+import { buildFavorite } from '@test/fixtures/favorite';
+import { seedFavorites } from '@test/fixtures/stored-favorites';
 import { advanceTime, pressControl, renderApp } from '@test/render-app';
-import { seedFavorites } from '@test/seed-favorites';
 
 let services;
 

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '@test/fakes/services';
+import { renderWorkouts, startAndEndWorkout } from '@test/flows/workout';
 import { pressControl } from '@test/render-app';
-import { renderWorkouts, startAndEndWorkout } from '@test/workout-flows';
 
 const START_DATE = new Date('2027-01-08T12:00');
 const WORKOUT_ROW_NAME = /^Free practice, 2 minutes, Today, 12:00/;

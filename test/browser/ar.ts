@@ -1,3 +1,4 @@
+import { animatePattern } from './controls';
 import { expect, openApp } from './fixture';
 
 /** The height of each surface of the drawn room in the window, as a fraction from the top. */
@@ -8,8 +9,7 @@ const PINCH_START_DISTANCE = 30;
 
 export async function openAr(page, notation, options) {
   await openApp(page, options);
-  await page.getByRole('textbox', { name: 'Siteswap' }).fill(notation);
-  await page.getByRole('button', { name: 'Animate' }).click();
+  await animatePattern(page, notation);
   await page.getByRole('button', { name: 'View in AR' }).click();
 }
 

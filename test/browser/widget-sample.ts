@@ -3,8 +3,8 @@ import { subDays } from 'date-fns/subDays';
 import { groupByMonth } from '@/domain/workout';
 import { defineWorkoutMonthFormat } from '@/storage/workout-formats';
 
-import { buildFavorite } from '../build-favorite';
-import { buildWorkout } from '../workout-fixtures';
+import { buildFavorite } from '../fixtures/favorite';
+import { buildWorkout } from '../fixtures/workout';
 
 /** Minutes of practice from today backward. */
 const DAILY_MINUTES = [24, 10, 20, 13, 0, 17, 9];

@@ -1,3 +1,4 @@
+import { animatePattern } from '../browser/controls';
 import { expect, openApp, test } from '../browser/fixture';
 import { dragWithoutRelease } from '../browser/gestures';
 
@@ -32,8 +33,7 @@ async function dragHorizontally(locator) {
 
 test('a paused pattern redraws for a scrub, a camera drag and a setting', async ({ page }) => {
   await openApp(page);
-  await page.getByRole('textbox', { name: 'Siteswap' }).fill('531');
-  await page.getByRole('button', { name: 'Animate' }).click();
+  await animatePattern(page, '531');
   await page.getByRole('switch', { name: 'Sound' }).click();
   await expect(page.getByTestId('current-throw')).toHaveText('1');
   await page.getByRole('button', { name: 'Pause' }).click();

@@ -1,4 +1,5 @@
 import { openAr, pinchOut, placeJuggler } from '../browser/ar';
+import { pressControl } from '../browser/controls';
 import { expect, test } from '../browser/fixture';
 
 test('places the juggler, unlocks full size from a pinch and takes a snapshot', async ({
@@ -9,7 +10,7 @@ test('places the juggler, unlocks full size from a pinch and takes a snapshot', 
   await expect(page.getByRole('button', { name: 'Speed, 1×' })).toHaveText('1×');
 
   await pinchOut(page, 4);
-  await page.getByRole('button', { name: 'Unlock', exact: true }).click();
+  await pressControl(page, 'Unlock');
   await page.getByRole('button', { name: /^Unlock for/ }).click();
   await expect(page.getByRole('radio', { name: 'Full size' })).toBeChecked();
 

@@ -1,6 +1,7 @@
+import { animatePattern } from '../browser/controls';
 import { expect, openApp, test } from '../browser/fixture';
 import { dragWithoutRelease } from '../browser/gestures';
-import { buildFavorite } from '../build-favorite';
+import { buildFavorite } from '../fixtures/favorite';
 
 function getRows(page) {
   return page.getByRole('button', { name: /, \d (balls|clubs)( · \S+)?$/ });
@@ -8,8 +9,7 @@ function getRows(page) {
 
 test('a saved pattern is renamed with a swipe and survives a reload', async ({ page }) => {
   await openApp(page);
-  await page.getByRole('textbox', { name: 'Siteswap' }).fill('441');
-  await page.getByRole('button', { name: 'Animate' }).click();
+  await animatePattern(page, '441');
   await page.getByRole('button', { name: 'Save to Favourites' }).click();
   await page.getByRole('button', { name: 'Back' }).click();
   await page.getByRole('tab', { name: 'Favourites' }).click();

@@ -1,9 +1,9 @@
+import { animatePattern } from '../browser/controls';
 import { expect, openApp, test } from '../browser/fixture';
 
 test('a purchase continues the refused pattern and survives a relaunch', async ({ page }) => {
   await openApp(page);
-  await page.getByRole('textbox', { name: 'Siteswap' }).fill('7');
-  await page.getByRole('button', { name: 'Animate' }).click();
+  await animatePattern(page, '7');
   await page.getByRole('button', { name: 'Unlock for £4.99' }).click();
   await expect(page).toHaveURL('/animation');
 

@@ -1,16 +1,17 @@
+import { pressControl } from '../browser/controls';
 import { expect, openApp, test } from '../browser/fixture';
 
 test('a workout survives a reload, is saved, and returns from a backup', async ({ page }) => {
   await openApp(page, { path: '/workouts' });
   await page.getByRole('button', { name: 'Start' }).click();
   await page.evaluate(() => (globalThis.devServices.clock.offsetMs += 120_000));
-  await page.getByRole('button', { name: 'Pause', exact: true }).click();
+  await pressControl(page, 'Pause');
   await page.reload();
   await page.getByRole('button', { name: 'End' }).click();
   await page.getByRole('button', { name: /^Pattern,/ }).click();
   await page.getByLabel('Siteswap or name').fill('5 3 1');
   await page.keyboard.press('Enter');
-  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await pressControl(page, 'Save');
   const workoutRow = page.getByRole('button', { name: /^531, 2 minutes/ });
   await expect(workoutRow).toBeVisible();
 

@@ -1,6 +1,6 @@
 import type { Files, PickedDocument } from '@/services/files';
 
-export interface FakeFiles extends Files {
+interface FakeFiles extends Files {
   isFailing: boolean;
   /** The result of `pickDocument`; `null` is a cancellation. */
   pickedDocument: PickedDocument | null;

@@ -1,6 +1,6 @@
 import type { PhotoLibrary } from '@/services/photo-library';
 
-export interface FakePhotoLibrary extends PhotoLibrary {
+interface FakePhotoLibrary extends PhotoLibrary {
   permission: 'granted' | 'denied';
   isFailing: boolean;
   readonly savedUris: string[];

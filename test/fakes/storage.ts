@@ -1,6 +1,6 @@
 import type { KeyValueStorage } from '@/storage/key-value-storage';
 
-export interface FakeStorage extends KeyValueStorage {
+interface FakeStorage extends KeyValueStorage {
   failingOperation: 'none' | 'read' | 'write';
 }
 

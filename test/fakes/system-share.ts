@@ -1,6 +1,6 @@
 import type { SystemShare } from '@/services/system-share';
 
-export interface FakeSystemShare extends SystemShare {
+interface FakeSystemShare extends SystemShare {
   isFailing: boolean;
   readonly sharedTexts: string[];
   readonly sharedFiles: { fileUri: string; mimeType: string }[];

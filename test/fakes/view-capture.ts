@@ -1,6 +1,6 @@
 import type { ViewCapture } from '@/services/view-capture';
 
-export interface FakeViewCapture extends ViewCapture {
+interface FakeViewCapture extends ViewCapture {
   isFailing: boolean;
 }
 

@@ -1,6 +1,7 @@
+import { pressControl } from '../browser/controls';
 import { captureScreenshot, expect, openApp, test } from '../browser/fixture';
-import { buildFavorite } from '../build-favorite';
-import { buildWorkout } from '../workout-fixtures';
+import { buildFavorite } from '../fixtures/favorite';
+import { buildWorkout } from '../fixtures/workout';
 
 const PERSONAL_BEST = buildWorkout('2026-03-01T10:00', {
   patternNotation: '3',
@@ -23,10 +24,6 @@ async function openPattern(page, { name, ...pattern }) {
     .last()
     .click();
   await expect(page.getByRole('button', { name: 'Pause' })).toBeVisible();
-}
-
-function pressControl(page, name, role = 'button') {
-  return page.getByRole(role, { name, exact: true }).click();
 }
 
 async function openSheet(page, buttonName, firstOptionName) {

@@ -2,7 +2,7 @@ import { serializeBackup } from '@/storage/backup-file';
 
 import { captureScreenshot, openApp, test } from '../browser/fixture';
 import { waitForSheetButton } from '../browser/gestures';
-import { buildBackup } from '../build-backup';
+import { buildBackup } from '../fixtures/backup';
 
 const BACKUP_TEXT = serializeBackup(buildBackup());
 

@@ -1,9 +1,9 @@
+import { animatePattern } from '../browser/controls';
 import { captureScreenshot, openApp, test } from '../browser/fixture';
 
 async function openDiagram(page, notation) {
   await openApp(page);
-  await page.getByRole('textbox', { name: 'Siteswap' }).fill(notation);
-  await page.getByRole('button', { name: 'Animate' }).click();
+  await animatePattern(page, notation);
   await page.getByRole('switch', { name: 'Diagram' }).click();
 }
 

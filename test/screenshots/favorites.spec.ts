@@ -1,6 +1,6 @@
 import { captureScreenshot, expect, openApp, test } from '../browser/fixture';
 import { dragWithoutRelease, waitForSheetButton } from '../browser/gestures';
-import { buildFavorite } from '../build-favorite';
+import { buildFavorite } from '../fixtures/favorite';
 
 const FAVORITES = [
   buildFavorite('Tower', { isWidgetFavorite: true }),

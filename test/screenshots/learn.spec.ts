@@ -1,5 +1,6 @@
 import { LESSONS } from '@/domain/library';
 
+import { pressControl } from '../browser/controls';
 import { captureScreenshot, openApp, test } from '../browser/fixture';
 
 test('library, lessons and guide', { tag: '@tablet' }, async ({ page }) => {
@@ -20,10 +21,10 @@ test('library, lessons and guide', { tag: '@tablet' }, async ({ page }) => {
   await page.getByRole('button', { name: 'Mark as learned' }).click();
   await captureScreenshot(page, 'learn-5-lesson-learned');
 
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await pressControl(page, 'Back');
   await captureScreenshot(page, 'learn-6-lessons-progress');
 
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await pressControl(page, 'Back');
   await page.getByRole('button', { name: 'What is a siteswap?' }).click();
   await captureScreenshot(page, 'learn-7-guide');
 

@@ -1,3 +1,4 @@
+import { pressControl } from '../browser/controls';
 import { captureScreenshot, expect, openApp, test } from '../browser/fixture';
 import { createWidgetSampleRecords } from '../browser/widget-sample';
 
@@ -37,7 +38,7 @@ test('settings in use', { tag: ['@tablet'] }, async ({ page }) => {
   await page.getByRole('button', { name: 'Favourite to show' }).click();
   await page.getByRole('radio', { name: 'Friday class' }).click();
   await captureScreenshot(page, 'settings-widget-favorite');
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await pressControl(page, 'Back');
   await page.getByRole('radio', { name: 'Workout count' }).click();
   await page.getByRole('radio', { name: 'Teal' }).click();
   await scrollToHeading(page, 'Widgets');

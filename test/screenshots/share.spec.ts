@@ -1,12 +1,9 @@
+import { pressControl } from '../browser/controls';
 import { captureScreenshot, expect, openApp, test } from '../browser/fixture';
 import { waitForSheetButton } from '../browser/gestures';
-import { buildFavorite } from '../build-favorite';
+import { buildFavorite } from '../fixtures/favorite';
 
 const GIF_TIMEOUT_MS = 90_000;
-
-async function pressButton(page, name) {
-  await page.getByRole('button', { name, exact: true }).click();
-}
 
 /** For the browser's own services, which have no `isFailing`. */
 async function stubRejection(page, serviceName, methodName) {
@@ -20,9 +17,9 @@ async function stubRejection(page, serviceName, methodName) {
 
 async function openShareSheet(page, favorite) {
   await openApp(page, { path: '/favorites', storedRecords: { favorites: [favorite] } });
-  await pressButton(page, new RegExp(`^${favorite.name},`));
-  await pressButton(page, 'Pause');
-  await pressButton(page, 'Share');
+  await pressControl(page, new RegExp(`^${favorite.name},`));
+  await pressControl(page, 'Pause');
+  await pressControl(page, 'Share');
 }
 
 test('from Favourites', async ({ page }) => {
@@ -30,8 +27,8 @@ test('from Favourites', async ({ page }) => {
     path: '/favorites',
     storedRecords: { favorites: [buildFavorite('Tower')] },
   });
-  await pressButton(page, 'More actions for Tower');
-  await pressButton(page, 'Share');
+  await pressControl(page, 'More actions for Tower');
+  await pressControl(page, 'Share');
   await waitForSheetButton(page, 'Send link');
   await captureScreenshot(page, 'share-favorite');
 });
@@ -41,33 +38,33 @@ test('snapshot', { tag: ['@tablet', '@landscape'] }, async ({ page }) => {
   await waitForSheetButton(page, 'Send link');
   await captureScreenshot(page, 'share-animation');
 
-  await pressButton(page, 'Snapshot');
+  await pressControl(page, 'Snapshot');
   await expect(page.getByRole('heading', { name: 'Snapshot' })).toBeVisible();
   await captureScreenshot(page, 'share-snapshot');
 
   await page.evaluate(() =>
     Object.assign(globalThis.devServices.photoLibrary, { isFailing: true }),
   );
-  await pressButton(page, 'Save to Photos');
+  await pressControl(page, 'Save to Photos');
   await captureScreenshot(page, 'share-snapshot-failed');
 
   await page.evaluate(() =>
     Object.assign(globalThis.devServices.photoLibrary, { permission: 'denied' }),
   );
-  await pressButton(page, 'Save to Photos');
+  await pressControl(page, 'Save to Photos');
   await captureScreenshot(page, 'share-snapshot-denied');
 
-  await pressButton(page, 'Share');
+  await pressControl(page, 'Share');
   await captureScreenshot(page, 'share-snapshot-shared');
 
   await stubRejection(page, 'systemShare', 'shareFile');
-  await pressButton(page, 'Share');
+  await pressControl(page, 'Share');
   await captureScreenshot(page, 'share-snapshot-share-failed');
 
   await page.evaluate(() =>
     Object.assign(globalThis.devServices.photoLibrary, { permission: 'granted', isFailing: false }),
   );
-  await pressButton(page, 'Save to Photos');
+  await pressControl(page, 'Save to Photos');
   await captureScreenshot(page, 'share-snapshot-saved');
 });
 
@@ -77,7 +74,7 @@ test('GIF', async ({ page }) => {
     buildFavorite('Cascade', { notation: '3', settings: { traceOn: true } }),
   );
 
-  await pressButton(page, 'Make GIF');
+  await pressControl(page, 'Make GIF');
   await expect(page.getByText(/^\d\d%$/)).toBeVisible();
   await captureScreenshot(page, 'share-gif-progress');
 
@@ -87,7 +84,7 @@ test('GIF', async ({ page }) => {
   await captureScreenshot(page, 'share-gif');
 
   const pendingDownload = page.waitForEvent('download');
-  await pressButton(page, 'Share');
+  await pressControl(page, 'Share');
   await (await pendingDownload).saveAs('screenshots/loop.gif');
 });
 
@@ -95,7 +92,7 @@ test('failed export', async ({ page }) => {
   await openShareSheet(page, buildFavorite('Pass', { notation: '1', settings: { bpm: 240 } }));
   await stubRejection(page, 'files', 'writeTemporaryFile');
 
-  await pressButton(page, 'Make GIF');
+  await pressControl(page, 'Make GIF');
   await expect(page.getByText('Could not make the GIF')).toBeVisible({ timeout: GIF_TIMEOUT_MS });
   await captureScreenshot(page, 'share-gif-failed');
 });
@@ -106,7 +103,7 @@ test('long pattern', async ({ page }) => {
     buildFavorite('Routine', { notation: `${'(4,4)'.repeat(40)}(4x,4x)` }),
   );
 
-  await pressButton(page, 'Make GIF');
+  await pressControl(page, 'Make GIF');
   await expect(page.getByText('Too long for a GIF')).toBeVisible();
   await captureScreenshot(page, 'share-too-long');
 });

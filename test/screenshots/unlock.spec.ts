@@ -1,5 +1,5 @@
 import { captureScreenshot, expect, openApp, test } from '../browser/fixture';
-import { buildFavorite } from '../build-favorite';
+import { buildFavorite } from '../fixtures/favorite';
 
 function setStoreConditions(page, conditions) {
   return page.evaluate((fields) => {

@@ -2,9 +2,10 @@ import { format, subDays } from 'date-fns';
 
 import { groupByMonth } from '@/domain/workout';
 
+import { pressControl } from '../browser/controls';
 import { captureScreenshot, openApp, test } from '../browser/fixture';
-import { buildFavorite } from '../build-favorite';
-import { buildWorkout } from '../workout-fixtures';
+import { buildFavorite } from '../fixtures/favorite';
+import { buildWorkout } from '../fixtures/workout';
 
 /** Days ago, start time, active seconds and details. */
 const HISTORY = [
@@ -55,10 +56,6 @@ function buildHistoryRecords() {
   );
 }
 
-function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
 function advanceClock(page, seconds) {
   return page.evaluate(
     (offsetMs) => (globalThis.devServices.clock.offsetMs += offsetMs),
@@ -73,14 +70,14 @@ test('first workout', async ({ page }) => {
   });
   await page.getByText('No workouts yet').waitFor();
   await captureScreenshot(page, 'workouts-empty');
-  await pressButton(page, 'Start');
+  await pressControl(page, 'Start');
   await captureScreenshot(page, 'workouts-live-free-practice');
-  await pressButton(page, 'End');
+  await pressControl(page, 'End');
   await captureScreenshot(page, 'workouts-ended-too-short');
-  await pressButton(page, 'Discard');
+  await pressControl(page, 'Discard');
   await captureScreenshot(page, 'workouts-discard');
-  await pressButton(page, 'Cancel');
-  await pressButton(page, 'Minimise');
+  await pressControl(page, 'Cancel');
+  await pressControl(page, 'Minimise');
   await captureScreenshot(page, 'workouts-health-denied');
 });
 
@@ -92,38 +89,38 @@ test('live workout', { tag: ['@tablet'] }, async ({ page }) => {
   });
   await page.getByText('5 earlier workouts').waitFor();
   await captureScreenshot(page, 'workouts-history-free');
-  await pressButton(page, 'Start');
+  await pressControl(page, 'Start');
   await advanceClock(page, 760);
-  await pressButton(page, /^Best run/);
+  await pressControl(page, /^Best run/);
   await page.getByLabel('Catches', { exact: true }).fill('104');
   await page.getByRole('button', { name: 'Done' }).click({ trial: true });
   await captureScreenshot(page, 'workouts-best-run');
-  await pressButton(page, 'Done');
+  await pressControl(page, 'Done');
   await captureScreenshot(page, 'workouts-live');
-  await pressButton(page, 'Minimise');
+  await pressControl(page, 'Minimise');
   await captureScreenshot(page, 'workouts-live-bar');
-  await pressButton(page, 'Back to workout');
+  await pressControl(page, 'Back to workout');
   await advanceClock(page, 36_000);
-  await pressButton(page, 'Pause');
+  await pressControl(page, 'Pause');
   await captureScreenshot(page, 'workouts-live-paused');
-  await pressButton(page, 'End');
+  await pressControl(page, 'End');
   await captureScreenshot(page, 'workouts-ended-left-running');
-  await pressButton(page, 'Shorten');
+  await pressControl(page, 'Shorten');
   await page.getByLabel('Minutes', { exact: true }).fill('2500');
   await captureScreenshot(page, 'workouts-shorten-invalid');
   await page.getByLabel('Minutes', { exact: true }).fill('25');
-  await pressButton(page, 'Done');
+  await pressControl(page, 'Done');
   await captureScreenshot(page, 'workouts-ended');
   await page.evaluate(() => (globalThis.devServices.storage.failingOperation = 'write'));
-  await pressButton(page, 'Save');
+  await pressControl(page, 'Save');
   await captureScreenshot(page, 'workouts-save-failed');
   await page.evaluate(() => {
     globalThis.devServices.storage.failingOperation = 'none';
     globalThis.devServices.health.failureMode = 'before-write';
   });
-  await pressButton(page, 'Save');
+  await pressControl(page, 'Save');
   await captureScreenshot(page, 'workouts-save-succeeded');
-  await pressButton(page, /104 catches/);
+  await pressControl(page, /104 catches/);
   await captureScreenshot(page, 'workouts-health-pending');
 });
 
@@ -142,17 +139,17 @@ test('saved workouts', async ({ page }) => {
     .getByRole('heading', { name: 'History' })
     .evaluate((heading) => heading.scrollIntoView());
   await captureScreenshot(page, 'workouts-history-pro');
-  await pressButton(page, /Yesterday/);
+  await pressControl(page, /Yesterday/);
   await captureScreenshot(page, 'workouts-saved');
-  await pressButton(page, /^Notes/);
+  await pressControl(page, /^Notes/);
   await captureScreenshot(page, 'workouts-notes');
-  await pressButton(page, 'Done');
-  await pressButton(page, /^Pattern/);
+  await pressControl(page, 'Done');
+  await pressControl(page, /^Pattern/);
   await captureScreenshot(page, 'workouts-pattern');
   await page.getByLabel('Siteswap or name').fill('432');
   await captureScreenshot(page, 'workouts-pattern-invalid');
   await page.getByRole('radio', { name: '423' }).click();
-  await pressButton(page, 'Delete workout');
+  await pressControl(page, 'Delete workout');
   await captureScreenshot(page, 'workouts-delete');
 });
 

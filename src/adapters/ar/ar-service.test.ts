@@ -1,6 +1,6 @@
 import { NativeModules, Platform } from 'react-native';
 
-import { installViroNativeModules } from '@test/viro-native-modules';
+import { installViroNativeModules } from '@test/mocks/viro-native-modules';
 
 import { createArService } from './ar-service';
 

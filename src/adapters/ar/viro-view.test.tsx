@@ -2,7 +2,7 @@ import { act, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { Euler, MathUtils, Vector3 } from 'three';
 
-import { installViroNativeModules } from '@test/viro-native-modules';
+import { installViroNativeModules } from '@test/mocks/viro-native-modules';
 
 import { createArService } from './ar-service';
 

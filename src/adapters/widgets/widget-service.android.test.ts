@@ -4,11 +4,11 @@ import { DEFAULT_WIDGET_OPTIONS } from '@/domain/widgets';
 import { writeStoredValue } from '@/storage/stored-value';
 import { WIDGET_OPTIONS_FORMAT } from '@/storage/widget-options-format';
 import { defineWorkoutMonthFormat } from '@/storage/workout-formats';
-import { buildFavorite } from '@test/build-favorite';
 import { createFakeClock } from '@test/fakes/clock';
 import { createFakeStorage } from '@test/fakes/storage';
-import { seedFavorites } from '@test/seed-favorites';
-import { buildWorkout, flushPromises } from '@test/workout-fixtures';
+import { buildFavorite } from '@test/fixtures/favorite';
+import { seedFavorites } from '@test/fixtures/stored-favorites';
+import { buildWorkout, flushPromises } from '@test/fixtures/workout';
 
 import { createWidgetService } from './widget-service.android';
 

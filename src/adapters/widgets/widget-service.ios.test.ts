@@ -1,7 +1,7 @@
 import { DEFAULT_WIDGET_OPTIONS } from '@/domain/widgets';
-import { buildFavorite } from '@test/build-favorite';
-import { createIosWidgetRuntime } from '@test/ios-widget-runtime';
-import { buildWorkout } from '@test/workout-fixtures';
+import { buildFavorite } from '@test/fixtures/favorite';
+import { buildWorkout } from '@test/fixtures/workout';
+import { createIosWidgetRuntime } from '@test/mocks/ios-widget-runtime';
 
 import { createWidgetService } from './widget-service.ios';
 

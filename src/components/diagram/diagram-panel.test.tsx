@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { animatePattern } from '@test/patterns-flows';
+import { animatePattern } from '@test/flows/patterns';
 import { pressControl, renderApp } from '@test/render-app';
 
 async function openDiagram(notation, viewName = 'Ladder') {

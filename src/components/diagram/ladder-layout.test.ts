@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { createDefaultSettings, createSimulation, listThrows } from '@/domain/simulation';
 import { requireSiteswap } from '@/domain/siteswap';
-import { siteswapArbitrary } from '@test/arbitraries/siteswap';
+import { siteswapArbitrary } from '@test/fixtures/siteswap-arbitraries';
 
 import { computeLadderScale, computeTileLayout, NODE_SIZE, TILE_BEAT_COUNT } from './ladder-layout';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { MAX_SPEED, MIN_SPEED } from '@/state/playback-machine';
+import { MAX_SPEED, MIN_SPEED } from '@/state/playback/playback-machine';
 import { Slider } from '@/ui/slider';
 
 /** The slider's stops: closer together in slow motion, and few enough that 1× is easy to select. */

@@ -11,7 +11,7 @@ import {
 import { scheduleOnRN } from 'react-native-worklets';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { PlaybackClock } from '@/state/playback-machine';
+import type { PlaybackClock } from '@/state/playback/playback-machine';
 
 /** Shorter frames are merged, so a 120 Hz display draws the scene 60 times a second. */
 const MIN_FRAME_MS = 10;

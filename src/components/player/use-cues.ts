@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { listThrows, type Simulation } from '@/domain/simulation';
 import type { Hand } from '@/domain/siteswap';
 import { useServices } from '@/services/services-context';
-import { createCueScheduler } from '@/state/cue-scheduler';
+import { createCueScheduler } from '@/state/playback/cue-scheduler';
 import { useStores } from '@/state/stores-context';
 
 import type { BeatClock } from './use-beat-clock';

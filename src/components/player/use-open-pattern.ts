@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useCallback } from 'react';
 import { Keyboard } from 'react-native';
 
-import type { PatternRequest } from '@/state/current-pattern-store';
+import type { PatternRequest } from '@/state/pattern/current-pattern-store';
 import { useStores } from '@/state/stores-context';
 
 /**

@@ -3,7 +3,7 @@ import { useEffect, useMemo } from 'react';
 
 import type { Simulation } from '@/domain/simulation';
 import { getSlotsPerToken } from '@/domain/siteswap';
-import { playbackMachine } from '@/state/playback-machine';
+import { playbackMachine } from '@/state/playback/playback-machine';
 
 import { type BeatClock, useBeatClock } from './use-beat-clock';
 import { useCues } from './use-cues';

@@ -3,16 +3,16 @@ import { router } from 'expo-router';
 import { AppState } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { buildFavorite } from '@test/fixtures/favorite';
 import {
   layOutScene,
   observeScene,
   openAnimation,
   setAppState,
   waitForFrames,
-} from '@test/animation-flows';
-import { buildFavorite } from '@test/build-favorite';
-import { launchWithFavorites } from '@test/favorites-flows';
-import { glContexts } from '@test/gl-view';
+} from '@test/flows/animation';
+import { launchWithFavorites } from '@test/flows/favorites';
+import { glContexts } from '@test/mocks/gl-view';
 import { advanceTime, pressControl, renderApp } from '@test/render-app';
 
 /** three never deletes its 4 empty textures and 3 scratch framebuffers; they end with the context. */

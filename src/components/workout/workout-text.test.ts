@@ -1,4 +1,4 @@
-import { buildWorkout } from '@test/workout-fixtures';
+import { buildWorkout } from '@test/fixtures/workout';
 
 import {
   formatDuration,

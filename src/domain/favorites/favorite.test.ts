@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { buildFavorite } from '@test/build-favorite';
+import { buildFavorite } from '@test/fixtures/favorite';
 
 import { FavoriteSchema, getCustomName } from './favorite';
 

@@ -1,4 +1,4 @@
-import { buildFavorite } from '@test/build-favorite';
+import { buildFavorite } from '@test/fixtures/favorite';
 
 import { insertFavorite, markWidgetFavorite, moveFavorite } from './list';
 

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { createQuery, listResults, queryArbitrary } from '@test/generator-fixtures';
+import { createQuery, listResults, queryArbitrary } from '@test/fixtures/generator';
 
 import { countSiteswaps } from './count';
 

@@ -6,7 +6,7 @@ import {
   isPrime,
   requireSiteswap,
 } from '@/domain/siteswap';
-import { createQuery, listResults, queryArbitrary, SMALL_QUERY } from '@test/generator-fixtures';
+import { createQuery, listResults, queryArbitrary, SMALL_QUERY } from '@test/fixtures/generator';
 
 import { generateBatches, generateSiteswaps } from './generate';
 

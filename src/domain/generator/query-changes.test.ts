@@ -1,4 +1,4 @@
-import { createQuery } from '@test/generator-fixtures';
+import { createQuery } from '@test/fixtures/generator';
 
 import { applyQueryChanges, widenQuery } from './query-changes';
 

@@ -3,7 +3,7 @@ import {
   createSeededRandom,
   listResults,
   SMALL_QUERY,
-} from '@test/generator-fixtures';
+} from '@test/fixtures/generator';
 
 import { createResultCounter } from './result-counter';
 

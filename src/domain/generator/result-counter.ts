@@ -14,7 +14,7 @@ export interface ResultCount {
 }
 
 /** Counts the results of a query in constant memory, and draws from those it has counted. */
-export interface ResultCounter {
+interface ResultCounter {
   getResultCount(): ResultCount;
   /** Counts the results of one search batch. */
   countNextBatch(): void;

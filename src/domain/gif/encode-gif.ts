@@ -11,7 +11,7 @@ const PALETTE_PIXEL_STRIDE = 23;
 /** The GIF disposal method that draws the next frame over this one. */
 const KEEP_FRAME = 1;
 
-export interface GifSource extends GifTiming {
+interface GifSource extends GifTiming {
   readonly width: number;
   readonly height: number;
   /** Returns opaque RGBA with the top row first. The buffer may be reused. */

@@ -6,8 +6,8 @@ import {
   computeClubClearance,
   computeReach,
   computeRingClearance,
-} from '@test/body-clearance';
-import { findSmallestGap, samplePoses, simulatePattern } from '@test/motion-samples';
+} from '@test/motion/body-clearance';
+import { findSmallestGap, samplePoses, simulatePattern } from '@test/motion/samples';
 
 import { createLibrarySettings, findTrick, TRICKS } from './catalog';
 import { LESSONS } from './lesson-progress';

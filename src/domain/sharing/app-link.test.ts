@@ -8,7 +8,7 @@ import {
   SETTING_RANGES,
 } from '@/domain/simulation';
 import { requireSiteswap } from '@/domain/siteswap';
-import { siteswapArbitrary } from '@test/arbitraries/siteswap';
+import { siteswapArbitrary } from '@test/fixtures/siteswap-arbitraries';
 
 import { encodePatternLink } from './app-link';
 import { decodePatternLink } from './decode';

@@ -1,4 +1,4 @@
-import { simulatePattern } from '@test/motion-samples';
+import { simulatePattern } from '@test/motion/samples';
 
 import { findClosedLoop } from './closed-loop';
 import { computePose } from './compute-pose';

@@ -4,7 +4,7 @@ import {
   listPositions,
   samplePoses,
   simulatePattern,
-} from '@test/motion-samples';
+} from '@test/motion/samples';
 
 import { computePose, createPose } from './compute-pose';
 import { OBJECT_TYPES } from './settings';

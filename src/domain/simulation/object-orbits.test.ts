@@ -1,5 +1,5 @@
 import { requireSiteswap } from '@/domain/siteswap';
-import { simulatePattern } from '@test/motion-samples';
+import { simulatePattern } from '@test/motion/samples';
 
 import { listObjectOrbits } from './object-orbits';
 import { listThrows } from './throw-events';

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { requireSiteswap } from '@/domain/siteswap';
-import { findLargestStep, samplePoses } from '@test/motion-samples';
+import { findLargestStep, samplePoses } from '@test/motion/samples';
 
 import { appendPattern } from './sequence';
 import { createDefaultSettings, OBJECT_TYPES } from './settings';

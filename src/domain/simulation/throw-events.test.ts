@@ -1,4 +1,4 @@
-import { simulatePattern } from '@test/motion-samples';
+import { simulatePattern } from '@test/motion/samples';
 
 import { getTokenIndex, listThrows } from './throw-events';
 

@@ -1,5 +1,5 @@
-import { buildFavorite } from '@test/build-favorite';
-import { buildWorkout } from '@test/workout-fixtures';
+import { buildFavorite } from '@test/fixtures/favorite';
+import { buildWorkout } from '@test/fixtures/workout';
 
 import { DEFAULT_WIDGET_OPTIONS } from './options';
 import { createTimeline, createWidgetCard } from './timeline';

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { buildWorkout } from '@test/workout-fixtures';
+import { buildWorkout } from '@test/fixtures/workout';
 
 import { normalizeNotes, WorkoutSchema } from './workout';
 

@@ -7,10 +7,10 @@ import { StageHeader } from '@/components/stage/stage-header';
 import { formatCatches } from '@/components/workout/workout-text';
 import { describeObjects } from '@/domain/favorites';
 import type { Siteswap } from '@/domain/siteswap';
-import { createDraft, type CurrentPattern } from '@/state/current-pattern';
+import { createDraft, type CurrentPattern } from '@/state/pattern/current-pattern';
+import { usePatternTitle } from '@/state/pattern/use-pattern-title';
 import type { SharedScene } from '@/state/share-request';
 import { useStores } from '@/state/stores-context';
-import { usePatternTitle } from '@/state/use-pattern-title';
 import { usePersonalBest } from '@/state/workouts/use-personal-best';
 import { IconButton } from '@/ui/icon-button';
 

@@ -4,18 +4,18 @@ import { lockAsync, OrientationLock } from 'expo-screen-orientation';
 import { AppState, BackHandler, Dimensions, Platform } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { createFakeServices } from '@test/fakes/services';
+import { buildFavorite } from '@test/fixtures/favorite';
+import { buildWorkout, seedWorkouts } from '@test/fixtures/workout';
 import {
   moveSlider,
   observeScene,
   openAnimation,
   setAppState,
   waitForFrames,
-} from '@test/animation-flows';
-import { buildFavorite } from '@test/build-favorite';
-import { createFakeServices } from '@test/fakes/services';
-import { launchWithFavorites } from '@test/favorites-flows';
+} from '@test/flows/animation';
+import { launchWithFavorites } from '@test/flows/favorites';
 import { advanceTime, pressControl, renderApp } from '@test/render-app';
-import { buildWorkout, seedWorkouts } from '@test/workout-fixtures';
 
 jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: jest.fn(async () => undefined),

@@ -10,7 +10,7 @@ import { StageScreen } from '@/components/stage/stage-screen';
 import { useScreenMode } from '@/components/stage/use-screen-mode';
 import { useStageLayout } from '@/components/stage/use-stage-layout';
 import { createSimulation } from '@/domain/simulation';
-import type { CurrentPattern } from '@/state/current-pattern';
+import type { CurrentPattern } from '@/state/pattern/current-pattern';
 import { IconButton } from '@/ui/icon-button';
 
 import { AnimationHeader } from './animation-header';

@@ -3,7 +3,7 @@ import { type RefObject, useMemo, useState } from 'react';
 import type { SceneViewHandle } from '@/components/scene-view/scene-view';
 import { listOrbitColors } from '@/domain/simulation';
 import type { Appearance, CameraView } from '@/scene';
-import type { CurrentPattern } from '@/state/current-pattern';
+import type { CurrentPattern } from '@/state/pattern/current-pattern';
 
 /** These last while the screen is open and are not part of a saved pattern. */
 interface ViewOptions {

@@ -3,12 +3,12 @@ import { router } from 'expo-router';
 import { DeviceEventEmitter, Platform } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { setAppState } from '@test/animation-flows';
-import { buildFavorite } from '@test/build-favorite';
 import { createFakeServices } from '@test/fakes/services';
-import { animatePattern } from '@test/patterns-flows';
+import { buildFavorite } from '@test/fixtures/favorite';
+import { seedFavorites } from '@test/fixtures/stored-favorites';
+import { setAppState } from '@test/flows/animation';
+import { animatePattern } from '@test/flows/patterns';
 import { advanceTime, pressControl, renderApp } from '@test/render-app';
-import { seedFavorites } from '@test/seed-favorites';
 
 const FULL_HEIGHT_METERS = 1.8;
 const SHEET_ANIMATION_MS = 1000;

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { StageScreen } from '@/components/stage/stage-screen';
-import type { CurrentPattern } from '@/state/current-pattern';
+import type { CurrentPattern } from '@/state/pattern/current-pattern';
 import { useStores } from '@/state/stores-context';
 
 import { ArSession } from './ar-session';

@@ -8,8 +8,8 @@ import { useTakeSnapshot } from '@/components/use-take-snapshot';
 import { BODY } from '@/domain/simulation';
 import type { ArViewHandle } from '@/services/ar';
 import { useServices } from '@/services/services-context';
-import type { CurrentPattern } from '@/state/current-pattern';
-import { usePatternTitle } from '@/state/use-pattern-title';
+import type { CurrentPattern } from '@/state/pattern/current-pattern';
+import { usePatternTitle } from '@/state/pattern/use-pattern-title';
 
 import { ArHeader } from './ar-header';
 import { ArOverlay } from './ar-overlay';

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { exportGlb } from '@/scene';
 import { useServices } from '@/services/services-context';
-import type { CurrentPattern } from '@/state/current-pattern';
+import type { CurrentPattern } from '@/state/pattern/current-pattern';
 
 type ModelStatus = 'loading' | 'ready' | 'failed';
 

@@ -4,7 +4,7 @@ import { useIsScreenVisible } from '@/components/player/use-is-screen-visible';
 import { type Playback, usePlayback } from '@/components/player/use-playback';
 import { createSimulation } from '@/domain/simulation';
 import { findGlbLoop } from '@/scene';
-import type { CurrentPattern } from '@/state/current-pattern';
+import type { CurrentPattern } from '@/state/pattern/current-pattern';
 
 /** The cue of the clip's first beat has already played, so the clock seeks just past that beat. */
 const CLIP_START_OFFSET_BEATS = 0.001;

@@ -1,9 +1,9 @@
 import { computePose, listThrows } from '@/domain/simulation';
-import { createGeneratorStore } from '@/state/generator-store';
+import { createGeneratorStore } from '@/state/generator/generator-store';
 import { createPersistence } from '@/state/persistence';
 import { createPreferencesStore } from '@/state/preferences-store';
 import { createFakeStorage } from '@test/fakes/storage';
-import { listResults, SMALL_QUERY } from '@test/generator-fixtures';
+import { listResults, SMALL_QUERY } from '@test/fixtures/generator';
 
 import { REPLACEMENT_DELAY_MS } from './autoplay-run';
 import { createQueryRun } from './query-run';

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { SMALL_QUERY } from '@test/generator-fixtures';
-import { renderWithQuery } from '@test/generator-flows';
+import { SMALL_QUERY } from '@test/fixtures/generator';
+import { renderWithQuery } from '@test/flows/generator';
 import { advanceTime, pressControl } from '@test/render-app';
 
 import { REPLACEMENT_DELAY_MS } from './autoplay-run';

@@ -1,6 +1,6 @@
 import { requireSiteswap, type Siteswap } from '@/domain/siteswap';
-import type { ResultCountStore } from '@/state/result-count-store';
-import type { ResultListStore } from '@/state/result-list-store';
+import type { ResultCountStore } from '@/state/generator/result-count-store';
+import type { ResultListStore } from '@/state/generator/result-list-store';
 
 export interface PlaylistEntry {
   readonly siteswap: Siteswap;

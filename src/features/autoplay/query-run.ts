@@ -1,8 +1,8 @@
 import { type GeneratorQuery, listAllowedThrows } from '@/domain/generator';
 import { createSimulation, getDefaultBpm, type Simulation } from '@/domain/simulation';
 import type { Siteswap } from '@/domain/siteswap';
-import { createInitialSettings } from '@/state/initial-settings';
-import { createResultListStore } from '@/state/result-list-store';
+import { createResultListStore } from '@/state/generator/result-list-store';
+import { createInitialSettings } from '@/state/pattern/initial-settings';
 import type { Stores } from '@/state/stores';
 
 import { type AutoplayRun, createAutoplayRun } from './autoplay-run';

@@ -1,13 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildFavorite } from '@test/build-favorite';
 import { createFakeServices } from '@test/fakes/services';
+import { buildFavorite } from '@test/fixtures/favorite';
 import {
   enterFavoriteName,
   launchWithFavorites,
   listVisibleNames,
   selectMenuAction,
-} from '@test/favorites-flows';
+} from '@test/flows/favorites';
 import { advanceTime, pressControl, renderApp } from '@test/render-app';
 
 const FAVORITES = [buildFavorite('Tower'), buildFavorite('Shower', { notation: '51' })];

@@ -1,11 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildFavorite } from '@test/build-favorite';
-import { launchWithFavorites, listVisibleNames } from '@test/favorites-flows';
-import { listResults, SMALL_QUERY } from '@test/generator-fixtures';
-import { listResultRows, renderWithQuery } from '@test/generator-flows';
+import { buildFavorite } from '@test/fixtures/favorite';
+import { listResults, SMALL_QUERY } from '@test/fixtures/generator';
+import { launchWithFavorites, listVisibleNames } from '@test/flows/favorites';
+import { listResultRows, renderWithQuery } from '@test/flows/generator';
+import { advanceTimeOnEachRead } from '@test/mocks/performance-clock';
 import { advanceTime, pressControl } from '@test/render-app';
-import { advanceTimeOnEachRead } from '@test/ticking-time';
 
 async function generateResults(fields = {}) {
   const app = await renderWithQuery({ ...SMALL_QUERY, ...fields });

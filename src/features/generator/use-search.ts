@@ -3,8 +3,8 @@ import { useCallback, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 
 import type { GeneratorQuery } from '@/domain/generator';
+import { createResultListStore, type ResultList } from '@/state/generator/result-list-store';
 import { useIsLocked } from '@/state/purchase/use-is-locked';
-import { createResultListStore, type ResultList } from '@/state/result-list-store';
 import { useStores } from '@/state/stores-context';
 
 const PAGE_SIZE = 50;

@@ -3,11 +3,11 @@ import { Linking } from 'react-native';
 
 import { createLinkIntakeHref } from '@/components/link-intake-href';
 import { encodePatternLink } from '@/domain/sharing';
-import { buildFavorite } from '@test/build-favorite';
 import { createFakeServices } from '@test/fakes/services';
-import { listVisibleNames } from '@test/favorites-flows';
+import { buildFavorite } from '@test/fixtures/favorite';
+import { seedFavorites } from '@test/fixtures/stored-favorites';
+import { listVisibleNames } from '@test/flows/favorites';
 import { pressControl, renderApp } from '@test/render-app';
-import { seedFavorites } from '@test/seed-favorites';
 
 import { redirectSystemPath } from './redirect-system-path';
 

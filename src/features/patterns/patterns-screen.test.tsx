@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
-import { enterFavoriteName } from '@test/favorites-flows';
-import { animatePattern, enterText } from '@test/patterns-flows';
+import { enterFavoriteName } from '@test/flows/favorites';
+import { animatePattern, enterText } from '@test/flows/patterns';
 import { advanceTime, pressControl, renderApp } from '@test/render-app';
 
 const EMPTY_HINT = 'Enter a siteswap such as 3 or 531';

@@ -1,6 +1,6 @@
 import { GifReader } from 'omggif';
 
-import { buildFavorite } from '@test/build-favorite';
+import { buildFavorite } from '@test/fixtures/favorite';
 
 import { renderGif } from './render-gif';
 

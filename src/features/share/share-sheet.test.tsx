@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
-import { layOutScene, setAppState } from '@test/animation-flows';
-import { buildFavorite } from '@test/build-favorite';
-import { launchWithFavorites, selectMenuAction } from '@test/favorites-flows';
-import { glContexts } from '@test/gl-view';
+import { buildFavorite } from '@test/fixtures/favorite';
+import { layOutScene, setAppState } from '@test/flows/animation';
+import { launchWithFavorites, selectMenuAction } from '@test/flows/favorites';
+import { glContexts } from '@test/mocks/gl-view';
 import { advanceTime, pressControl } from '@test/render-app';
 
 describe('opened from Favourites', () => {

@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { buildFavorite } from '@test/build-favorite';
-import { launchWithFavorites } from '@test/favorites-flows';
+import { buildFavorite } from '@test/fixtures/favorite';
+import { launchWithFavorites } from '@test/flows/favorites';
 import { advanceTime, pressControl, renderApp } from '@test/render-app';
 
 const FILE_URI = 'file:///temporary/1/juggling-4-2x.png';

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { animatePattern } from '@test/patterns-flows';
+import { animatePattern } from '@test/flows/patterns';
 import { advanceTime, pressControl, renderApp } from '@test/render-app';
 
 async function animateInFreeTier(notation, storeConditions = {}) {

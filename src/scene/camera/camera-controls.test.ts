@@ -1,4 +1,4 @@
-import { simulatePattern } from '@test/motion-samples';
+import { simulatePattern } from '@test/motion/samples';
 
 import { CameraControls } from './camera-controls';
 import { NO_INSETS, VIEW_ORBITS } from './shot';

@@ -1,6 +1,6 @@
 import { Vector3 } from 'three';
 
-import { simulatePattern } from '@test/motion-samples';
+import { simulatePattern } from '@test/motion/samples';
 
 import { CameraControls } from './camera-controls';
 import { StageCamera } from './stage-camera';

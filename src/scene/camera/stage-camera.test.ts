@@ -1,7 +1,7 @@
 import { Box2, Vector2, Vector3 } from 'three';
 
 import { BALL, computePose } from '@/domain/simulation';
-import { listBeats, simulatePattern } from '@test/motion-samples';
+import { listBeats, simulatePattern } from '@test/motion/samples';
 
 import { CameraControls } from './camera-controls';
 import { computeObjectScale } from './object-scale';

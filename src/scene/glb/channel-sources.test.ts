@@ -1,5 +1,5 @@
 import { computePose } from '@/domain/simulation';
-import { simulatePattern } from '@test/motion-samples';
+import { simulatePattern } from '@test/motion/samples';
 
 import { listChannelSources } from './channel-sources';
 import { NODE_NAMES } from '../model/figure';

@@ -3,7 +3,7 @@ import { AnimationMixer, Box3, LoopOnce, Quaternion, Vector3 } from 'three';
 import { GLTFLoader } from 'three/examples/jsm/loaders/GLTFLoader.js';
 
 import { BODY, CLUB, computePose, listOrbitColors, OBJECT_TYPES } from '@/domain/simulation';
-import { listBeats, simulatePattern } from '@test/motion-samples';
+import { listBeats, simulatePattern } from '@test/motion/samples';
 
 import { exportGlb } from './export-glb';
 import { findGlbLoop, GLB_CLIP_NAME } from './glb-clip';

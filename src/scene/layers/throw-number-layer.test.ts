@@ -1,5 +1,5 @@
 import { computePose } from '@/domain/simulation';
-import { simulatePattern } from '@test/motion-samples';
+import { simulatePattern } from '@test/motion/samples';
 
 import { ThrowNumberLayer } from './throw-number-layer';
 import { StageUniforms } from '../shaders/uniforms';

@@ -2,7 +2,7 @@ import { Vector3 } from 'three';
 
 import { TRICKS } from '@/domain/library';
 import { BALL, BODY, computePose, OBJECT_TYPES } from '@/domain/simulation';
-import { samplePoses, simulatePattern } from '@test/motion-samples';
+import { samplePoses, simulatePattern } from '@test/motion/samples';
 
 import { createFigureRig } from './figure-rig';
 import { GRIPS } from './grips';

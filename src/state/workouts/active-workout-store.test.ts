@@ -1,6 +1,6 @@
 import { getActiveSeconds, NO_PATTERN } from '@/domain/workout';
 import { createFakeServices } from '@test/fakes/services';
-import { flushPromises, launchWorkoutStores, runWorkout } from '@test/workout-fixtures';
+import { flushPromises, launchWorkoutStores, runWorkout } from '@test/fixtures/workout';
 
 let services;
 let stores;

@@ -1,5 +1,5 @@
-import { launchStores } from '@test/backup-flows';
 import { createFakeServices } from '@test/fakes/services';
+import { loadStores } from '@test/flows/backup';
 
 let services;
 
@@ -10,7 +10,7 @@ beforeEach(() => {
 });
 
 async function launchAndRefreshStores() {
-  const stores = await launchStores(services);
+  const stores = await loadStores(services);
   await stores.health.refreshStatus();
   return stores;
 }

@@ -4,7 +4,7 @@ import {
   flushPromises,
   launchWorkoutStores,
   runWorkout,
-} from '@test/workout-fixtures';
+} from '@test/fixtures/workout';
 
 import { MAX_DELETION_ATTEMPT_COUNT } from './health-outbox';
 

@@ -1,5 +1,5 @@
 import { createFakeServices } from '@test/fakes/services';
-import { buildWorkout, launchWorkoutStores, seedWorkouts } from '@test/workout-fixtures';
+import { buildWorkout, launchWorkoutStores, seedWorkouts } from '@test/fixtures/workout';
 
 const START_TIMES = [
   '2027-01-03T18:00',

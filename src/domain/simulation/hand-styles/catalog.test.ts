@@ -1,5 +1,5 @@
 import { requireSiteswap } from '@/domain/siteswap';
-import { samplePoses, simulatePattern } from '@test/motion-samples';
+import { samplePoses, simulatePattern } from '@test/motion/samples';
 
 import { getHandStyle, listHandStyles } from './catalog';
 import { computePose } from '../compute-pose';

@@ -3,7 +3,7 @@ import {
   findSmallestGap,
   samplePoses,
   simulatePattern,
-} from '@test/motion-samples';
+} from '@test/motion/samples';
 
 import { BALL, RING } from '../dimensions';
 import { computeDistance } from '../math';

@@ -1,4 +1,4 @@
-import { computeClubAxis, samplePoses, simulatePattern } from '@test/motion-samples';
+import { computeClubAxis, samplePoses, simulatePattern } from '@test/motion/samples';
 
 import { computePose } from '../compute-pose';
 

@@ -1,4 +1,4 @@
-import { samplePoses, simulatePattern } from '@test/motion-samples';
+import { samplePoses, simulatePattern } from '@test/motion/samples';
 
 import { computePose } from '../compute-pose';
 import { BALL } from '../dimensions';

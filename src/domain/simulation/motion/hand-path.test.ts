@@ -1,4 +1,4 @@
-import { findLargestStep, samplePoses, simulatePattern } from '@test/motion-samples';
+import { findLargestStep, samplePoses, simulatePattern } from '@test/motion/samples';
 
 import { computePose } from '../compute-pose';
 import { computeDistance } from '../math';

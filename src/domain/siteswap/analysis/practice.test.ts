@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { siteswapArbitrary } from '@test/arbitraries/siteswap';
+import { siteswapArbitrary } from '@test/fixtures/siteswap-arbitraries';
 
 import { listPracticeSteps } from './practice';
 import { requireSiteswap } from '../parsing/parse';

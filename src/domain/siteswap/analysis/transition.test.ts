@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { vanillaSiteswapArbitrary } from '@test/arbitraries/siteswap';
+import { vanillaSiteswapArbitrary } from '@test/fixtures/siteswap-arbitraries';
 
 import { findGroundTransitions, findTransition } from './transition';
 import { requireSiteswap } from '../parsing/parse';

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { StageSheet, type StageSheetProps } from '@/components/stage/stage-sheet';
 import { getDefaultCameraView } from '@/scene';
-import type { CurrentPattern } from '@/state/current-pattern';
+import type { CurrentPattern } from '@/state/pattern/current-pattern';
 import { SegmentedControl } from '@/ui/segmented-control';
 import { SwitchRow } from '@/ui/switch-row';
 import { Text } from '@/ui/text';

@@ -4,7 +4,7 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import { useStore } from 'zustand';
 
 import { PatternPreview } from '@/components/scene-view/pattern-preview';
-import { createInitialSettings } from '@/state/initial-settings';
+import { createInitialSettings } from '@/state/pattern/initial-settings';
 import { useIsLocked } from '@/state/purchase/use-is-locked';
 import { useStores } from '@/state/stores-context';
 import { STAGE_COLORS } from '@/theme/colors';

@@ -10,7 +10,7 @@ import Animated, {
 import { useStore } from 'zustand';
 
 import { useCurrentDate } from '@/components/use-current-date';
-import { getRecentKey } from '@/state/recents-store';
+import { getRecentKey } from '@/state/pattern/recents-store';
 import { useStores } from '@/state/stores-context';
 import { SPACING } from '@/theme/metrics';
 import { CardSegment } from '@/ui/card';

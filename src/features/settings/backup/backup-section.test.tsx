@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { serializeBackup } from '@/storage/backup-file';
-import { createTextDocument } from '@test/backup-flows';
-import { buildBackup } from '@test/build-backup';
+import { buildBackup } from '@test/fixtures/backup';
+import { createTextDocument } from '@test/flows/backup';
 import { pressControl, renderApp } from '@test/render-app';
 
 let services;

@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { buildWorkout } from '@test/fixtures/workout';
+import { advanceClock, renderWorkouts, startAndEndWorkout } from '@test/flows/workout';
 import { advanceTime, pressControl, renderApp } from '@test/render-app';
-import { buildWorkout } from '@test/workout-fixtures';
-import { advanceClock, renderWorkouts, startAndEndWorkout } from '@test/workout-flows';
 
 async function enterText(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text);

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '@test/fakes/services';
+import { buildWorkout } from '@test/fixtures/workout';
+import { renderWorkouts } from '@test/flows/workout';
 import { advanceTime, pressControl } from '@test/render-app';
-import { buildWorkout } from '@test/workout-fixtures';
-import { renderWorkouts } from '@test/workout-flows';
 
 const FIVE_WORKOUTS = [5, 6, 7, 8, 9].map((hour) => buildWorkout(`2027-01-08T0${hour}:00`));
 

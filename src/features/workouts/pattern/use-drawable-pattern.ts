@@ -5,7 +5,7 @@ import { type FavoriteDraft, getCustomName } from '@/domain/favorites';
 import { fitSettings, type PatternSettings } from '@/domain/simulation';
 import { parseSiteswap, type Siteswap } from '@/domain/siteswap';
 import type { WorkoutPattern } from '@/domain/workout';
-import { createInitialSettings } from '@/state/initial-settings';
+import { createInitialSettings } from '@/state/pattern/initial-settings';
 import { useStores } from '@/state/stores-context';
 
 export interface DrawablePattern {

@@ -1,6 +1,6 @@
 import { NO_PATTERN } from '@/domain/workout';
-import { buildFavorite } from '@test/build-favorite';
-import { buildWorkout } from '@test/workout-fixtures';
+import { buildFavorite } from '@test/fixtures/favorite';
+import { buildWorkout } from '@test/fixtures/workout';
 
 import { selectInitialPattern } from './workout-pattern';
 

@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { buildWorkout } from '@test/fixtures/workout';
+import { renderWorkouts } from '@test/flows/workout';
 import { pressControl } from '@test/render-app';
-import { buildWorkout } from '@test/workout-fixtures';
-import { renderWorkouts } from '@test/workout-flows';
 
 let services;
 

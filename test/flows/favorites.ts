@@ -2,9 +2,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { Favorite } from '@/domain/favorites';
 
-import { createFakeServices } from './fakes/services';
-import { pressControl, renderApp } from './render-app';
-import { seedFavorites } from './seed-favorites';
+import { createFakeServices } from '../fakes/services';
+import { seedFavorites } from '../fixtures/stored-favorites';
+import { pressControl, renderApp } from '../render-app';
 
 const MENU_LABEL_PREFIX = 'More actions for ';
 

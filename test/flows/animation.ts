@@ -1,9 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
-import { emitSliderValue } from './move-slider';
-import { animatePattern } from './patterns-flows';
-import { advanceTime, renderApp } from './render-app';
+import { animatePattern } from './patterns';
+import { emitSliderValue } from './slider';
+import { advanceTime, renderApp } from '../render-app';
 
 const FRAME_MS = 17;
 

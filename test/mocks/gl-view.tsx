@@ -1,7 +1,7 @@
 import { Component } from 'react';
 import { View } from 'react-native';
 
-import { createFakeGlContext } from './fakes/gl-context';
+import { createFakeGlContext } from '../fakes/gl-context';
 
 /** Every context that a `GLView` has created in this test file, oldest first. */
 export const glContexts = [];

@@ -7,9 +7,9 @@ import type { Preferences } from '@/storage/preferences-format';
 
 import { createDraft, type CurrentPattern } from './current-pattern';
 import { createInitialSettings } from './initial-settings';
-import type { PreferencesStore } from './preferences-store';
-import type { UnlockStore } from './purchase/unlock-store';
-import type { ReadonlyStore } from './readonly-store';
+import type { PreferencesStore } from '../preferences-store';
+import type { UnlockStore } from '../purchase/unlock-store';
+import type { ReadonlyStore } from '../readonly-store';
 import { type AutosaveDependencies, createSettingsAutosave } from './settings-autosave';
 
 export interface PatternRequest {

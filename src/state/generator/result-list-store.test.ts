@@ -1,5 +1,5 @@
-import { createQuery, listResults, SMALL_QUERY } from '@test/generator-fixtures';
-import { advanceTimeOnEachRead } from '@test/ticking-time';
+import { createQuery, listResults, SMALL_QUERY } from '@test/fixtures/generator';
+import { advanceTimeOnEachRead } from '@test/mocks/performance-clock';
 
 import { createResultListStore } from './result-list-store';
 

@@ -2,13 +2,13 @@ import type { PickedDocument } from '@/services/files';
 import { exportBackup, importBackup } from '@/state/backup';
 import { createStores, type Stores } from '@/state/stores';
 
-import type { FakeServices } from './fakes/services';
+import type { FakeServices } from '../fakes/services';
 
 export function createTextDocument(text: string): PickedDocument {
   return { sizeBytes: text.length, readText: async () => text };
 }
 
-export async function launchStores(services: FakeServices): Promise<Stores> {
+export async function loadStores(services: FakeServices): Promise<Stores> {
   const stores = createStores(services);
   await stores.persistence.waitUntilIdle();
   return stores;

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { advanceTime, pressControl } from './render-app';
+import { advanceTime, pressControl } from '../render-app';
 
 /** Replaces the text of the Patterns field, as a paste does. */
 export async function enterText(text: string) {

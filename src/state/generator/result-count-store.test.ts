@@ -1,5 +1,5 @@
-import { createQuery, createSeededRandom, listResults } from '@test/generator-fixtures';
-import { advanceTimeOnEachRead } from '@test/ticking-time';
+import { createQuery, createSeededRandom, listResults } from '@test/fixtures/generator';
+import { advanceTimeOnEachRead } from '@test/mocks/performance-clock';
 
 import { createResultCountStore } from './result-count-store';
 

@@ -3,9 +3,9 @@ import { screen } from '@testing-library/react-native';
 import { GENERATOR_FORMAT } from '@/storage/generator-formats';
 import { writeStoredValue } from '@/storage/stored-value';
 
-import { createFakeServices } from './fakes/services';
-import { createQuery } from './generator-fixtures';
-import { renderApp } from './render-app';
+import { createFakeServices } from '../fakes/services';
+import { createQuery } from '../fixtures/generator';
+import { renderApp } from '../render-app';
 
 /** Launches the app with `fields` in the stored query. */
 export async function renderWithQuery(fields, initialUrl = '/generator') {

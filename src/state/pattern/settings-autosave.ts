@@ -1,5 +1,5 @@
 import { createDraft, type CurrentPattern } from './current-pattern';
-import type { FavoritesStore } from './favorites-store';
+import type { FavoritesStore } from '../favorites-store';
 import type { RecentsStore } from './recents-store';
 
 /** Merges the changes of one slider drag into one storage write. */

@@ -1,8 +1,8 @@
 import { Platform } from 'react-native';
 
-import { createFakeServices } from './fakes/services';
-import { advanceTime, pressControl, renderApp } from './render-app';
-import { seedWorkouts } from './workout-fixtures';
+import { createFakeServices } from '../fakes/services';
+import { seedWorkouts } from '../fixtures/workout';
+import { advanceTime, pressControl, renderApp } from '../render-app';
 
 /** Opens the Workouts tab at noon on Friday 8 January 2027. */
 export async function renderWorkouts(workouts = [], services = createFakeServices()) {

@@ -5,8 +5,8 @@ import {
   GENERATOR_FORMAT,
 } from '@/storage/generator-formats';
 
-import type { PersistedStore } from './persisted-store';
-import type { Persistence } from './persistence';
+import type { PersistedStore } from '../persisted-store';
+import type { Persistence } from '../persistence';
 import { createResultCountStore, type ResultCountStore } from './result-count-store';
 
 /** The persisted query and Autoplay options, and the result count that both screens read. */

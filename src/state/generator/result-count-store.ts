@@ -7,7 +7,7 @@ import {
   type ResultCount,
 } from '@/domain/generator';
 
-import type { ReadonlyStore } from './readonly-store';
+import type { ReadonlyStore } from '../readonly-store';
 import { runInSlices } from './time-slicing';
 
 /** A figure that changes more often cannot be read, and each change costs a render. */

@@ -2,8 +2,8 @@ import { type FavoriteDraft, getCustomName } from '@/domain/favorites';
 import type { Clock } from '@/services/clock';
 import { type RecentPattern, RECENTS_FORMAT } from '@/storage/recents-format';
 
-import type { PersistedStore } from './persisted-store';
-import type { Persistence } from './persistence';
+import type { PersistedStore } from '../persisted-store';
+import type { Persistence } from '../persistence';
 
 const MAX_RECENT_COUNT = 30;
 

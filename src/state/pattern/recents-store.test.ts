@@ -3,7 +3,7 @@ import { requireSiteswap } from '@/domain/siteswap';
 import { createFakeClock } from '@test/fakes/clock';
 import { createFakeStorage } from '@test/fakes/storage';
 
-import { createPersistence } from './persistence';
+import { createPersistence } from '../persistence';
 import { createRecentsStore } from './recents-store';
 
 function buildPattern(notation, name?, changes = {}) {

@@ -1,7 +1,7 @@
 import { createFakeServices } from '@test/fakes/services';
 
 import { getPatternName } from './current-pattern';
-import { createStores } from './stores';
+import { createStores } from '../stores';
 
 const WHITE = '#F1F5F9';
 const BLUE = '#5B9DFF';

@@ -3,7 +3,7 @@ import type { ObjectPose, Pose, Vector3 } from '@/domain/simulation';
 import { SHOULDER_POSITIONS } from '@/domain/simulation/dimensions';
 import { computeDistance } from '@/domain/simulation/math';
 
-import { computeClubAxis } from './motion-samples';
+import { computeClubAxis } from './samples';
 
 export const ARM_LENGTH = BODY.upperArmLength + BODY.forearmLength + BODY.handLength;
 

@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { generateSiteswaps, type GeneratorQuery } from '@/domain/generator';
 
-import type { ReadonlyStore } from './readonly-store';
+import type { ReadonlyStore } from '../readonly-store';
 import { runInSlices } from './time-slicing';
 
 export interface ResultList {

@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import { findFavorite } from '@/domain/favorites';
 
 import { type CurrentPattern, getPatternName } from './current-pattern';
-import { useStores } from './stores-context';
+import { useStores } from '../stores-context';
 
 /** Returns the current name of the open favorite, else the name of `pattern`, else its notation. */
 export function usePatternTitle(pattern: CurrentPattern): string {
