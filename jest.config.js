@@ -58,6 +58,8 @@ function createPlatformProject(platform) {
 module.exports = {
   // The first test of a screen file also transpiles the app.
   testTimeout: 120_000,
+  maxWorkers: '100%',
+  workerIdleMemoryLimit: '2GB',
   projects: [
     {
       displayName: 'node',
