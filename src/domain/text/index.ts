@@ -1,5 +1,5 @@
 export { countCharacters, truncateText } from './characters';
 export { foldText } from './fold-text';
-export { formatCount } from './format-count';
+export { formatCount, formatInteger } from './format-count';
 export { formatDay } from './format-day';
 export { formatDwellRatio, formatHeightFactor, formatTempo } from './format-setting';
