@@ -1,9 +1,9 @@
 import type { FavoriteDraft } from '@/domain/favorites';
 import type { StageRenderer } from '@/scene';
 
-/** Exclusive use of a live view's renderer. The view does not draw until `stop`. */
+/** Exclusive use of a live view's renderer. The view does not draw until `stopRecording`. */
 export interface SceneRecording extends Pick<StageRenderer, 'readFramePixels'> {
-  stop(): void;
+  stopRecording(): void;
 }
 
 /** The 3D view behind the share sheet. */

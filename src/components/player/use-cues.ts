@@ -49,10 +49,10 @@ export function useCues(clock: BeatClock, simulation: Simulation, beatsPerSecond
       beatsPerSecond,
       listReleasingHands: (beatIndex) => listReleasingHands(simulation, beatIndex),
     });
-    const unsubscribe = clock.subscribe(scheduler.advance);
+    const unsubscribe = clock.subscribe(scheduler.advanceToBeat);
     return () => {
       unsubscribe();
-      scheduler.cancel();
+      scheduler.cancelTones();
     };
   }, [audio, beatsPerSecond, clock, haptics, hasHaptics, hasSound, simulation]);
 

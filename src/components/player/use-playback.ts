@@ -48,17 +48,17 @@ export function usePlayback(simulation: Simulation, options: PlaybackOptions = {
   const beatsPerThrow = getSlotsPerToken(simulation.siteswap.rhythm);
 
   useEffect(() => clock.setRate(beatsPerSecond), [beatsPerSecond, clock]);
-  useEffect(() => send({ type: 'setVisible', isVisible }), [isVisible, send]);
+  useEffect(() => send({ type: 'SET_VISIBLE', isVisible }), [isVisible, send]);
   useCues(clock, simulation, isRunning ? beatsPerSecond : 0);
   useKeepAwakeWhile(isRunning);
 
   const commands = useMemo(
     () => ({
-      togglePlayback: () => send({ type: 'toggle' }),
-      setSpeed: (nextSpeed: number) => send({ type: 'setSpeed', speed: nextSpeed }),
+      togglePlayback: () => send({ type: 'TOGGLE' }),
+      setSpeed: (nextSpeed: number) => send({ type: 'SET_SPEED', speed: nextSpeed }),
       stepThrow: (direction: number) =>
-        send({ type: 'step', beatCount: direction * beatsPerThrow }),
-      startScrub: () => send({ type: 'startScrub' }),
+        send({ type: 'STEP', beatCount: direction * beatsPerThrow }),
+      startScrub: () => send({ type: 'START_SCRUB' }),
     }),
     [beatsPerThrow, send],
   );

@@ -37,8 +37,8 @@ export function PatternPreview({
   useEffect(() => clock.setRate(settings.bpm / 60), [clock, settings.bpm]);
   useEffect(() => {
     if (!isRunning) return undefined;
-    clock.start();
-    return clock.stop;
+    clock.startClock();
+    return clock.stopClock;
   }, [clock, isRunning]);
 
   return (

@@ -44,7 +44,7 @@ test('the view presents no frame until the recording stops', () => {
   const recording = controller.startRecording(SETTINGS.colors);
   controller.drawFrame();
   expect(gl.frameCount).toBe(0);
-  recording.stop();
+  recording.stopRecording();
   controller.drawFrame();
   expect(gl.frameCount).toBe(1);
 });

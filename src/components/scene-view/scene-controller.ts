@@ -123,7 +123,7 @@ export function createSceneController(options: SceneControllerOptions): SceneCon
         if (!activeRenderer) throw new Error('readFramePixels requires a visible scene');
         return activeRenderer.readFramePixels(...parameters);
       },
-      stop() {
+      stopRecording() {
         isRecording = false;
         requestFrame();
       },

@@ -17,8 +17,8 @@ export function useSceneRecording(sceneRef: RefObject<SceneViewHandle | null>): 
     setIsRecording(true);
     return {
       ...recording,
-      stop() {
-        recording.stop();
+      stopRecording() {
+        recording.stopRecording();
         setIsRecording(false);
       },
     };

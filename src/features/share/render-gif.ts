@@ -43,6 +43,6 @@ export function* renderGif(
   try {
     return yield* encodeGif({ ...GIF_SIZE, ...timing, readFrame });
   } finally {
-    recording.stop();
+    recording.stopRecording();
   }
 }

@@ -20,7 +20,7 @@ function startScheduler({ beatsPerSecond = 4, listReleasingHands = listAlternati
   function runFrame(frameMs, deliveryDelayMs = 0) {
     jest.advanceTimersByTime(frameMs);
     elapsedMs += frameMs;
-    scheduler.advance(((elapsedMs - deliveryDelayMs) / 1000) * beatsPerSecond);
+    scheduler.advanceToBeat(((elapsedMs - deliveryDelayMs) / 1000) * beatsPerSecond);
   }
 
   function runFrames(durationMs) {
@@ -31,7 +31,7 @@ function startScheduler({ beatsPerSecond = 4, listReleasingHands = listAlternati
     return audio.tones.map(({ startSeconds }) => Math.round((startSeconds - originSeconds) * 1000));
   }
 
-  scheduler.advance(0);
+  scheduler.advanceToBeat(0);
   return { audio, haptics, scheduler, runFrame, runFrames, listToneTimesMs };
 }
 
@@ -71,17 +71,17 @@ test('realigns with a beat clock that has fallen behind', () => {
   expect(listToneTimesMs()).toEqual([0, 550]);
 });
 
-test('cancel removes a queued tone', () => {
+test('cancelTones removes a queued tone', () => {
   const { scheduler, runFrames, listToneTimesMs } = startScheduler();
   runFrames(200);
-  scheduler.cancel();
+  scheduler.cancelTones();
   expect(listToneTimesMs()).toEqual([0]);
 });
 
 test.each([-3.5, 10.25])('a seek to beat %d cancels a queued tone', (beat) => {
   const { scheduler, runFrames, listToneTimesMs } = startScheduler();
   runFrames(200);
-  scheduler.advance(beat);
+  scheduler.advanceToBeat(beat);
   expect(listToneTimesMs()).toEqual([0]);
 });
 

@@ -20,9 +20,8 @@ interface CueSchedulerOptions {
 
 interface CueScheduler {
   /** Call on every frame. A `beat` that does not follow the previous one is treated as a seek. */
-  advance(beat: number): void;
-  /** Cancels the queued tones. */
-  cancel(): void;
+  advanceToBeat(beat: number): void;
+  cancelTones(): void;
 }
 
 /** Creates a scheduler for one constant tempo; a tempo change needs a new scheduler. */
@@ -59,13 +58,13 @@ export function createCueScheduler(options: CueSchedulerOptions): CueScheduler {
     if (hands.length > 0 && beat - beatIndex <= maxLatenessBeats) output.playTick(hands[0]);
   }
 
-  function cancel(): void {
+  function cancelTones(): void {
     audio?.cancelTones();
   }
 
-  function advance(beat: number): void {
+  function advanceToBeat(beat: number): void {
     if (beat < previousBeat || beat > previousBeat + lookaheadBeats) {
-      cancel();
+      cancelTones();
       nextToneBeat = Math.ceil(beat);
       nextTickBeat = Math.ceil(beat);
     }
@@ -74,5 +73,5 @@ export function createCueScheduler(options: CueSchedulerOptions): CueScheduler {
     if (haptics) playDueTick(haptics, beat);
   }
 
-  return { advance, cancel };
+  return { advanceToBeat, cancelTones };
 }

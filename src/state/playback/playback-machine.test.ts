@@ -7,15 +7,15 @@ function startPlayback({ beat = 0, isVisible = true, isInitiallyPaused = false }
     beat,
     targetBeat: NaN,
     isRunning: false,
-    start: () => (clock.isRunning = true),
-    stop: () => (clock.isRunning = false),
+    startClock: () => (clock.isRunning = true),
+    stopClock: () => (clock.isRunning = false),
     getBeat: () => clock.beat,
-    animateTo: (targetBeat) => (clock.targetBeat = targetBeat),
+    animateToBeat: (targetBeat) => (clock.targetBeat = targetBeat),
   };
   const actor = createActor(playbackMachine, {
     input: { clock, speed: 1, isInitiallyPaused },
   }).start();
-  actor.send({ type: 'setVisible', isVisible });
+  actor.send({ type: 'SET_VISIBLE', isVisible });
   return { actor, clock };
 }
 
@@ -31,31 +31,31 @@ test('does not run the clock when isInitiallyPaused is true', () => {
   expect(startPlayback({ isInitiallyPaused: true }).clock.isRunning).toBe(false);
 });
 
-test('toggle stops a running clock', () => {
+test('TOGGLE stops a running clock', () => {
   const { actor, clock } = startPlayback();
-  actor.send({ type: 'toggle' });
+  actor.send({ type: 'TOGGLE' });
   expect(clock.isRunning).toBe(false);
 });
 
-test('a second toggle restarts the clock', () => {
+test('a second TOGGLE restarts the clock', () => {
   const { actor, clock } = startPlayback();
-  actor.send({ type: 'toggle' });
-  actor.send({ type: 'toggle' });
+  actor.send({ type: 'TOGGLE' });
+  actor.send({ type: 'TOGGLE' });
   expect(clock.isRunning).toBe(true);
 });
 
 test('hiding the screen stops the clock without pausing', () => {
   const { actor, clock } = startPlayback();
-  actor.send({ type: 'setVisible', isVisible: false });
+  actor.send({ type: 'SET_VISIBLE', isVisible: false });
   expect(clock.isRunning).toBe(false);
   expect(actor.getSnapshot().value).toEqual({ playing: 'suspended' });
 });
 
 test('a paused pattern stays paused when the screen is shown again', () => {
   const { actor, clock } = startPlayback();
-  actor.send({ type: 'toggle' });
-  actor.send({ type: 'setVisible', isVisible: false });
-  actor.send({ type: 'setVisible', isVisible: true });
+  actor.send({ type: 'TOGGLE' });
+  actor.send({ type: 'SET_VISIBLE', isVisible: false });
+  actor.send({ type: 'SET_VISIBLE', isVisible: true });
   expect(clock.isRunning).toBe(false);
 });
 
@@ -65,11 +65,11 @@ test.each([
   [5, 2],
 ])('speed %d is stored as %d', (speed, expectedSpeed) => {
   const { actor } = startPlayback();
-  actor.send({ type: 'setSpeed', speed });
+  actor.send({ type: 'SET_SPEED', speed });
   expect(actor.getSnapshot().context.speed).toBe(expectedSpeed);
 });
 
-test.each([{ type: 'step', beatCount: 1 }, { type: 'startScrub' }])('$type pauses', (event) => {
+test.each([{ type: 'STEP', beatCount: 1 }, { type: 'START_SCRUB' }])('$type pauses', (event) => {
   const { actor, clock } = startPlayback();
   actor.send(event);
   expect(actor.getSnapshot().value).toBe('paused');
@@ -86,22 +86,22 @@ test.each([
   [5.5, -2, 4],
 ])('a step from beat %d by %d ends on beat %d', (beat, beatCount, expectedBeat) => {
   const { actor, clock } = startPlayback({ beat });
-  actor.send({ type: 'step', beatCount });
+  actor.send({ type: 'STEP', beatCount });
   expect(clock.targetBeat).toBe(expectedBeat);
 });
 
 test('a step made before the previous one ends adds to it', () => {
   const { actor, clock } = startPlayback({ beat: 2.4 });
-  actor.send({ type: 'step', beatCount: 1 });
-  actor.send({ type: 'step', beatCount: 1 });
+  actor.send({ type: 'STEP', beatCount: 1 });
+  actor.send({ type: 'STEP', beatCount: 1 });
   expect(clock.targetBeat).toBe(4);
 });
 
-test.each(['toggle', 'startScrub'])('a step after %s starts from the current beat', (type) => {
+test.each(['TOGGLE', 'START_SCRUB'])('a step after %s starts from the current beat', (type) => {
   const { actor, clock } = startPlayback();
-  actor.send({ type: 'step', beatCount: 1 });
+  actor.send({ type: 'STEP', beatCount: 1 });
   actor.send({ type });
   clock.beat = 10.5;
-  actor.send({ type: 'step', beatCount: 1 });
+  actor.send({ type: 'STEP', beatCount: 1 });
   expect(clock.targetBeat).toBe(11);
 });

@@ -7,11 +7,11 @@ export const MAX_SPEED = 2;
 
 /** The clock that the machine drives. */
 export interface PlaybackClock {
-  start(): void;
-  stop(): void;
+  startClock(): void;
+  stopClock(): void;
   getBeat(): number;
   /** Moves a stopped clock smoothly to `beat`. */
-  animateTo(beat: number): void;
+  animateToBeat(beat: number): void;
 }
 
 interface PlaybackInput {
@@ -28,12 +28,12 @@ interface PlaybackContext extends PlaybackInput {
 }
 
 type PlaybackEvent =
-  | { type: 'toggle' }
-  | { type: 'setSpeed'; speed: number }
-  | { type: 'setVisible'; isVisible: boolean }
+  | { type: 'TOGGLE' }
+  | { type: 'SET_SPEED'; speed: number }
+  | { type: 'SET_VISIBLE'; isVisible: boolean }
   /** Pauses on the next multiple of `beatCount`, or on the previous one when it is negative. */
-  | { type: 'step'; beatCount: number }
-  | { type: 'startScrub' };
+  | { type: 'STEP'; beatCount: number }
+  | { type: 'START_SCRUB' };
 
 interface PlaybackTypes {
   context?: PlaybackContext;
@@ -51,8 +51,8 @@ export const playbackMachine = setup({
     isVisible: ({ context }) => context.isVisible,
   },
   actions: {
-    startClock: ({ context }) => context.clock.start(),
-    stopClock: ({ context }) => context.clock.stop(),
+    startClock: ({ context }) => context.clock.startClock(),
+    stopClock: ({ context }) => context.clock.stopClock(),
     clearStepTarget: assign({ stepTargetBeat: null }),
   },
 }).createMachine({
@@ -63,7 +63,7 @@ export const playbackMachine = setup({
     starting: { always: [{ guard: 'isInitiallyPaused', target: 'paused' }, { target: 'playing' }] },
     playing: {
       entry: 'clearStepTarget',
-      on: { toggle: 'paused' },
+      on: { TOGGLE: 'paused' },
       initial: 'suspended',
       states: {
         suspended: { always: { guard: 'isVisible', target: 'running' } },
@@ -74,23 +74,23 @@ export const playbackMachine = setup({
         },
       },
     },
-    paused: { on: { toggle: 'playing' } },
+    paused: { on: { TOGGLE: 'playing' } },
   },
   on: {
-    setSpeed: {
+    SET_SPEED: {
       actions: assign({
         speed: ({ event }) => clampValue(event.speed, MIN_SPEED, MAX_SPEED),
       }),
     },
-    setVisible: { actions: assign({ isVisible: ({ event }) => event.isVisible }) },
-    startScrub: { target: '.paused', actions: 'clearStepTarget' },
-    step: {
+    SET_VISIBLE: { actions: assign({ isVisible: ({ event }) => event.isVisible }) },
+    START_SCRUB: { target: '.paused', actions: 'clearStepTarget' },
+    STEP: {
       target: '.paused',
       actions: enqueueActions(({ context, event, enqueue }) => {
         const sourceBeat = context.stepTargetBeat ?? context.clock.getBeat();
         const stepTargetBeat = (Math.floor(sourceBeat / event.beatCount) + 1) * event.beatCount;
         enqueue.assign({ stepTargetBeat });
-        enqueue(() => context.clock.animateTo(stepTargetBeat));
+        enqueue(() => context.clock.animateToBeat(stepTargetBeat));
       }),
     },
   },

@@ -47,7 +47,7 @@ export const BASIC_STYLES: readonly HandStyle[] = [
   {
     id: 'half-shower',
     label: 'Half shower',
-    fits: isShowerLike,
+    acceptsSiteswap: isShowerLike,
     findAlignment: alignToHighestThrow,
     steps: [
       { catch: [18, -5], release: [35, 15, 0, 25] },
@@ -58,7 +58,7 @@ export const BASIC_STYLES: readonly HandStyle[] = [
   {
     id: 'tennis',
     label: 'Tennis',
-    fits: isThreeObjectCascade,
+    acceptsSiteswap: isThreeObjectCascade,
     steps: [
       { catch: [38, 18], release: [42, 20, 0, 25] },
       { catch: [25, -2], release: [8, -4, 0, 12] },
@@ -81,7 +81,7 @@ export const BASIC_STYLES: readonly HandStyle[] = [
   {
     id: 'wide',
     label: 'Wide',
-    fits: ({ maxThrow }) => maxThrow > 2,
+    acceptsSiteswap: ({ maxThrow }) => maxThrow > 2,
     steps: [{ catch: [60, 10, -5], release: [38, 4, -3, 20] }],
     pass: { release: [30, 2, 0, 55], catch: [32, 2, 0, 45] },
     rest: [46, 2, -4],
@@ -89,7 +89,7 @@ export const BASIC_STYLES: readonly HandStyle[] = [
   {
     id: 'overhead',
     label: 'Overhead',
-    fits: ({ maxThrow }) => maxThrow > 2,
+    acceptsSiteswap: ({ maxThrow }) => maxThrow > 2,
     steps: [{ catch: [34, 80, -5], release: [13, 80, -5] }],
     rest: [26, 74, -5],
     scoopScale: 0.7,
@@ -97,7 +97,7 @@ export const BASIC_STYLES: readonly HandStyle[] = [
   {
     id: 'claws',
     label: 'Claws',
-    fits: isThreeObjectCascade,
+    acceptsSiteswap: isThreeObjectCascade,
     steps: [
       {
         catch: [29, 15, 8, 170],
@@ -112,7 +112,7 @@ export const BASIC_STYLES: readonly HandStyle[] = [
   {
     id: 'statue-of-liberty',
     label: 'Statue of Liberty',
-    fits: isThreeObjectCascade,
+    acceptsSiteswap: isThreeObjectCascade,
     steps: [
       { catch: [25, 81, -12], release: [22, 78, -5, 50] },
       { catch: [6, 0, 8], release: [30, 2, -3, 15] },

@@ -31,8 +31,11 @@ export function listHandStyles(siteswap: Siteswap): HandStyle[] {
   return HAND_STYLES.filter((style) => canApplyStyle(style, siteswap));
 }
 
-export function canApplyStyle({ fits, findAlignment }: HandStyle, siteswap: Siteswap): boolean {
-  if (fits && !fits(siteswap)) return false;
+export function canApplyStyle(
+  { acceptsSiteswap, findAlignment }: HandStyle,
+  siteswap: Siteswap,
+): boolean {
+  if (acceptsSiteswap && !acceptsSiteswap(siteswap)) return false;
   return !findAlignment || findAlignment(siteswap) !== undefined;
 }
 

@@ -26,7 +26,7 @@ export const COLUMN_STYLES: readonly HandStyle[] = [
   {
     id: 'columns',
     label: 'Columns',
-    fits: hasOnlyStraightFours,
+    acceptsSiteswap: hasOnlyStraightFours,
     steps: [INNER_COLUMN, INNER_COLUMN, OUTER_COLUMN, OUTER_COLUMN],
     rest: [25, -3],
   },
@@ -52,7 +52,7 @@ export const COLUMN_STYLES: readonly HandStyle[] = [
   {
     id: 'box',
     label: 'Box',
-    fits: isBoxLike,
+    acceptsSiteswap: isBoxLike,
     steps: [SIDE_COLUMN],
     pass: { release: [22, -7, 0, 50], catch: [24, -7, 0, 40] },
   },

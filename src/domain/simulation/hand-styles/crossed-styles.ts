@@ -18,7 +18,7 @@ export const CROSSED_STYLES: readonly HandStyle[] = [
   {
     id: 'crossed-arms',
     label: 'Crossed arms',
-    fits: isThreeObjectCascade,
+    acceptsSiteswap: isThreeObjectCascade,
     steps: [
       { catch: [-25, 26, -1], release: [-6, 26, -4] },
       { catch: [-21, 2, 12], release: [-9, 0, 13] },
@@ -28,7 +28,7 @@ export const CROSSED_STYLES: readonly HandStyle[] = [
   {
     id: 'under-arm',
     label: 'Under the arm',
-    fits: isThreeObjectCascade,
+    acceptsSiteswap: isThreeObjectCascade,
     steps: [
       { catch: [32], release: [-19, -3, 7], recovery: [[4, -6]] },
       { catch: [0, 18, 3], release: [10, 14, 8] },
@@ -39,7 +39,7 @@ export const CROSSED_STYLES: readonly HandStyle[] = [
   {
     id: 'over-arm',
     label: 'Over the arm',
-    fits: isThreeObjectCascade,
+    acceptsSiteswap: isThreeObjectCascade,
     steps: [
       { catch: [34, 12], release: [-19, 15, -5] },
       { catch: [0, -4, 9], release: [10, -4, 7] },
@@ -50,7 +50,7 @@ export const CROSSED_STYLES: readonly HandStyle[] = [
   {
     id: 'windmill',
     label: 'Windmill',
-    fits: canCrossArms,
+    acceptsSiteswap: canCrossArms,
     steps: [
       { catch: [22, -2, 4], release: [-17, 3, 15], recovery: [[2, -4, 4]] },
       { catch: [-18, 17, -4], release: [28, 18, -2, 20] },
@@ -60,7 +60,7 @@ export const CROSSED_STYLES: readonly HandStyle[] = [
   {
     id: 'mills-mess',
     label: 'Mills Mess',
-    fits: canCrossArms,
+    acceptsSiteswap: canCrossArms,
     steps: [UPPER_ARM_THROW, OPEN_THROW, LOWER_ARM_THROW],
     pass: { release: [-16, -3, 4], catch: [-5, 21, 0, 170] },
     scoopScale: CROSSED_SCOOP_SCALE,
@@ -68,14 +68,14 @@ export const CROSSED_STYLES: readonly HandStyle[] = [
   {
     id: 'reverse-mills-mess',
     label: 'Reverse Mills Mess',
-    fits: isThreeObjectCascade,
+    acceptsSiteswap: isThreeObjectCascade,
     steps: [UPPER_ARM_THROW, LOWER_ARM_THROW, OPEN_THROW].map(reverseStep),
     scoopScale: CROSSED_SCOOP_SCALE,
   },
   {
     id: 'boston-mess',
     label: 'Boston Mess',
-    fits: isThreeObjectCascade,
+    acceptsSiteswap: isThreeObjectCascade,
     // Each object keeps its lane, and the hands take the three lanes in turn.
     steps: [
       { catch: [20, 2, 3], release: [20, 0, 3] },

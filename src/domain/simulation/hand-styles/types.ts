@@ -37,7 +37,7 @@ export interface HandStyle {
   readonly id: string;
   readonly label: string;
   /** Limits the style to patterns of one kind. */
-  readonly fits?: (siteswap: Siteswap) => boolean;
+  readonly acceptsSiteswap?: (siteswap: Siteswap) => boolean;
   /** Matches `steps` to specific throws. The style does not fit a pattern without an alignment. */
   readonly findAlignment?: (siteswap: Siteswap) => Alignment | undefined;
   /** One step per written throw, repeated: right, left, ... or, in pairs, left, right, ... */

@@ -46,7 +46,7 @@ function createFlight(parameters: MotionParameters, linkedThrow: LinkedThrow): F
   applyGrip(end, handling, SIDE_SIGNS[target.hand], scheduled.landingGripIndex);
 
   const airtimeBeats = scheduled.value - dwellRatio;
-  const spinRadians = handling.spins ? 2 * Math.PI * countTurns(scheduled.value) : 0;
+  const spinRadians = handling.hasSpin ? 2 * Math.PI * countTurns(scheduled.value) : 0;
   const velocity = {
     x: (end.x - start.x) / airtimeBeats,
     y: (end.y - start.y) / airtimeBeats + (gravity * airtimeBeats) / 2,

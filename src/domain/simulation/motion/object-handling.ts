@@ -30,7 +30,7 @@ export interface ObjectHandling {
   readonly heightScale: number;
   /** Hand speed over object speed at a release. The wrist supplies the rest. */
   readonly releaseSpeedRatio: number;
-  readonly spins: boolean;
+  readonly hasSpin: boolean;
   /** The gap between two mirror-image throws, indexed cyclically by their turn count. */
   readonly mirrorThrowOffsets: readonly { readonly up: number; readonly forward: number }[];
   /** 0 for an object that is too deep for lanes to separate. */
@@ -71,7 +71,7 @@ export const OBJECT_HANDLING: Readonly<Record<ObjectType, ObjectHandling>> = {
     boundingHalfWidth: BALL.radius,
     heightScale: 1,
     releaseSpeedRatio: 1,
-    spins: false,
+    hasSpin: false,
     mirrorThrowOffsets: [{ up: 0.075, forward: 0.075 }],
     depthLaneSpacing: 2 * BALL.radius,
     stances: {
@@ -94,7 +94,7 @@ export const OBJECT_HANDLING: Readonly<Record<ObjectType, ObjectHandling>> = {
     boundingHalfWidth: 0.1,
     heightScale: 1.25,
     releaseSpeedRatio: 0.65,
-    spins: true,
+    hasSpin: true,
     // They meet a quarter of the way across: level with an even turn count, upright with an odd one.
     mirrorThrowOffsets: [
       { up: 0.22, forward: 0 },
@@ -115,7 +115,7 @@ export const OBJECT_HANDLING: Readonly<Record<ObjectType, ObjectHandling>> = {
     boundingHalfWidth: 0.06,
     heightScale: 1.15,
     releaseSpeedRatio: 0.75,
-    spins: true,
+    hasSpin: true,
     mirrorThrowOffsets: [{ up: 0.32, forward: 0.1 }],
     depthLaneSpacing: 0,
     stances: {
