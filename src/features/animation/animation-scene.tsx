@@ -3,16 +3,15 @@ import { StyleSheet } from 'react-native';
 
 import type { BeatClock } from '@/components/player/use-beat-clock';
 import { SceneView, type SceneViewHandle } from '@/components/scene-view/scene-view';
-import { SnapshotFrame, type SnapshotFrameHandle } from '@/components/snapshot-frame';
 import type { StageLayout } from '@/components/stage/use-stage-layout';
 import type { Simulation } from '@/domain/simulation';
 import { MIN_TOUCH_SIZE } from '@/theme/metrics';
 
+import { SnapshotFrame, type SnapshotFrameHandle } from './snapshot-frame';
 import type { ViewState } from './use-view-options';
 
 interface AnimationSceneProps {
   sceneRef: Ref<SceneViewHandle>;
-  /** A snapshot shows the part of the scene that no panel covers, without controls. */
   snapshotFrameRef: Ref<SnapshotFrameHandle>;
   simulation: Simulation;
   clock: BeatClock;
@@ -31,14 +30,13 @@ export function AnimationScene({
   layout,
   avoidsButtonRow,
 }: AnimationSceneProps): ReactNode {
-  const { sceneInsets } = layout;
-  const { right, bottom } = layout.panelInsets;
+  const { panelInsets, sceneInsets } = layout;
   const clearance = avoidsButtonRow ? MIN_TOUCH_SIZE : 0;
   return (
     <SnapshotFrame
       ref={snapshotFrameRef}
       notation={simulation.siteswap.notation}
-      style={[StyleSheet.absoluteFill, { right, bottom }]}
+      panelInsets={panelInsets}
     >
       <SceneView
         ref={sceneRef}
@@ -49,7 +47,10 @@ export function AnimationScene({
         cameraView={view.options.cameraView}
         insets={{ ...sceneInsets, bottom: sceneInsets.bottom + clearance }}
         // The scene extends under the panel, so that its size is the window's in every mode.
-        style={[StyleSheet.absoluteFill, { right: -right, bottom: -bottom }]}
+        style={[
+          StyleSheet.absoluteFill,
+          { right: -panelInsets.right, bottom: -panelInsets.bottom },
+        ]}
       />
     </SnapshotFrame>
   );

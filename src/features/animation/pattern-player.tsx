@@ -3,7 +3,6 @@ import { type ReactNode, useMemo, useRef, useState } from 'react';
 
 import { usePlayback } from '@/components/player/use-playback';
 import type { SceneViewHandle } from '@/components/scene-view/scene-view';
-import type { SnapshotFrameHandle } from '@/components/snapshot-frame';
 import { ControlsOverlay } from '@/components/stage/controls-overlay';
 import { StageButtons } from '@/components/stage/stage-buttons';
 import { StageScreen } from '@/components/stage/stage-screen';
@@ -19,6 +18,7 @@ import { ControlPanel } from './control-panel';
 import { Scrubber } from './scrubber';
 import { PatternSettingsSheet } from './sheets/pattern-settings-sheet';
 import { ViewOptionsSheet } from './sheets/view-options-sheet';
+import type { SnapshotFrameHandle } from './snapshot-frame';
 import { useSceneRecording } from './use-scene-recording';
 import { useViewOptions } from './use-view-options';
 

@@ -68,7 +68,6 @@ describe('opened from Animation', () => {
     await openShareSheet();
 
     await pressControl('Snapshot');
-    await advanceTime(200);
 
     expect(screen.getByRole('img', { name: 'Snapshot of the juggler' })).toBeOnTheScreen();
   });
@@ -123,7 +122,7 @@ describe('opened from Animation', () => {
     expect(screen.getByText('Could not make the GIF')).toBeOnTheScreen();
   });
 
-  test('disables Make GIF once the loop proves too long', async () => {
+  test('refuses a GIF of a loop that is too long', async () => {
     await openShareSheet(`${'3'.repeat(64)}42`);
 
     await pressControl('Make GIF');
