@@ -31,20 +31,33 @@ async function dragHorizontally(locator) {
   await locator.page().mouse.up();
 }
 
+test('a pattern plays with sound', async ({ page }) => {
+  await openApp(page);
+  await animatePattern(page, '531');
+  await pressControl(page, 'Sound', 'switch');
+
+  await expect(page.getByTestId('current-throw')).toHaveText('1');
+});
+
 test('a paused pattern redraws for a scrub, a camera drag and a setting', async ({ page }) => {
   await openApp(page);
   await animatePattern(page, '531');
-  await page.getByRole('switch', { name: 'Sound' }).click();
-  await expect(page.getByTestId('current-throw')).toHaveText('1');
-  await page.getByRole('button', { name: 'Pause' }).click();
+  await pressControl(page, 'Pause');
 
   await expectRedraw(page, () => dragHorizontally(page.getByLabel('Position in the pattern')));
   await expectRedraw(page, () => dragHorizontally(page.getByLabel('Juggler throwing 531')));
-  await expectRedraw(page, () => page.getByRole('switch', { name: 'Trace' }).click());
+  await expectRedraw(page, () => pressControl(page, 'Trace', 'switch'));
+});
 
-  await page.getByRole('button', { name: 'Pattern settings' }).click();
-  await page.getByRole('radio', { name: 'Clubs' }).click();
+test('the settings sheet changes the object type', async ({ page }) => {
+  await openApp(page);
+  await animatePattern(page, '531');
+  await pressControl(page, 'Pause');
+
+  await pressControl(page, 'Pattern settings');
+  await pressControl(page, 'Clubs', 'radio');
   await page.getByRole('button', { name: 'Close sheet' }).click({ position: { x: 22, y: 22 } });
+
   await expect(page.getByText('3 clubs · ground state')).toBeVisible();
 });
 

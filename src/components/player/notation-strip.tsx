@@ -24,8 +24,8 @@ interface NotationStripProps {
 }
 
 /**
- * Shows the notation with the current throw highlighted, and fills the rest of its row. A long pattern is
- * paged, because text that scrolls at four throws a second cannot be read.
+ * Shows the notation with the current throw highlighted, and fills the rest of its row. A long
+ * pattern is paged, because text that scrolls at four throws a second cannot be read.
  */
 export function NotationStrip({ tokens, simulation, clock }: NotationStripProps): ReactNode {
   const styles = useStyles();

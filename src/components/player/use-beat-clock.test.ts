@@ -6,7 +6,7 @@ async function startClock(beatsPerSecond) {
   const useClockSpy = jest.fn(useBeatClock);
   const clock = renderHook(() => useClockSpy()).result.current;
   clock.setRate(beatsPerSecond);
-  clock.start();
+  clock.startClock();
   await jest.advanceTimersByTimeAsync(1000);
   return { clock, useClockSpy };
 }
@@ -29,10 +29,15 @@ test('advances without a React render', async () => {
   expect(useClockSpy).toHaveBeenCalledTimes(1);
 });
 
+test('applies a seek synchronously', async () => {
+  const { clock } = await startClock(3);
+  clock.seekToBeat(100);
+  expect(clock.getBeat()).toBe(100);
+});
+
 test('continues from a seek', async () => {
   const { clock } = await startClock(3);
-  clock.seek(100);
-  expect(clock.getBeat()).toBe(100);
+  clock.seekToBeat(100);
   await jest.advanceTimersByTimeAsync(1000);
   expect(clock.getBeat()).toBeCloseTo(103, 1);
 });

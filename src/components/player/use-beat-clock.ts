@@ -24,7 +24,7 @@ export interface BeatClock extends PlaybackClock {
   readonly beat: SharedValue<number>;
   isRunning(): boolean;
   setRate(beatsPerSecond: number): void;
-  seek(beat: number): void;
+  seekToBeat(beat: number): void;
   /** Calls `listener` when the beat changes and when the clock starts or stops. */
   subscribe(listener: (beat: number) => void): () => void;
 }
@@ -96,13 +96,14 @@ export function useBeatClock(initialBeat = 0): BeatClock {
     }
     return {
       beat,
-      start: () => setRunning(true),
-      stop: () => setRunning(false),
+      startClock: () => setRunning(true),
+      stopClock: () => setRunning(false),
       isRunning: () => store.getState().isRunning,
       getBeat: () => store.getState().beat,
       setRate: (beatsPerSecond) => rate.set(beatsPerSecond),
-      animateTo: (targetBeat) => beat.set(withTiming(targetBeat, { duration: STEP_DURATION_MS })),
-      seek(targetBeat) {
+      animateToBeat: (targetBeat) =>
+        beat.set(withTiming(targetBeat, { duration: STEP_DURATION_MS })),
+      seekToBeat(targetBeat) {
         const nextSeekCount = store.getState().seekCount + 1;
         beat.set(targetBeat);
         seekCount.set(nextSeekCount);

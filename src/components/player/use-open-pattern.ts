@@ -6,8 +6,8 @@ import type { PatternRequest } from '@/state/pattern/current-pattern-store';
 import { useStores } from '@/state/stores-context';
 
 /**
- * Returns the function that opens the Animation screen, its only entry point. It is stable, and resolves `false` when
- * a free limit refuses the pattern.
+ * Returns the only function that opens the Animation screen. The function is stable, and resolves
+ * `false` when a free limit refuses the pattern.
  */
 export function useOpenPattern(): (request: PatternRequest) => Promise<boolean> {
   const { currentPattern } = useStores();

@@ -146,7 +146,7 @@ describe('playback', () => {
 });
 
 describe('cues', () => {
-  test('Sound plays each release and skips the held 2 of 42', async () => {
+  test('Sound plays only the throwing hand of 42', async () => {
     const { services } = await openAnimation('42');
     await pressControl('Sound', 'switch');
     await advanceTime(1500);
@@ -235,7 +235,7 @@ describe('pattern settings', () => {
     expect(scene.getSimulation().settings.handStyle).toBe('mills-mess');
   });
 
-  test('Reset restores the defaults and keeps the trace switched on', async () => {
+  test('Reset returns a visible trace to its default length', async () => {
     const { scene } = await openSheet('531', 'Pattern settings');
     await moveSlider('Trace length', 9);
     await pressAndDraw('Reset');

@@ -231,7 +231,7 @@ describe('playback', () => {
     expect(services.haptics.ticks.slice(-3)).toEqual(['left', 'right', 'left']);
   });
 
-  test('a late loop delays the next tone and repeats none', async () => {
+  test('the first tone after a late clip start is one beat later', async () => {
     await openAnimation();
     await pressControl('Sound', 'switch');
     await pressControl('View in AR');

@@ -42,7 +42,7 @@ export function useModelPlayback(
     togglePlayback,
     alignCues() {
       const loopIndex = Math.round(clock.getBeat() / beatCount);
-      clock.seek(loopIndex * beatCount + CLIP_START_OFFSET_BEATS);
+      clock.seekToBeat(loopIndex * beatCount + CLIP_START_OFFSET_BEATS);
     },
   };
 }

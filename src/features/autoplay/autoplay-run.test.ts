@@ -21,7 +21,7 @@ async function startRun(fields = {}, options = {}) {
   let beat = 0;
   let handleBeat;
   run.connectClock({
-    seek: (targetBeat) => (beat = targetBeat),
+    seekToBeat: (targetBeat) => (beat = targetBeat),
     subscribe: (listener) => (handleBeat = listener),
   });
   run.startRun();

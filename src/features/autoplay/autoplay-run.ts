@@ -21,7 +21,7 @@ const MAX_HISTORY_LENGTH = 100;
 /** A transition is planned during the last beat in which the hands can still adapt to it. */
 const PLANNING_BEATS = ANTICIPATION_BEATS + 1;
 
-type RunClock = Pick<BeatClock, 'seek' | 'subscribe'>;
+type RunClock = Pick<BeatClock, 'seekToBeat' | 'subscribe'>;
 
 export interface AutoplayRun extends ReadonlyStore<AutoplayState> {
   /** Returns a function that stops searching and cancels a fade. */
@@ -70,7 +70,7 @@ export function createAutoplayRun({
   /** Starts the last entry of `history` from beat 0, after the scene has faded out. */
   function fadeToLastEntry(history: readonly PlaylistEntry[]): void {
     function replaceSimulation(): void {
-      connectedClock?.seek(0);
+      connectedClock?.seekToBeat(0);
       const { siteswap } = getPlayingEntry(store.getState());
       store.setState({ simulation: simulatePattern(siteswap), isFadingOut: false });
     }

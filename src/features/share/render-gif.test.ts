@@ -14,7 +14,7 @@ function createScene({ speed = 1, colors = CASCADE.settings.colors } = {}) {
       (_beat, { width, height }) =>
         new Uint8Array(new Uint32Array(width * height).fill(OPAQUE_BLACK).buffer),
     ),
-    stop: jest.fn(),
+    stopRecording: jest.fn(),
   };
   return { speed, colors, recording, startRecording: jest.fn((_colors) => recording) };
 }
@@ -57,7 +57,7 @@ describe('a complete export at double speed', () => {
   });
 
   test('stops the recording', () => {
-    expect(scene.recording.stop).toHaveBeenCalledTimes(1);
+    expect(scene.recording.stopRecording).toHaveBeenCalledTimes(1);
   });
 });
 
@@ -81,7 +81,7 @@ test('colors by orbit when the color cycle exceeds 64 beats', () => {
   expect(new Set(getRecordedColors(pattern)).size).toBe(1);
 });
 
-test('refuses a loop of more than 64 beats without recording', () => {
+test('returns null for a loop of more than 64 beats', () => {
   const pattern = buildFavorite('Routine', { notation: `${'3'.repeat(64)}42` });
 
   expect(renderGif(pattern, createScene()).next()).toEqual({ done: true, value: null });
