@@ -1,4 +1,4 @@
-import { animatePattern } from '../browser/controls';
+import { animatePattern, pressControl } from '../browser/controls';
 import { expect, openApp, test } from '../browser/fixture';
 import { dragWithoutRelease } from '../browser/gestures';
 
