@@ -7,7 +7,8 @@ import { RADII, SPACING } from '@/theme/metrics';
 import { getMaxFontScale, TEXT_STYLES, type TextVariant } from '@/theme/typography';
 import { IconButton } from '@/ui/icon-button';
 import { Text } from '@/ui/text';
-import { createThemedStyles, useActiveColorScheme, useColors } from '@/ui/theme';
+import { createThemedStyles } from '@/ui/theme';
+import { useInputAppearance } from '@/ui/use-input-appearance';
 
 import { ErrorUnderlay } from './error-underlay';
 import type { NotationEditor } from './use-notation-editor';
@@ -18,8 +19,8 @@ const KEYBOARD_TYPE = Platform.select<TextInputProps['keyboardType']>({
   android: 'visible-password',
 });
 
-const MAX_TITLE_LENGTH = 14;
-const MAX_NOTATION_LENGTH = 48;
+/** The longest text for each variant. Longer text gets the next smaller one. */
+const MAX_LENGTHS_BY_VARIANT = { title: 14, notation: 48 };
 /** The field grows with its text up to this length. Longer text scrolls, and so is not marked. */
 const MAX_EXPANDED_LENGTH = 280;
 const SCROLLING_LINE_COUNT = 5;
@@ -40,8 +41,7 @@ export function NotationField({
   onSubmit,
 }: NotationFieldProps): ReactNode {
   const styles = useStyles();
-  const colors = useColors();
-  const colorScheme = useActiveColorScheme();
+  const appearanceProps = useInputAppearance();
   const { text, isFocused, inputProps, setText } = editor;
   const variant = getTextVariant(text);
   const isScrolling = text.length > MAX_EXPANDED_LENGTH;
@@ -69,6 +69,7 @@ export function NotationField({
         )}
         <TextInput
           {...inputProps}
+          {...appearanceProps}
           aria-label="Siteswap"
           accessibilityHint="Also takes a trick name or a pasted link"
           value={text}
@@ -80,12 +81,10 @@ export function NotationField({
           textBreakStrategy="simple"
           enterKeyHint="go"
           keyboardType={KEYBOARD_TYPE}
-          keyboardAppearance={colorScheme}
           autoCapitalize="none"
           autoComplete="off"
           autoCorrect={false}
           spellCheck={false}
-          cursorColor={colors.accentText}
           maxFontSizeMultiplier={getMaxFontScale(variant)}
           style={[TEXT_STYLES[variant], styles.text, styles.input]}
         />
@@ -105,8 +104,8 @@ export function NotationField({
 }
 
 function getTextVariant(text: string): TextVariant {
-  if (text.length <= MAX_TITLE_LENGTH) return 'title';
-  return text.length <= MAX_NOTATION_LENGTH ? 'notation' : 'figure';
+  if (text.length <= MAX_LENGTHS_BY_VARIANT.title) return 'title';
+  return text.length <= MAX_LENGTHS_BY_VARIANT.notation ? 'notation' : 'figure';
 }
 
 const useStyles = createThemedStyles((colors) => ({
