@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -18,7 +18,7 @@ const SPRING_CONFIG = { damping: 38, stiffness: 420, mass: 1, overshootClamping:
 /** A drag must be this far vertical before it is this far horizontal, which leaves sliders usable. */
 const DRAG_THRESHOLDS: [number, number] = [-8, 8];
 
-export interface SheetPanelProps extends SheetHeaderProps {
+export interface SheetProps extends SheetHeaderProps {
   isOpen: boolean;
   /** Called on a drag down, a tap outside or the back button. The sheet stays while `isOpen` does. */
   onClose: () => void;
@@ -33,9 +33,17 @@ export interface SheetPanelProps extends SheetHeaderProps {
   children: ReactNode;
 }
 
+interface SheetPanelProps extends SheetProps {
+  ref: Ref<BottomSheet>;
+  /** Called when a drag or `close()` has moved the panel out of the window. */
+  onOffscreen: () => void;
+}
+
 export function SheetPanel({
+  ref,
   isOpen,
   onClose,
+  onOffscreen,
   title,
   accessory,
   message,
@@ -47,9 +55,7 @@ export function SheetPanel({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
-  const sheetRef = useRef<BottomSheet>(null);
   const animatedIndex = useSharedValue(-1);
-  const [isOffscreen, setIsOffscreen] = useState(false);
   const topInset = insets.top + SPACING.xl;
   const heightLimit = maxHeight ?? height - topInset;
 
@@ -57,18 +63,8 @@ export function SheetPanel({
     opacity: clamp(animatedIndex.get() + 1, 0, 1) * BACKDROP_OPACITY,
   }));
 
-  useEffect(() => {
-    if (!isOpen) sheetRef.current?.close();
-    else if (isOffscreen) sheetRef.current?.expand();
-  }, [isOpen, isOffscreen]);
-
   function reportHeight(_contentWidth: number, contentHeight: number): void {
     onHeightChange?.(Math.min(contentHeight + HANDLE_HEIGHT, heightLimit));
-  }
-
-  function handleIndexChange(index: number): void {
-    setIsOffscreen(index === -1);
-    if (index === -1 && isOpen) onClose();
   }
 
   return (
@@ -86,7 +82,7 @@ export function SheetPanel({
         style={StyleSheet.absoluteFill}
       />
       <BottomSheet
-        ref={sheetRef}
+        ref={ref}
         accessible={false}
         accessibilityRole={null}
         accessibilityLabel={null}
@@ -98,7 +94,7 @@ export function SheetPanel({
         activeOffsetY={DRAG_THRESHOLDS}
         failOffsetX={DRAG_THRESHOLDS}
         keyboardBlurBehavior="restore"
-        onChange={handleIndexChange}
+        onClose={onOffscreen}
         handleComponent={SheetHandle}
         backgroundComponent={SheetBackground}
         containerStyle={{ marginHorizontal: Math.max(0, (width - MAX_CONTENT_WIDTH) / 2) }}

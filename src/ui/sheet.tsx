@@ -1,9 +1,10 @@
+import type BottomSheet from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
-import { type ReactNode, useEffect, useId, useState } from 'react';
+import { type ReactNode, useEffect, useId, useRef, useState } from 'react';
 import { Keyboard, Linking } from 'react-native';
 
 import { useSheetRegistration } from './sheet-host';
-import { SheetPanel, type SheetPanelProps } from './sheet-panel';
+import { SheetPanel, type SheetProps } from './sheet-panel';
 import { ColorSchemeContext, useActiveColorScheme } from './theme';
 import { useBackHandler } from './use-back-handler';
 
@@ -16,18 +17,26 @@ const UNMOUNT_DELAY_MS = 350;
  * context and updates one render late. Keep the state of a text field in a component inside the
  * sheet, or its cursor jumps.
  */
-export function Sheet(props: SheetPanelProps): ReactNode {
+export function Sheet(props: SheetProps): ReactNode {
   const { isOpen, onClose } = props;
   const colorScheme = useActiveColorScheme();
   // The portal host renders its nodes as a list without keys.
   const portalKey = useId();
   // The panel slides out with its last content, although the caller may have cleared its data.
-  const [openProps, setOpenProps] = useState<SheetPanelProps | null>(null);
+  const [openProps, setOpenProps] = useState<SheetProps | null>(null);
   if (isOpen && openProps !== props) setOpenProps(props);
   const isClosing = !isOpen && openProps !== null;
+  const panelRef = useRef<BottomSheet>(null);
+  const [dragDownCount, setDragDownCount] = useState(0);
 
   useBackHandler(isOpen, onClose);
   useSheetRegistration(isOpen);
+
+  // Also runs after each drag down, which is undone when `onClose` leaves `isOpen` true.
+  useEffect(() => {
+    if (isOpen) panelRef.current?.expand();
+    else panelRef.current?.close();
+  }, [isOpen, dragDownCount]);
 
   useEffect(() => {
     if (!isOpen) return undefined;
@@ -43,11 +52,17 @@ export function Sheet(props: SheetPanelProps): ReactNode {
     return () => clearTimeout(timeoutId);
   }, [isOpen, isClosing]);
 
+  function handleOffscreen(): void {
+    if (!isOpen) return;
+    onClose();
+    setDragDownCount((count) => count + 1);
+  }
+
   if (!openProps) return null;
   return (
     <Portal>
       <ColorSchemeContext key={portalKey} value={colorScheme}>
-        <SheetPanel {...openProps} isOpen={isOpen} />
+        <SheetPanel {...openProps} ref={panelRef} isOpen={isOpen} onOffscreen={handleOffscreen} />
       </ColorSchemeContext>
     </Portal>
   );
