@@ -1,5 +1,6 @@
 import { pressControl } from '../browser/controls';
 import { expect, openApp, test } from '../browser/fixture';
+import { waitForSheetButton } from '../browser/gestures';
 
 test('a workout survives a reload, is saved, and returns from a backup', async ({ page }) => {
   await openApp(page, { path: '/workouts' });
@@ -22,8 +23,9 @@ test('a workout survives a reload, is saved, and returns from a backup', async (
 
   await page.getByRole('tab', { name: 'Workouts' }).click();
   await workoutRow.click();
-  await page.getByRole('button', { name: 'Delete workout' }).click();
-  await page.getByRole('button', { name: 'Delete workout' }).click();
+  await pressControl(page, 'Delete workout');
+  await waitForSheetButton(page, 'Cancel');
+  await pressControl(page, 'Delete workout');
   await expect(page.getByText('No workouts yet')).toBeVisible();
 
   await page.getByRole('tab', { name: 'Settings' }).click();
