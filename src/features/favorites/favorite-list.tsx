@@ -1,5 +1,6 @@
+import { useScrollToTop } from 'expo-router';
 import { memo, type ReactNode, useCallback, useMemo, useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import { type FlatList, StyleSheet } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { LinearTransition } from 'react-native-reanimated';
@@ -39,6 +40,8 @@ export const FavoriteList = memo(function FavoriteList({
   const panGesture = useMemo(() => Gesture.Pan().activeOffsetY(DRAG_THRESHOLDS), []);
   const openSwipeableRef = useRef<SwipeableMethods | null>(null);
   const lastIndex = data.length - 1;
+  const listRef = useRef<FlatList<Favorite>>(null);
+  useScrollToTop(listRef);
 
   const replaceOpenSwipeable = useCallback((swipeable: SwipeableMethods | null) => {
     if (openSwipeableRef.current !== swipeable) openSwipeableRef.current?.close();
@@ -49,6 +52,7 @@ export const FavoriteList = memo(function FavoriteList({
     <ReorderableList
       // A drag is tracked by index, so it must not continue into search results.
       key={String(isReorderable)}
+      ref={listRef}
       data={data}
       keyExtractor={({ id }) => id}
       panGesture={panGesture}

@@ -1,4 +1,6 @@
-import type { ReactNode } from 'react';
+import { useScrollToTop } from 'expo-router';
+import { type ReactNode, useRef } from 'react';
+import type { ScrollView } from 'react-native';
 
 import { Screen, ScreenScrollView } from '@/ui/screen';
 import { SectionHeader } from '@/ui/section-header';
@@ -10,9 +12,11 @@ import { ProSection } from './pro-section';
 import { WidgetsSection } from './widgets-section';
 
 export function SettingsScreen(): ReactNode {
+  const scrollRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollRef);
   return (
     <Screen isTab>
-      <ScreenScrollView>
+      <ScreenScrollView ref={scrollRef}>
         <SectionHeader variant="largeTitle" title="Settings" />
         <ProSection />
         <DefaultsSection />
