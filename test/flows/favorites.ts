@@ -1,10 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { Favorite } from '@/domain/favorites';
 
 import { createFakeServices } from '../fakes/services';
 import { seedFavorites } from '../fixtures/stored-favorites';
 import { pressControl, renderApp } from '../render-app';
+import { fillField } from './text-field';
 
 const MENU_LABEL_PREFIX = 'More actions for ';
 
@@ -28,6 +29,6 @@ export async function selectMenuAction(favoriteName: string, actionLabel: string
 
 /** Types `name` in the open rename sheet and confirms it. */
 export async function enterFavoriteName(name: string) {
-  fireEvent.changeText(screen.getByLabelText('Name'), name);
+  await fillField('Name', name);
   await pressControl('Done');
 }

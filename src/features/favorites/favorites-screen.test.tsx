@@ -8,6 +8,7 @@ import {
   listVisibleNames,
   selectMenuAction,
 } from '@test/flows/favorites';
+import { fillField } from '@test/flows/text-field';
 import { advanceTime, pressControl, renderApp } from '@test/render-app';
 
 const FAVORITES = [buildFavorite('Tower'), buildFavorite('Shower', { notation: '51' })];
@@ -15,11 +16,6 @@ const MANY_FAVORITES = [...FAVORITES, ...[...'abcdef'].map((name) => buildFavori
 
 function getRow(name: string) {
   return screen.getByRole('button', { name: new RegExp(`^${name},`) });
-}
-
-async function enterText(label: string, text: string) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-  await advanceTime();
 }
 
 describe('list', () => {
@@ -100,7 +96,7 @@ describe('search', () => {
   test('filters a long list', async () => {
     await launchWithFavorites(MANY_FAVORITES);
 
-    await enterText('Search favourites', 'show');
+    await fillField('Search favourites', 'show');
 
     expect(listVisibleNames()).toEqual(['Shower']);
   });
@@ -108,7 +104,7 @@ describe('search', () => {
   test('offers no reordering of its results', async () => {
     await launchWithFavorites(MANY_FAVORITES);
 
-    await enterText('Search favourites', 'ower');
+    await fillField('Search favourites', 'ower');
     await pressControl('More actions for Tower');
 
     expect(screen.queryByRole('button', { name: 'Move down' })).toBeNull();
@@ -128,14 +124,14 @@ describe('rename sheet', () => {
   });
 
   test('refuses 41 characters', async () => {
-    await enterText('Name', 'a'.repeat(41));
+    await fillField('Name', 'a'.repeat(41));
 
     expect(screen.getByText('Use 40 characters or fewer.')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Done' })).toBeDisabled();
   });
 
   test('keeps the typed name after a tap outside', async () => {
-    await enterText('Name', 'Half-box');
+    await fillField('Name', 'Half-box');
     await pressControl('Close sheet');
 
     expect(listVisibleNames()).toEqual(['Half-box']);

@@ -22,7 +22,7 @@ describe('navigation', () => {
     expect(screen.getByRole('tab', { name: 'Patterns' })).toBeSelected();
   });
 
-  it('leads from an unknown link to Patterns', async () => {
+  it('navigates from an unknown link to Patterns', async () => {
     const { getPathname } = await renderApp({ initialUrl: '/unknown' });
 
     await pressControl('Go to Patterns');

@@ -1,13 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildWorkout } from '@test/fixtures/workout';
+import { fillField } from '@test/flows/text-field';
 import { advanceClock, renderWorkouts, startAndEndWorkout } from '@test/flows/workout';
-import { advanceTime, pressControl, renderApp } from '@test/render-app';
-
-async function enterText(label, text) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-  await advanceTime();
-}
+import { pressControl, renderApp } from '@test/render-app';
 
 it('shows the elapsed time and the energy', async () => {
   const { services } = await renderWorkouts();
@@ -57,7 +53,7 @@ it('saves the shortened duration of a workout that was left running', async () =
   const { services } = await renderWorkouts();
   await startAndEndWorkout(services, 9 * 3600);
   await pressControl('Shorten');
-  await enterText('Minutes', '25');
+  await fillField('Minutes', '25');
   await pressControl('Done');
   await pressControl('Save');
 
@@ -70,7 +66,7 @@ it('marks a best run that exceeds the personal best', async () => {
   ]);
   await startAndEndWorkout(services, 60);
   await pressControl(/^Best run/);
-  await enterText('Catches', '41');
+  await fillField('Catches', '41');
   await pressControl('Done');
 
   expect(
@@ -88,17 +84,26 @@ it('records nothing after a confirmed Discard', async () => {
   expect(services.health.workouts).toEqual([]);
 });
 
-it('saves on a second attempt after a storage failure', async () => {
-  const { services } = await renderWorkouts();
-  await startAndEndWorkout(services, 60);
-  services.storage.failingOperation = 'write';
-  await pressControl('Save');
-  expect(screen.getByText(/The workout could not be saved/)).toBeOnTheScreen();
+describe('a save that cannot be stored', () => {
+  let services;
 
-  services.storage.failingOperation = 'none';
-  await pressControl('Save');
+  beforeEach(async () => {
+    ({ services } = await renderWorkouts());
+    await startAndEndWorkout(services, 60);
+    services.storage.failingOperation = 'write';
+    await pressControl('Save');
+  });
 
-  expect(screen.getByLabelText('Today: 1 min')).toBeOnTheScreen();
+  it('is reported', () => {
+    expect(screen.getByText(/The workout could not be saved/)).toBeOnTheScreen();
+  });
+
+  it('succeeds on a second attempt', async () => {
+    services.storage.failingOperation = 'none';
+    await pressControl('Save');
+
+    expect(screen.getByLabelText('Today: 1 min')).toBeOnTheScreen();
+  });
 });
 
 it('navigates to the Workouts tab when no workout is active', async () => {

@@ -18,10 +18,15 @@ function renderWithHealthStatus(status) {
 }
 
 describe('free tier', () => {
-  it('shows three workouts and counts all of them', async () => {
+  it('lists three workouts', async () => {
     await renderWorkouts(FIVE_WORKOUTS);
 
     expect(getRows()).toHaveLength(3);
+  });
+
+  it('includes the hidden workouts in the total', async () => {
+    await renderWorkouts(FIVE_WORKOUTS);
+
     expect(screen.getByLabelText('Today: 50 min')).toBeOnTheScreen();
   });
 

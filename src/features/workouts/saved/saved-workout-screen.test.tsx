@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildWorkout } from '@test/fixtures/workout';
+import { fillField } from '@test/flows/text-field';
 import { renderWorkouts } from '@test/flows/workout';
 import { pressControl } from '@test/render-app';
 
@@ -14,7 +15,7 @@ beforeEach(async () => {
 
 it('shows a corrected pattern in the history', async () => {
   await pressControl(/^Pattern,/);
-  fireEvent.changeText(screen.getByLabelText('Siteswap or name'), '432');
+  await fillField('Siteswap or name', '432');
   await pressControl('423', 'radio');
   await pressControl('Back');
 
@@ -23,7 +24,7 @@ it('shows a corrected pattern in the history', async () => {
 
 it('keeps typed notes when the sheet is dismissed', async () => {
   await pressControl(/^Notes/);
-  fireEvent.changeText(screen.getByLabelText('How did it go?'), ' Windy ');
+  await fillField('How did it go?', ' Windy ');
   await pressControl('Close sheet');
 
   expect(screen.getByRole('button', { name: 'Notes, Windy' })).toBeOnTheScreen();
@@ -31,7 +32,7 @@ it('keeps typed notes when the sheet is dismissed', async () => {
 
 it('discards typed notes on Cancel', async () => {
   await pressControl(/^Notes/);
-  fireEvent.changeText(screen.getByLabelText('How did it go?'), 'Windy');
+  await fillField('How did it go?', 'Windy');
   await pressControl('Cancel');
   await pressControl('Notes, Add a note');
 
@@ -40,7 +41,7 @@ it('discards typed notes on Cancel', async () => {
 
 it('keeps the sheet open when it is dismissed with notes over the length limit', async () => {
   await pressControl(/^Notes/);
-  fireEvent.changeText(screen.getByLabelText('How did it go?'), 'a'.repeat(201));
+  await fillField('How did it go?', 'a'.repeat(201));
   await pressControl('Close sheet');
 
   expect(screen.getByText('Use 200 characters or fewer.')).toBeOnTheScreen();
@@ -48,7 +49,7 @@ it('keeps the sheet open when it is dismissed with notes over the length limit',
 
 it('explains an invalid catch count', async () => {
   await pressControl(/^Best run/);
-  fireEvent.changeText(screen.getByLabelText('Catches'), '12.5');
+  await fillField('Catches', '12.5');
 
   expect(screen.getByText('Enter a whole number from 1 to 99,999.')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Done' })).toBeDisabled();
