@@ -1,5 +1,4 @@
-import { memo, useId } from 'react';
-import type { ReactElement } from 'react';
+import { memo, type ReactNode, useId } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Defs, Path, RadialGradient, Rect, Stop } from 'react-native-svg';
 
@@ -57,7 +56,7 @@ export const PatternThumbnail = memo(function PatternThumbnail({
   notation,
   settings,
   size,
-}: PatternThumbnailProps): ReactElement {
+}: PatternThumbnailProps): ReactNode {
   const gradientId = useId();
   const { arcs, objects, objectType, objectRadius } = createThumbnail(
     requireSiteswap(notation),
@@ -105,7 +104,7 @@ interface ObjectShapeProps {
   ballRadius: number;
 }
 
-function ObjectShape({ object, objectType, ballRadius }: ObjectShapeProps): ReactElement {
+function ObjectShape({ object, objectType, ballRadius }: ObjectShapeProps): ReactNode {
   const center = { cx: object.x * VIEW_BOX_SIZE, cy: object.y * VIEW_BOX_SIZE };
   const radius = ballRadius * VIEW_BOX_SIZE;
   switch (objectType) {

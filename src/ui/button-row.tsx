@@ -3,14 +3,11 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACING } from '@/theme/metrics';
 
-interface ButtonRowProps {
-  /** The width that the longest label needs at 100% text size. */
-  minButtonWidth?: number;
-  children: ReactNode;
-}
+/** The width that the longest label needs at 100% text size. */
+const MIN_BUTTON_WIDTH = 136;
 
 /** Buttons of equal width side by side, stacked when their labels would not fit. */
-export function ButtonRow({ minButtonWidth = 136, children }: ButtonRowProps): ReactNode {
+export function ButtonRow({ children }: { children: ReactNode }): ReactNode {
   const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.row}>
@@ -18,7 +15,7 @@ export function ButtonRow({ minButtonWidth = 136, children }: ButtonRowProps): R
         children,
         (button) =>
           button && (
-            <View style={[styles.cell, { flexBasis: minButtonWidth * fontScale }]}>{button}</View>
+            <View style={[styles.cell, { flexBasis: MIN_BUTTON_WIDTH * fontScale }]}>{button}</View>
           ),
       )}
     </View>

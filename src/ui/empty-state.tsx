@@ -1,12 +1,16 @@
+import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/theme/metrics';
 
+import { IconTile } from './icon-tile';
 import { Text } from './text';
 
+const ICON_TILE_SIZE = 88;
+
 interface EmptyStateProps {
-  /** A pattern thumbnail or an `IconTile`, 88 pt wide. */
+  /** A pattern thumbnail or an `EmptyStateIcon`. */
   illustration: ReactNode;
   title: string;
   message: string;
@@ -29,6 +33,10 @@ export function EmptyState({ illustration, title, message, children }: EmptyStat
       {children}
     </View>
   );
+}
+
+export function EmptyStateIcon({ icon }: { icon: LucideIcon }): ReactNode {
+  return <IconTile icon={icon} size={ICON_TILE_SIZE} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,11 +1,10 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { type PressableProps, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/theme/metrics';
 import type { TextVariant } from '@/theme/typography';
 
-import { Icon } from './icon';
+import { RowChevron } from './row-chevron';
 import { CARD_ROW_STYLE } from './row-style';
 import { Text } from './text';
 import { Touchable } from './touchable';
@@ -54,8 +53,7 @@ export function ListRow({
           </Text>
         ) : null}
       </View>
-      {trailing ??
-        (isPressable && !action && <Icon icon={ChevronRight} color="textSecondary" size={18} />)}
+      {trailing ?? (isPressable && !action && <RowChevron />)}
     </>
   );
   return (

@@ -12,8 +12,9 @@ import { RADII, SPACING } from '@/theme/metrics';
 import { getMaxFontScale, TEXT_STYLES } from '@/theme/typography';
 
 import { Text } from './text';
-import { createThemedStyles, useActiveColorScheme, useColors } from './theme';
+import { createThemedStyles, useColors } from './theme';
 import { useAnnouncement } from './use-announcement';
+import { useInputAppearance } from './use-input-appearance';
 
 interface TextFieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
   label: string;
@@ -32,7 +33,7 @@ export function TextField({
 }: TextFieldProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
-  const colorScheme = useActiveColorScheme();
+  const inputAppearance = useInputAppearance();
   const [isFocused, setIsFocused] = useState(false);
   const sheetKeyboardState = useBottomSheetInternal(true)?.animatedKeyboardState;
   useAnnouncement(errorMessage);
@@ -61,9 +62,8 @@ export function TextField({
       </View>
       <TextInput
         aria-label={label}
-        keyboardAppearance={colorScheme}
+        {...inputAppearance}
         placeholderTextColor={colors.textSecondary}
-        cursorColor={colors.accentText}
         maxFontSizeMultiplier={getMaxFontScale('body')}
         onFocus={handleFocus}
         onBlur={handleBlur}

@@ -1,13 +1,12 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { ActiveWorkout } from '@/domain/workout';
 import { SPACING } from '@/theme/metrics';
-import { Icon } from '@/ui/icon';
 import { IconButton } from '@/ui/icon-button';
 import { IconTile } from '@/ui/icon-tile';
+import { RowChevron } from '@/ui/row-chevron';
 import { CONTENT_COLUMN_STYLE } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { createThemedStyles } from '@/ui/theme';
@@ -49,7 +48,7 @@ function BarContent({ workout }: { workout: ActiveWorkout }): ReactNode {
           <Text variant="heading" isTabular>
             {formatDuration(activeSeconds)}
           </Text>
-          {isEnded && <Icon icon={ChevronRight} color="textSecondary" size={18} />}
+          {isEnded && <RowChevron />}
         </Touchable>
         {!isEnded && (
           <IconButton {...pauseControl} label={`${pauseControl.label} workout`} isFilled />

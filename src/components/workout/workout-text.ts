@@ -3,7 +3,7 @@ import { format } from 'date-fns/format';
 import { formatDuration as formatDurationInWords } from 'date-fns/formatDuration';
 import { parseISO } from 'date-fns/parseISO';
 
-import { formatCount, formatDay } from '@/domain/text';
+import { formatCount, formatDay, formatInteger } from '@/domain/text';
 import type { ActiveWorkout, Workout, WorkoutPattern } from '@/domain/workout';
 
 export const WORKOUT_STATE_LABELS: Record<ActiveWorkout['state'], string> = {
@@ -47,7 +47,7 @@ export function formatSpokenDuration(totalSeconds: number): string {
 
 /** Returns the rounded number without its unit, such as `2,860`. */
 export function formatKcal(kcal: number): string {
-  return Math.round(kcal).toLocaleString('en-GB');
+  return formatInteger(Math.round(kcal));
 }
 
 export function formatCatches(catchCount: number): string {

@@ -7,8 +7,7 @@ import { useStore } from 'zustand';
 
 import { useStores } from '@/state/stores-context';
 import { Button } from '@/ui/button';
-import { EmptyState } from '@/ui/empty-state';
-import { IconTile } from '@/ui/icon-tile';
+import { EmptyState, EmptyStateIcon } from '@/ui/empty-state';
 
 import { EmptyIllustration } from './empty-illustration';
 
@@ -20,7 +19,7 @@ export function EmptyList({ isFiltered }: { isFiltered: boolean }): ReactNode {
   if (isFiltered) {
     return (
       <EmptyState
-        illustration={<IconTile icon={SearchX} size={88} />}
+        illustration={<EmptyStateIcon icon={SearchX} />}
         title="No matches"
         message="Try part of a name, a siteswap such as 531, or objects such as 4 clubs."
       />
@@ -29,7 +28,7 @@ export function EmptyList({ isFiltered }: { isFiltered: boolean }): ReactNode {
   if (!isLoaded) {
     return (
       <EmptyState
-        illustration={<IconTile icon={HeartOff} size={88} />}
+        illustration={<EmptyStateIcon icon={HeartOff} />}
         title="Favourites did not load"
         message="The notice below says what to do."
       />

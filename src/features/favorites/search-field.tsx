@@ -8,6 +8,7 @@ import { getMaxFontScale, TEXT_STYLES } from '@/theme/typography';
 import { Icon } from '@/ui/icon';
 import { IconButton } from '@/ui/icon-button';
 import { createThemedStyles, useColors } from '@/ui/theme';
+import { useInputAppearance } from '@/ui/use-input-appearance';
 
 interface SearchFieldProps {
   query: string;
@@ -17,14 +18,15 @@ interface SearchFieldProps {
 export function SearchField({ query, onChange }: SearchFieldProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
+  const inputAppearance = useInputAppearance();
   return (
     <View style={styles.field}>
       <Icon icon={Search} color="textSecondary" size={18} />
       <TextInput
         aria-label="Search favourites"
         placeholder="Name or siteswap"
+        {...inputAppearance}
         placeholderTextColor={colors.textSecondary}
-        cursorColor={colors.accentText}
         maxFontSizeMultiplier={getMaxFontScale('body')}
         autoCapitalize="none"
         autoCorrect={false}

@@ -1,14 +1,13 @@
 import Vibrate from 'lucide-react-native/icons/vibrate';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { ObjectTypeControl } from '@/components/object-type-control';
 import { useStores } from '@/state/stores-context';
-import { SPACING } from '@/theme/metrics';
 import { Card, Divider } from '@/ui/card';
 import { IconTile } from '@/ui/icon-tile';
+import { CARD_ROW_STYLE } from '@/ui/row-style';
 import { SwitchRow } from '@/ui/switch-row';
 
 import { SettingsField } from './settings-field';
@@ -33,7 +32,7 @@ export function DefaultsSection(): ReactNode {
           leading={<IconTile icon={Volume2} />}
           value={defaults.soundOn}
           onChange={(soundOn) => preferences.setPreferences({ soundOn })}
-          style={styles.switchRow}
+          style={CARD_ROW_STYLE}
         />
         <Divider />
         <SwitchRow
@@ -42,13 +41,9 @@ export function DefaultsSection(): ReactNode {
           leading={<IconTile icon={Vibrate} />}
           value={defaults.hapticOn}
           onChange={(hapticOn) => preferences.setPreferences({ hapticOn })}
-          style={styles.switchRow}
+          style={CARD_ROW_STYLE}
         />
       </Card>
     </SettingsSection>
   );
 }
-
-const styles = StyleSheet.create({
-  switchRow: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
-});

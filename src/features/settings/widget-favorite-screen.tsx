@@ -9,10 +9,11 @@ import { PatternSummary, SUMMARY_THUMBNAIL_SIZE } from '@/components/pattern-sum
 import { useStores } from '@/state/stores-context';
 import { SPACING } from '@/theme/metrics';
 import { Card, CardSegment } from '@/ui/card';
-import { EmptyState } from '@/ui/empty-state';
+import { EmptyState, EmptyStateIcon } from '@/ui/empty-state';
 import { IconTile } from '@/ui/icon-tile';
 import { NavigationBar } from '@/ui/navigation-bar';
 import { OptionRow } from '@/ui/option-row';
+import { CARD_ROW_STYLE } from '@/ui/row-style';
 import { CONTENT_COLUMN_STYLE, Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 
@@ -35,7 +36,7 @@ export function WidgetFavoriteScreen(): ReactNode {
               label={DAILY_ROTATION_LABEL}
               isSelected={!favorites.some((favorite) => favorite.isWidgetFavorite)}
               onPress={() => favoritesStore.setWidgetFavorite(null)}
-              style={styles.option}
+              style={CARD_ROW_STYLE}
             >
               <RotationSummary />
             </OptionRow>
@@ -48,7 +49,7 @@ export function WidgetFavoriteScreen(): ReactNode {
               label={favorite.name}
               isSelected={favorite.isWidgetFavorite}
               onPress={() => favoritesStore.setWidgetFavorite(favorite.id)}
-              style={styles.option}
+              style={CARD_ROW_STYLE}
             >
               <PatternSummary pattern={favorite} />
             </OptionRow>
@@ -77,7 +78,7 @@ function NoFavorites(): ReactNode {
   return (
     <View style={styles.emptyState}>
       <EmptyState
-        illustration={<IconTile icon={Heart} size={88} />}
+        illustration={<EmptyStateIcon icon={Heart} />}
         title="No favourites yet"
         message="Tap the heart on a pattern to save it. You can then choose it for the widget."
       />
@@ -90,6 +91,5 @@ const styles = StyleSheet.create({
   header: { marginVertical: SPACING.md },
   emptyState: { marginTop: SPACING.xxl },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  option: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
   fill: { flex: 1 },
 });

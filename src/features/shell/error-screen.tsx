@@ -5,8 +5,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactNode, useEffect } from 'react';
 
 import { Button } from '@/ui/button';
-import { EmptyState } from '@/ui/empty-state';
-import { IconTile } from '@/ui/icon-tile';
+import { EmptyState, EmptyStateIcon } from '@/ui/empty-state';
 import { Screen, ScreenFooter, ScreenScrollView } from '@/ui/screen';
 import { Text } from '@/ui/text';
 
@@ -20,7 +19,7 @@ export function ErrorScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
     <Screen>
       <ScreenScrollView>
         <EmptyState
-          illustration={<IconTile icon={TriangleAlert} size={88} />}
+          illustration={<EmptyStateIcon icon={TriangleAlert} />}
           title="That was a drop"
           message="Something went wrong in the app. Everything you saved is still there."
         >

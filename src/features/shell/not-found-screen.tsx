@@ -3,8 +3,7 @@ import Unlink from 'lucide-react-native/icons/unlink';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/ui/button';
-import { EmptyState } from '@/ui/empty-state';
-import { IconTile } from '@/ui/icon-tile';
+import { EmptyState, EmptyStateIcon } from '@/ui/empty-state';
 import { Screen, ScreenFooter, ScreenScrollView } from '@/ui/screen';
 
 export function NotFoundScreen(): ReactNode {
@@ -12,7 +11,7 @@ export function NotFoundScreen(): ReactNode {
     <Screen>
       <ScreenScrollView>
         <EmptyState
-          illustration={<IconTile icon={Unlink} size={88} />}
+          illustration={<EmptyStateIcon icon={Unlink} />}
           title="This link could not be opened"
           message="It may be incomplete. Try pasting the whole message into the field on Patterns."
         />

@@ -10,6 +10,7 @@ import {
   formatKcal,
   formatSpokenDuration,
 } from '@/components/workout/workout-text';
+import { formatInteger } from '@/domain/text';
 import { type ActiveWorkout, computeEnergyKcal } from '@/domain/workout';
 import { RADII, SPACING } from '@/theme/metrics';
 import { Figure } from '@/ui/figure';
@@ -61,7 +62,7 @@ function BestRunTile({ catchCount, onPress }: BestRunTileProps): ReactNode {
       <View aria-hidden>
         <Figure
           label="Best run"
-          value={catchCount?.toLocaleString('en-GB') ?? '–'}
+          value={catchCount === null ? '–' : formatInteger(catchCount)}
           unit={catchCount === 1 ? 'catch' : 'catches'}
         />
       </View>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { formatInteger } from '@/domain/text';
 import { TextEntrySheet } from '@/ui/text-entry-sheet';
 
 import { parseCount } from './parse-count';
@@ -25,7 +26,7 @@ export function CountEntrySheet({
   onChange,
   ...sheetProps
 }: CountEntrySheetProps): ReactNode {
-  const rangeMessage = `Enter a whole number from 1 to ${maxCount.toLocaleString('en-GB')}.`;
+  const rangeMessage = `Enter a whole number from 1 to ${formatInteger(maxCount)}.`;
 
   function commitText(text: string): void {
     const result = parseCount(text, maxCount);

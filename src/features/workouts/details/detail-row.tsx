@@ -1,8 +1,7 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '@/ui/icon';
+import { RowChevron } from '@/ui/row-chevron';
 import { CARD_ROW_STYLE } from '@/ui/row-style';
 import { Text } from '@/ui/text';
 import { Touchable } from '@/ui/touchable';
@@ -38,7 +37,7 @@ export function DetailRow({
         </Text>
         {children}
       </View>
-      <Icon icon={ChevronRight} color="textSecondary" size={18} />
+      <RowChevron />
     </Touchable>
   );
 }
