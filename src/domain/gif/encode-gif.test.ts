@@ -3,7 +3,8 @@ import { GifReader } from 'omggif';
 import { encodeGif } from './encode-gif';
 
 const WIDTH = 256;
-const HEIGHT = 64;
+/** The first frame takes one full and one partial step. */
+const HEIGHT = 128;
 const FRAME_COUNT = 8;
 const SQUARE_SIZE = 16;
 const RED = [255, 92, 92];

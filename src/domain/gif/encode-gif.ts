@@ -8,6 +8,8 @@ const MAX_COLOR_COUNT = 255;
 const PALETTE_FRAME_COUNT = 4;
 /** A prime, so that the sampled pixels do not form columns. */
 const PALETTE_PIXEL_STRIDE = 23;
+/** The first frame maps every pixel with an empty color cache, so it takes several steps. */
+const FIRST_FRAME_ROWS_PER_STEP = 100;
 /** The GIF disposal method that draws the next frame over this one. */
 const KEEP_FRAME = 1;
 
@@ -44,12 +46,17 @@ function* buildPalette(source: GifSource): Generator<number, Palette> {
 export function* encodeGif(source: GifSource): Generator<number, Uint8Array> {
   const { width, height, frameCount, frameDelayMs } = source;
   const palette = yield* buildPalette(source);
-  const indexFrame = createFrameIndexer(palette, width, height);
+  const { frameIndices, indexRows } = createFrameIndexer(palette, width, height);
   const encoder = GIFEncoder();
 
   for (let frameIndex = 0; frameIndex < frameCount; frameIndex++) {
-    yield frameIndex / frameCount;
-    encoder.writeFrame(indexFrame(readPackedFrame(source, frameIndex)), width, height, {
+    const pixels = readPackedFrame(source, frameIndex);
+    const rowsPerStep = frameIndex === 0 ? FIRST_FRAME_ROWS_PER_STEP : height;
+    for (let row = 0; row < height; row += rowsPerStep) {
+      yield frameIndex / frameCount;
+      indexRows(pixels, row, Math.min(row + rowsPerStep, height));
+    }
+    encoder.writeFrame(frameIndices, width, height, {
       // The added entry puts the transparent index inside the color table.
       palette: frameIndex === 0 ? [...palette, [0, 0, 0]] : undefined,
       delay: frameDelayMs,
