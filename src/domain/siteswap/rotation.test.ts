@@ -17,7 +17,10 @@ test.each([
 test.each([
   ['531', '153153', true],
   ['(4,2x)*', '(2x,4)(4,2x)', true],
+  ['[54]24', '24[45]', true],
   ['423', '42T3', false],
+  ['42', '(4,2)', false],
+  ['(4,2)', '(2,4)', false],
 ])('equality of the rotation keys of %s and %s is %s', (first, second, expectedIsEqual) => {
   const [firstKey, secondKey] = [first, second].map(requireSiteswap).map(computeRotationKey);
   expect(firstKey === secondKey).toBe(expectedIsEqual);

@@ -1,4 +1,4 @@
-import { formatNotation, formatTokens, getSlotKey } from './format';
+import { formatNotation, getSlotKey } from './format';
 import { getSlotsPerToken } from './slots';
 import type { SlotSequence } from './types';
 
@@ -17,11 +17,18 @@ export function formatCanonicalNotation(sequence: SlotSequence): string {
   return formatNotation({ rhythm, slots: rotateItems(slots, startIndex) });
 }
 
-/** Returns a key that is equal for all rotations and repetitions of a pattern: `531`, `153153`. */
+/**
+ * Returns a key that is equal for all rotations and repetitions of a pattern (`531`, `153153`),
+ * whatever the order of the throws in a multiplex.
+ */
 export function computeRotationKey(sequence: SlotSequence): string {
-  const tokens = formatTokens(removeRepetitions(sequence));
-  const [smallestRotation] = tokens.map((_, index) => rotateItems(tokens, index).join('')).sort();
-  return smallestRotation;
+  const { rhythm, slots } = removeRepetitions(sequence);
+  const slotKeys = slots.map(getSlotKey);
+  const rotations: string[] = [];
+  for (let index = 0; index < slots.length; index += getSlotsPerToken(rhythm)) {
+    rotations.push(rotateItems(slotKeys, index).join());
+  }
+  return `${rhythm} ${rotations.sort()[0]}`;
 }
 
 /** Returns the shortest sequence of which `sequence` is a repetition: `531` for `531531`. */
