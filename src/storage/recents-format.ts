@@ -1,14 +1,19 @@
 import * as v from 'valibot';
 
-import { FavoriteSchema } from '@/domain/favorites';
+import { FavoriteNameSchema } from '@/domain/favorites';
+import { PatternSettingsSchema } from '@/domain/simulation';
+import { SiteswapSchema } from '@/domain/siteswap';
 
 import { defineListFormat } from './stored-format';
 
 const RecentPatternSchema = v.object({
-  notation: FavoriteSchema.entries.notation,
+  notation: v.pipe(
+    SiteswapSchema,
+    v.transform((siteswap) => siteswap.notation),
+  ),
   /** Absent when the pattern has no name but its notation. */
-  name: v.optional(FavoriteSchema.entries.name),
-  settings: FavoriteSchema.entries.settings,
+  name: v.optional(FavoriteNameSchema),
+  settings: PatternSettingsSchema,
   viewedAt: v.pipe(v.string(), v.isoTimestamp()),
 });
 

@@ -14,6 +14,19 @@ describe('FavoriteSchema', () => {
     expect(v.parse(FavoriteSchema, buildFavorite('id', { name })).name).toBe(expectedName);
   });
 
+  test('normalizes the notation', () => {
+    const record = { ...buildFavorite('Tower'), notation: '4 4 1' };
+
+    expect(v.parse(FavoriteSchema, record).notation).toBe('441');
+  });
+
+  test.each([1, 20])('reads %i colors as one for each object', (colorCount) => {
+    const settings = { colors: Array(colorCount).fill('#F1F5F9') };
+    const record = buildFavorite('Tower', { notation: '441', settings });
+
+    expect(v.parse(FavoriteSchema, record).settings.colors).toHaveLength(3);
+  });
+
   test.each([
     ['empty', ''],
     ['longer than 100 code points', 'a'.repeat(101)],

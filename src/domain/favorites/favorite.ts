@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
-import { type PatternSettings, PatternSettingsSchema } from '@/domain/simulation';
-import { NotationSchema, requireSiteswap } from '@/domain/siteswap';
+import { fitSettings, type PatternSettings, PatternSettingsSchema } from '@/domain/simulation';
+import { requireSiteswap, SiteswapSchema } from '@/domain/siteswap';
 import { formatCount, truncateText } from '@/domain/text';
 
 import { FavoriteNameSchema, getDefaultName, MAX_NAME_LENGTH, normalizeFavoriteName } from './name';
@@ -12,18 +12,29 @@ const COPY_SUFFIX = ' copy';
 const IdSchema = v.pipe(v.string(), v.regex(/^[^\ud800-\udfff]{1,100}$/u));
 const TimestampSchema = v.pipe(v.string(), v.isoTimestamp());
 
-/** The order of favorites is their order in the list; no field stores it. */
+/**
+ * Normalizes the name and the notation, and fits the settings to the pattern. The order of
+ * favorites is their order in the list; no field stores it.
+ */
 export const FavoriteSchema = v.pipe(
   v.object({
     id: IdSchema,
     name: FavoriteNameSchema,
-    notation: NotationSchema,
+    notation: SiteswapSchema,
     settings: PatternSettingsSchema,
     isWidgetFavorite: v.boolean(),
     createdAt: TimestampSchema,
     updatedAt: TimestampSchema,
   }),
-  v.transform((favorite) => ({ ...favorite, name: getDraftName(favorite) })),
+  v.transform((record) => {
+    const siteswap = record.notation;
+    return {
+      ...record,
+      name: normalizeFavoriteName(record.name, siteswap.notation),
+      notation: siteswap.notation,
+      settings: fitSettings(record.settings, siteswap),
+    };
+  }),
 );
 
 export type Favorite = v.InferOutput<typeof FavoriteSchema>;
@@ -31,6 +42,7 @@ export type Favorite = v.InferOutput<typeof FavoriteSchema>;
 /** A pattern that can be saved. `notation` is normalized, and a missing `name` defaults to it. */
 export interface FavoriteDraft {
   readonly notation: string;
+  /** Fitted to `notation`, as by `fitSettings`. */
   readonly settings: PatternSettings;
   readonly name?: string;
 }

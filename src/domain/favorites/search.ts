@@ -1,4 +1,4 @@
-import { parseSiteswap, requireSiteswap } from '@/domain/siteswap';
+import { parseSiteswap } from '@/domain/siteswap';
 import { foldText } from '@/domain/text';
 
 import type { FavoriteDraft } from './favorite';
@@ -13,13 +13,11 @@ function matchesWords({ name, notation, settings }: NamedPattern, words: string[
   return words.every((word) => text.includes(word));
 }
 
-function matchesObjects(pattern: NamedPattern, phraseMatch: RegExpExecArray): boolean {
+function matchesObjects({ name, settings }: NamedPattern, phraseMatch: RegExpExecArray): boolean {
   const [phrase, countText, objectType] = phraseMatch;
-  if (foldText(pattern.name).includes(phrase)) return true;
-  return (
-    pattern.settings.objectType === objectType &&
-    requireSiteswap(pattern.notation).objectCount === Number(countText)
-  );
+  if (foldText(name).includes(phrase)) return true;
+  // Each object has one color, so the count needs no parsing.
+  return settings.objectType === objectType && settings.colors.length === Number(countText);
 }
 
 /**

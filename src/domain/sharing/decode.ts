@@ -3,7 +3,7 @@ import { findLink } from './find-link';
 import { decodeJugglingLabLink } from './juggling-lab-link';
 import type { LinkResult } from './types';
 
-/** Exceeds the length of the message for the longest notation and the longest name, both fully escaped. */
+/** Exceeds the length of the message for the longest notation and name, both fully escaped. */
 const MAX_TEXT_LENGTH = 16_000;
 
 /** Reads the app link or Juggling Lab link in `text`, which may be a whole message. Never throws. */

@@ -73,6 +73,8 @@ export function getDefaultBpm(maxThrow: number): number {
 /** Truncates or extends `colors` to `objectCount`, preferring palette entries not yet in use. */
 function resizeColors(colors: readonly string[], objectCount: number): string[] {
   const resizedColors = colors.slice(0, objectCount);
+  if (resizedColors.length === objectCount) return resizedColors;
+
   const usedColors = resizedColors.map((color) => color.toUpperCase());
   const unusedColors = OBJECT_PALETTE.filter((color) => !usedColors.includes(color));
   while (resizedColors.length < objectCount) {
