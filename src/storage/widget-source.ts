@@ -1,7 +1,5 @@
-import { subWeeks } from 'date-fns/subWeeks';
-
 import type { WidgetSource } from '@/domain/widgets';
-import { formatLocalDate, getYearMonth, type Workout } from '@/domain/workout';
+import { listRecentMonths, type Workout } from '@/domain/workout';
 
 import { FAVORITES_FORMAT } from './favorites-format';
 import type { KeyValueStorage } from './key-value-storage';
@@ -30,8 +28,7 @@ export async function readWidgetSource(
   if (!favorites || !options) return null;
 
   const workouts: Workout[] = [];
-  const yearMonths = new Set([subWeeks(date, 1), date].map(formatLocalDate).map(getYearMonth));
-  for (const yearMonth of yearMonths) {
+  for (const yearMonth of listRecentMonths(date)) {
     const monthWorkouts = await readValue(storage, defineWorkoutMonthFormat(yearMonth));
     if (!monthWorkouts) return null;
     workouts.push(...monthWorkouts);

@@ -12,7 +12,7 @@ export {
 } from './active-workout';
 export { computeEnergyKcal } from './energy';
 export { groupByMonth, mergeWorkouts } from './history';
-export { formatLocalDate, getYearMonth } from './local-date';
+export { formatLocalDate, getYearMonth, listRecentMonths } from './local-date';
 export {
   computePersonalBests,
   getPersonalBestCatches,

@@ -1,4 +1,5 @@
 import { formatISO } from 'date-fns/formatISO';
+import { subWeeks } from 'date-fns/subWeeks';
 import * as v from 'valibot';
 
 /** A calendar day without a time zone, as `YYYY-MM-DD`. */
@@ -17,4 +18,9 @@ export function formatLocalDate(date: Date): string {
 /** Returns the `YYYY-MM` part of `localDate`. */
 export function getYearMonth(localDate: string): string {
   return localDate.slice(0, 'YYYY-MM'.length);
+}
+
+/** Returns the one or two `YYYY-MM` months that cover the week up to `date`, newest first. */
+export function listRecentMonths(date: Date): string[] {
+  return [...new Set([date, subWeeks(date, 1)].map(formatLocalDate).map(getYearMonth))];
 }

@@ -1,10 +1,9 @@
-import { subWeeks } from 'date-fns/subWeeks';
 import { createStore } from 'zustand/vanilla';
 
 import {
-  formatLocalDate,
   getYearMonth,
   groupByMonth,
+  listRecentMonths,
   mergeWorkouts,
   type Workout,
 } from '@/domain/workout';
@@ -83,8 +82,7 @@ export function createWorkoutHistoryStore(
     return yearMonths.every((yearMonth) => openMonth(yearMonth).getState().loadStatus === 'ready');
   }
 
-  const today = clock.getCurrentDate();
-  for (const date of [today, subWeeks(today, 1)]) openMonth(getYearMonth(formatLocalDate(date)));
+  for (const yearMonth of listRecentMonths(clock.getCurrentDate())) openMonth(yearMonth);
 
   return {
     ...store,
