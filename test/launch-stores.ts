@@ -1,11 +1,11 @@
-import { createStores, refreshStores, startStores } from '@/state/stores';
+import { refreshStores, startStores } from '@/state/stores';
 
 import { createFakeServices } from './fakes/services';
+import { loadStores } from './load-stores';
 
 /** Loads and starts the app's stores under fake timers. Pass earlier `services` to relaunch. */
 export async function launchStores(services = createFakeServices()) {
-  const stores = createStores(services);
-  await stores.persistence.waitUntilIdle();
+  const stores = await loadStores(services);
   startStores(stores);
   await enterForeground(stores);
   return stores;

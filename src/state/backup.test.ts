@@ -3,7 +3,8 @@ import { createFakeServices } from '@test/fakes/services';
 import { buildBackup } from '@test/fixtures/backup';
 import { buildFavorite } from '@test/fixtures/favorite';
 import { buildWorkout } from '@test/fixtures/workout';
-import { exportBackupText, importBackupText, loadStores } from '@test/flows/backup';
+import { exportBackupText, importBackupText } from '@test/flows/backup';
+import { loadStores } from '@test/load-stores';
 
 import { exportBackup, importBackup } from './backup';
 

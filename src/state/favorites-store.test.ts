@@ -1,15 +1,13 @@
 import { createFakeServices } from '@test/fakes/services';
 import { buildFavorite } from '@test/fixtures/favorite';
 import { seedFavorites } from '@test/fixtures/stored-favorites';
-
-import { createStores } from './stores';
+import { loadStores } from '@test/load-stores';
 
 const { settings } = buildFavorite('Tower');
 const DRAFT = { notation: '441', settings };
 
-async function loadStores(services) {
-  const stores = createStores(services);
-  await stores.persistence.waitUntilIdle();
+async function loadTestStores(services) {
+  const stores = await loadStores(services);
   const getFavorites = () => stores.favorites.getState().value;
   const getNames = () => getFavorites().map(({ name }) => name);
   return { ...stores, services, getFavorites, getNames };
@@ -19,7 +17,7 @@ async function loadWithFavorites(names: string[]) {
   const services = createFakeServices();
   const favorites = names.map((name) => buildFavorite(name));
   await seedFavorites(services, favorites);
-  return loadStores(services);
+  return loadTestStores(services);
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -120,7 +118,7 @@ test('changed settings survive a relaunch', async () => {
   favorites.updateSettings('Tower', { ...settings, bpm: 90 });
   await persistence.waitUntilIdle();
 
-  const { getFavorites } = await loadStores(services);
+  const { getFavorites } = await loadTestStores(services);
   expect(getFavorites()[0].settings.bpm).toBe(90);
 });
 

@@ -4,7 +4,8 @@
  */
 import { decodePatternLink } from '@/domain/sharing';
 import { createFakeServices } from '@test/fakes/services';
-import { importBackupText, loadStores } from '@test/flows/backup';
+import { importBackupText } from '@test/flows/backup';
+import { loadStores } from '@test/load-stores';
 
 const SETTINGS_JSON = `{"objectType":"club","colors":["#111111","#222222","#333333"],
   "heightFactor":1.5,"dwellRatio":0.5,"traceBeats":8,"bpm":120,"handStyle":"reverse",

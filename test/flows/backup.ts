@@ -1,17 +1,11 @@
 import type { PickedDocument } from '@/services/files';
 import { exportBackup, importBackup } from '@/state/backup';
-import { createStores, type Stores } from '@/state/stores';
+import type { Stores } from '@/state/stores';
 
 import type { FakeServices } from '../fakes/services';
 
 export function createTextDocument(text: string): PickedDocument {
   return { sizeBytes: text.length, readText: async () => text };
-}
-
-export async function loadStores(services: FakeServices): Promise<Stores> {
-  const stores = createStores(services);
-  await stores.persistence.waitUntilIdle();
-  return stores;
 }
 
 /** Exports a backup and returns the content of the shared file. */

@@ -1,14 +1,13 @@
 import { createFakeServices } from '@test/fakes/services';
+import { loadStores } from '@test/load-stores';
 
 import { getPatternName } from './current-pattern';
-import { createStores } from '../stores';
 
 const WHITE = '#F1F5F9';
 const BLUE = '#5B9DFF';
 
 async function createLoadedStores() {
-  const stores = createStores(createFakeServices());
-  await stores.persistence.waitUntilIdle();
+  const stores = await loadStores(createFakeServices());
   return {
     ...stores,
     getPattern: () => stores.currentPattern.getState().pattern,

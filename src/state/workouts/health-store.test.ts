@@ -1,5 +1,5 @@
 import { createFakeServices } from '@test/fakes/services';
-import { loadStores } from '@test/flows/backup';
+import { loadStores } from '@test/load-stores';
 
 let services;
 
