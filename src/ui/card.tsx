@@ -30,12 +30,15 @@ interface CardSegmentProps {
   children: ReactNode;
 }
 
-/** One row's part of a card, for lists that render each row separately. */
+/**
+ * One row's part of a card, for lists that render each row separately. The first row keeps the
+ * height of its divider, because FlashList ignores a 1 pt change when it measures a row again.
+ */
 export function CardSegment({ isFirst, isLast, children }: CardSegmentProps): ReactNode {
   const styles = useStyles();
   return (
     <View style={[styles.surface, isFirst && styles.first, isLast && styles.last]}>
-      {!isFirst && <Divider />}
+      <View style={[styles.divider, isFirst && styles.hidden]} />
       {children}
     </View>
   );
@@ -47,4 +50,5 @@ const useStyles = createThemedStyles((colors) => ({
   last: { borderBottomLeftRadius: RADII.card, borderBottomRightRadius: RADII.card },
   padded: { padding: SPACING.lg, gap: SPACING.md },
   divider: { height: 1, marginHorizontal: SPACING.lg, backgroundColor: colors.border },
+  hidden: { opacity: 0 },
 }));

@@ -19,7 +19,6 @@ interface ListRowProps extends Pick<
   titleVariant?: TextVariant;
   maxTitleLineCount?: number;
   subtitle?: string;
-  maxSubtitleLineCount?: number;
   leading?: ReactNode;
   /** Passive content at the end of the row. A pressable row without `action` defaults to a chevron. */
   trailing?: ReactNode;
@@ -32,7 +31,6 @@ export function ListRow({
   titleVariant = 'bodyStrong',
   maxTitleLineCount = 2,
   subtitle,
-  maxSubtitleLineCount,
   leading,
   trailing,
   action,
@@ -48,7 +46,7 @@ export function ListRow({
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" color="textSecondary" numberOfLines={maxSubtitleLineCount}>
+          <Text variant="caption" color="textSecondary">
             {subtitle}
           </Text>
         ) : null}
