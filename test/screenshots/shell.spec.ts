@@ -13,7 +13,7 @@ test('unknown link and failed read', async ({ page }) => {
   await captureScreenshot(page, 'shell-read-failed');
 });
 
-test('failed write', async ({ page }) => {
+test('failed write', { tag: ['@landscape'] }, async ({ page }) => {
   await openApp(page, { path: '/generator' });
   await page.getByRole('button', { name: 'Generate' }).click();
   await page

@@ -38,7 +38,7 @@ export function RootLayout({ children }: { children: ReactNode }): ReactNode {
       <StoresContext value={stores}>
         <StatusBar style={contrastingScheme} />
         <SheetHost>
-          <RootStack />
+          <RootStack routeColorScheme={routeColorScheme} />
           <ColorSchemeContext value={routeColorScheme}>{children}</ColorSchemeContext>
         </SheetHost>
         <ColorSchemeContext value={contrastingScheme}>

@@ -1,6 +1,7 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import type { StorageFailure } from '@/state/persistence';
@@ -31,6 +32,7 @@ const FAILURE_TEXTS: Record<StorageFailure, { title: string; message: string }> 
 export function StorageFailureBanner({ bottomInset = 0 }: { bottomInset?: number }): ReactNode {
   const { persistence } = useStores();
   const failure = useStore(persistence, (state) => state.failure);
+  const insets = useSafeAreaInsets();
   if (!failure) return null;
 
   const retryAction = { label: 'Try again', onPress: persistence.retryFailures };
@@ -40,12 +42,17 @@ export function StorageFailureBanner({ bottomInset = 0 }: { bottomInset?: number
     damaged: { label: 'Skip it', onPress: persistence.quarantineDamagedText },
     'newer-format': undefined,
   };
+  const padding = {
+    paddingLeft: SPACING.lg + insets.left,
+    paddingRight: SPACING.lg + insets.right,
+    paddingBottom: SPACING.md + bottomInset,
+  };
   return (
     <Banner
       tone="error"
       icon={TriangleAlert}
       action={actions[failure]}
-      style={[styles.banner, { paddingBottom: SPACING.md + bottomInset }]}
+      style={[styles.banner, padding]}
       {...FAILURE_TEXTS[failure]}
     />
   );

@@ -73,8 +73,8 @@ function ToastView({ toast, onDismiss }: { toast: Toast; onDismiss: () => void }
 const useStyles = createThemedStyles((colors) => ({
   host: {
     position: 'absolute',
-    left: SPACING.lg,
-    right: SPACING.lg,
+    left: SPACING.sm,
+    right: SPACING.sm,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
@@ -85,6 +85,9 @@ const useStyles = createThemedStyles((colors) => ({
     gap: SPACING.md,
     paddingHorizontal: SPACING.lg,
     borderRadius: RADII.card,
+    // Separates a dark toast from the dark previews of the light theme.
+    borderWidth: 1,
+    borderColor: colors.textSecondary,
     backgroundColor: colors.surfaceRaised,
     boxShadow: '0 8px 24px rgba(0, 0, 0, 0.35)',
   },
