@@ -10,7 +10,7 @@ export function describeLimit({ name, requestedValue }: ExceededLimit): string {
     case 'maxThrow':
       return `The free version throws up to ${freeValue}.\nThis needs ${requestedValue}, written “${formatValue(requestedValue)}”.`;
     case 'favoriteCount':
-      return `The free version has room for ${freeValue} favourites.`;
+      return `The free version holds ${freeValue} favourites.`;
     case 'arHeightMeters':
       return 'In the free version, the AR juggler stays at figurine size.';
     case 'visibleWorkoutCount':

@@ -21,7 +21,7 @@ export function EmptyList({ isFiltered }: { isFiltered: boolean }): ReactNode {
       <EmptyState
         illustration={<EmptyStateIcon icon={SearchX} />}
         title="No matches"
-        message="Try part of a name, a siteswap such as 531, or objects such as 4 clubs."
+        message="Try part of a name, or something like “531” or “4 clubs”."
       />
     );
   }
@@ -30,7 +30,7 @@ export function EmptyList({ isFiltered }: { isFiltered: boolean }): ReactNode {
       <EmptyState
         illustration={<EmptyStateIcon icon={HeartOff} />}
         title="Favourites did not load"
-        message="The notice below says what to do."
+        message="See the notice below."
       />
     );
   }

@@ -13,7 +13,7 @@ export function FreeLimitChip({ favoriteCount }: { favoriteCount: number }): Rea
 
   // A backup or a refund can leave more favorites than the limit.
   const label = findExceededLimit({ favoriteCount }, isPro)
-    ? 'Full'
+    ? 'List full'
     : `${favoriteCount} of ${FREE_LIMITS.favoriteCount} used`;
   return (
     <Chip

@@ -59,7 +59,7 @@ function ProSummary({ isPro }: { isPro: boolean }): ReactNode {
         </View>
         <Text variant="caption" color="textSecondary">
           {isPro
-            ? 'Every limit is lifted. Thank you for your support.'
+            ? 'Every limit is lifted.\nThank you for your support.'
             : 'More objects, higher throws and unlimited favourites.'}
         </Text>
       </View>

@@ -23,7 +23,16 @@ export function BackupReportSheet({ report, onClose }: BackupReportSheetProps): 
       message={report?.message}
       onClose={onClose}
     >
-      {report?.changes.map((change) => (
+      {report && report.changes.length > 0 && <ChangeList changes={report.changes} />}
+      <Button variant="secondary" label="Done" onPress={onClose} />
+    </Sheet>
+  );
+}
+
+function ChangeList({ changes }: Pick<BackupReport, 'changes'>): ReactNode {
+  return (
+    <View style={styles.list}>
+      {changes.map((change) => (
         <View key={change} style={styles.change}>
           <Icon icon={Check} color="success" size={20} />
           <Text variant="bodyStrong" style={styles.changeText}>
@@ -31,12 +40,12 @@ export function BackupReportSheet({ report, onClose }: BackupReportSheetProps): 
           </Text>
         </View>
       ))}
-      <Button variant="secondary" label="Done" onPress={onClose} />
-    </Sheet>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  list: { gap: SPACING.md, marginBottom: SPACING.md },
   change: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   changeText: { flex: 1 },
 });

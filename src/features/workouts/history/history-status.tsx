@@ -2,11 +2,12 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Lock from 'lucide-react-native/icons/lock';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { formatCount } from '@/domain/text';
 import { useStores } from '@/state/stores-context';
+import { SPACING } from '@/theme/metrics';
 import { Banner } from '@/ui/banner';
 import { Card } from '@/ui/card';
 import { EmptyState } from '@/ui/empty-state';
@@ -26,14 +27,20 @@ export function HistoryStatus({ workoutCount, visibleCount }: HistoryStatusProps
   const status = useStore(workouts, (state) => state.olderMonthsStatus);
 
   if (status === 'unloaded') {
-    return <ActivityIndicator aria-label="Loading workouts" color={colors.textSecondary} />;
+    return (
+      <ActivityIndicator
+        aria-label="Loading workouts"
+        color={colors.textSecondary}
+        style={styles.spinner}
+      />
+    );
   }
   if (status === 'loaded' && workoutCount === 0) {
     return (
       <EmptyState
         illustration={<IconTile icon={Timer} size={64} />}
         title="No workouts yet"
-        message="Tap Start to time your practice and note your best run."
+        message="Time your practice, note your best run and save it here."
       />
     );
   }
@@ -61,3 +68,5 @@ export function HistoryStatus({ workoutCount, visibleCount }: HistoryStatusProps
     </>
   );
 }
+
+const styles = StyleSheet.create({ spinner: { marginVertical: SPACING.xl } });
