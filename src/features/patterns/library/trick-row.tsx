@@ -1,12 +1,16 @@
 import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { LibraryThumbnail } from '@/components/library-thumbnail';
 import { useOpenPattern } from '@/components/player/use-open-pattern';
 import type { Trick } from '@/domain/library';
 import { requireSiteswap } from '@/domain/siteswap';
 import { useIsLocked } from '@/state/purchase/use-is-locked';
+import { SPACING } from '@/theme/metrics';
 import { Badge } from '@/ui/badge';
-import { ListRow } from '@/ui/list-row';
+import { CARD_ROW_STYLE } from '@/ui/row-style';
+import { Text } from '@/ui/text';
+import { Touchable } from '@/ui/touchable';
 
 import { createTrickRequest } from './trick-request';
 
@@ -15,15 +19,38 @@ export const TrickRow = memo(function TrickRow({ trick }: { trick: Trick }): Rea
   const { name, notation, tip } = trick;
   const openPattern = useOpenPattern();
   const isLocked = useIsLocked(requireSiteswap(notation));
+  const hasOwnName = name !== notation;
   return (
-    <ListRow
-      title={name}
-      subtitle={name === notation ? tip : `Siteswap ${notation} · ${tip}`}
-      maxSubtitleLineCount={2}
-      leading={<LibraryThumbnail pattern={trick} />}
-      trailing={isLocked ? <Badge label="Pro" /> : undefined}
+    <Touchable
+      label={hasOwnName ? `${name}, siteswap ${notation}, ${tip}` : `${name}, ${tip}`}
       accessibilityHint={isLocked ? 'Needs Pro' : undefined}
+      pressEffect="opacity"
       onPress={() => openPattern(createTrickRequest(trick))}
-    />
+      style={CARD_ROW_STYLE}
+    >
+      <LibraryThumbnail pattern={trick} />
+      <View style={styles.labels}>
+        <View style={styles.titleRow}>
+          <Text variant="bodyStrong" style={styles.name}>
+            {name}
+          </Text>
+          {hasOwnName && (
+            <Text variant="figure" color="textSecondary">
+              {notation}
+            </Text>
+          )}
+          {isLocked && <Badge label="Pro" />}
+        </View>
+        <Text variant="caption" color="textSecondary">
+          {tip}
+        </Text>
+      </View>
+    </Touchable>
   );
+});
+
+const styles = StyleSheet.create({
+  labels: { flex: 1, gap: 2 },
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  name: { flexGrow: 1, flexShrink: 1 },
 });
