@@ -14,7 +14,7 @@ import { EntryForm } from './entry/entry-form';
 import { EntryPreview } from './entry/entry-preview';
 import { SymbolKeys } from './entry/symbol-keys';
 import { useEntryActions } from './entry/use-entry-actions';
-import { useFormReveal } from './entry/use-form-reveal';
+import { useFormScroll } from './entry/use-form-scroll';
 import { useNotationEditor } from './entry/use-notation-editor';
 import { TrickMatches } from './library/trick-matches';
 import { PatternBrowser } from './pattern-browser';
@@ -31,7 +31,7 @@ export function PatternsScreen(): ReactNode {
   const { width, height } = useWindowDimensions();
   // The longer side keeps the preview's size while a screen on top of this one rotates.
   const previewHeight = Math.round(Math.max(width, height) * PREVIEW_HEIGHT_RATIO);
-  const { onViewportLayout, onCardLayout } = useFormReveal(
+  const { onViewportLayout, onCardLayout } = useFormScroll(
     scrollRef,
     editor.isFocused,
     previewHeight,

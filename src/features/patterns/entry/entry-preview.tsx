@@ -38,7 +38,6 @@ export const EntryPreview = memo(function EntryPreview({
   const isDimmed = currentPattern === null;
   const settings = useMemo(() => {
     const initialSettings = createInitialSettings(siteswap, preferences);
-
     return {
       ...initialSettings,
       handStyle: trick?.handStyle ?? initialSettings.handStyle,

@@ -20,7 +20,7 @@ import type { InvalidEntry, NonEmptyEntry, PatternEntry } from './entry';
 /** The status is announced once typing pauses for this long. */
 const ANNOUNCEMENT_DELAY_MS = 900;
 
-interface Status {
+interface EntryDescription {
   readonly icon: LucideIcon;
   readonly color: ColorName;
   readonly title: string;
@@ -56,7 +56,7 @@ export function EntryStatus({ entry }: { entry: NonEmptyEntry }): ReactNode {
   );
 }
 
-function describeEntry(entry: NonEmptyEntry): Status {
+function describeEntry(entry: NonEmptyEntry): EntryDescription {
   switch (entry.kind) {
     case 'link':
       return {
@@ -72,31 +72,31 @@ function describeEntry(entry: NonEmptyEntry): Status {
   }
 }
 
-function describePatternEntry({ siteswap, trick }: PatternEntry): Status {
-  const objects = formatCount(siteswap.objectCount, 'object');
+function describePatternEntry({ siteswap, trick }: PatternEntry): EntryDescription {
+  const objectCountText = formatCount(siteswap.objectCount, 'object');
   if (trick) {
     return {
       icon: BookOpen,
       color: 'success',
       title: trick.name,
-      detail: `${objects} · siteswap ${siteswap.notation}`,
+      detail: `${objectCountText} · siteswap ${siteswap.notation}`,
     };
   }
   return {
     icon: CircleCheck,
     color: 'success',
     title: 'Valid',
-    detail: `${objects} · period ${siteswap.period} · ${describeState(siteswap)}`,
+    detail: `${objectCountText} · period ${siteswap.period} · ${describeState(siteswap)}`,
   };
 }
 
-function describeInvalidEntry({ error }: InvalidEntry): Status {
+function describeInvalidEntry({ error }: InvalidEntry): EntryDescription {
   const { title, detail } = describeSiteswapError(error);
   const isWord = error.code === 'syntax' && error.cause === 'word';
   return {
     icon: CircleAlert,
     color: 'error',
-    title: isWord ? 'Not a siteswap or a trick in the library' : title,
+    title: isWord ? 'Not a siteswap or a known trick' : title,
     detail,
   };
 }

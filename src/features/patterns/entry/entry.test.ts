@@ -8,7 +8,7 @@ test.each([
   expect(interpretText(text).trick.name).toBe(expectedName);
 });
 
-test.each(['4b', '3 4', '(a,'])('%s is faulty notation and not a name', (text) => {
+test.each(['4b', '3 4', '(a,'])('%s is invalid notation and not a name', (text) => {
   expect(interpretText(text).kind).toBe('invalid');
 });
 

@@ -86,7 +86,12 @@ export function NotationField({
           autoCorrect={false}
           spellCheck={false}
           maxFontSizeMultiplier={getMaxFontScale(variant)}
-          style={[TEXT_STYLES[variant], styles.text, styles.input]}
+          style={[
+            TEXT_STYLES[variant],
+            styles.text,
+            styles.input,
+            isScrolling && styles.scrollingInput,
+          ]}
         />
       </View>
       {text !== '' && (
@@ -132,5 +137,7 @@ const useStyles = createThemedStyles((colors) => ({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
+  // Padding scrolls with the text, which would then touch the border.
+  scrollingInput: { marginVertical: SPACING.md, paddingVertical: 0 },
   clearButton: { alignSelf: 'flex-start', marginTop: 6, marginRight: SPACING.xs },
 }));

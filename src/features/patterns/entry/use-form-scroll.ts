@@ -1,7 +1,7 @@
 import { type RefObject, useRef } from 'react';
 import type { LayoutChangeEvent, ScrollView } from 'react-native';
 
-import { SPACING } from '@/theme/metrics';
+import { computeFormOffset } from './form-offset';
 
 interface LayoutHandlers {
   onViewportLayout(event: LayoutChangeEvent): void;
@@ -9,10 +9,10 @@ interface LayoutHandlers {
 }
 
 /**
- * While `isEditing`, scrolls just enough of the preview away that the form below it clears the
- * keyboard. The system alone reveals the field, but not its errors or the Animate button.
+ * While `isEditing`, scrolls the form clear of the keyboard. The system scrolls only the field into
+ * view, and not the feedback below it.
  */
-export function useFormReveal(
+export function useFormScroll(
   scrollRef: RefObject<ScrollView | null>,
   isEditing: boolean,
   previewHeight: number,
@@ -20,10 +20,8 @@ export function useFormReveal(
   const layoutRef = useRef({ viewportHeight: 0, cardY: 0, cardHeight: 0 });
   const lastOffsetRef = useRef(-Infinity);
 
-  function revealForm(): void {
-    const { viewportHeight, cardY, cardHeight } = layoutRef.current;
-    const overflowHeight = cardY + cardHeight + SPACING.sm - viewportHeight;
-    const offsetY = Math.max(0, Math.min(overflowHeight, cardY + previewHeight));
+  function scrollToForm(): void {
+    const offsetY = computeFormOffset({ ...layoutRef.current, previewHeight });
     if (!isEditing) {
       lastOffsetRef.current = -Infinity;
     } else if (offsetY > lastOffsetRef.current) {
@@ -37,12 +35,12 @@ export function useFormReveal(
     // The symbol keys resize the viewport, so this also runs whenever `isEditing` changes.
     onViewportLayout({ nativeEvent: { layout } }) {
       layoutRef.current.viewportHeight = layout.height;
-      revealForm();
+      scrollToForm();
     },
     onCardLayout({ nativeEvent: { layout } }) {
       layoutRef.current.cardY = layout.y;
       layoutRef.current.cardHeight = layout.height;
-      revealForm();
+      scrollToForm();
     },
   };
 }
