@@ -16,11 +16,10 @@ test.each([
   ['51', 'Period: 2'],
   ['51', 'State: Excited'],
   ['51', 'Prime: Yes'],
-  ['51', 'From cascade: 4'],
-  ['51', 'To cascade: 2'],
-  ['15', 'From cascade: 4 into 51'],
-  ['144', 'From cascade: Direct into 441'],
-  ['534', 'From fountain: Direct'],
+  ['51', 'From cascade and back: 4 into 51, then 2'],
+  ['15', 'From cascade and back: 4 into 51, then 2'],
+  ['144', 'From cascade and back: Direct, as 441'],
+  ['534', 'From fountain and back: Direct'],
   ['531', 'Orbits: 501 with 2 objects, 030 with 1 object'],
 ])('%s shows "%s"', (notation, expectedLabel) => {
   renderDetails(notation);
@@ -34,5 +33,5 @@ test('a left-hand start mirrors the starting hands', () => {
 
 test('a synchronous pattern shows no transitions', () => {
   renderDetails('(4,4)');
-  expect(screen.queryByText('From fountain')).toBeNull();
+  expect(screen.queryByText('From fountain and back')).toBeNull();
 });

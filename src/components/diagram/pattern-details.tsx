@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode, useMemo, useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import {
@@ -22,12 +22,20 @@ interface PatternDetailsProps {
 }
 
 export function PatternDetails({ siteswap, startHand, colors }: PatternDetailsProps): ReactNode {
+  const scrollRef = useRef<ScrollView>(null);
   const facts = useMemo(
     () => [...listGeneralFacts(siteswap, startHand), ...listTransitionFacts(siteswap)],
     [siteswap, startHand],
   );
   return (
-    <ScrollView nestedScrollEnabled persistentScrollbar contentContainerStyle={styles.grid}>
+    <ScrollView
+      ref={scrollRef}
+      nestedScrollEnabled
+      persistentScrollbar
+      // iOS has no persistent scrollbar to show that the facts overflow.
+      onContentSizeChange={() => scrollRef.current?.flashScrollIndicators()}
+      contentContainerStyle={styles.grid}
+    >
       {facts.map(({ label, value, spokenValue, column }) => (
         <Figure
           key={label}
@@ -81,16 +89,19 @@ function listTransitionFacts(siteswap: Siteswap): PatternFact[] {
   const transitions = findGroundTransitions(siteswap);
   if (!transitions) return [];
   const { entry, rotation, exit } = transitions;
-  const baseName = siteswap.objectCount % 2 === 1 ? 'cascade' : 'fountain';
-  const rotationText = rotation === siteswap.notation ? '' : ` into ${rotation}`;
-  return [
-    { label: `From ${baseName}`, value: (entry || 'Direct') + rotationText, column: 'wide' },
-    { label: `To ${baseName}`, value: exit || 'Direct', column: 'medium' },
-  ];
+  const label = `From ${siteswap.objectCount % 2 === 1 ? 'cascade' : 'fountain'} and back`;
+  if (siteswap.isGroundState) {
+    const value = rotation === siteswap.notation ? 'Direct' : `Direct, as ${rotation}`;
+    return [{ label, value, column: 'double' }];
+  }
+  const value = `${entry} → ${rotation} → ${exit}`;
+  const spokenValue = `${entry} into ${rotation}, then ${exit}`;
+  return [{ label, value, spokenValue, column: 'double' }];
 }
 
-/** Each row starts with a wide and a medium column, so that the rows align. */
+/** `double` spans `wide` and `medium`, so that the rows align. */
 const columnStyles = StyleSheet.create({
+  double: { minWidth: '59%' },
   wide: { minWidth: '32%' },
   medium: { minWidth: '27%' },
   narrow: { minWidth: '20%' },

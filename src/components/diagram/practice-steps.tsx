@@ -12,7 +12,7 @@ import { MAX_PANEL_FONT_SCALE } from './panel-layout';
 import { PatternThumbnail } from '../pattern-thumbnail';
 
 const THUMBNAIL_SIZE = 44;
-const MIN_STEP_WIDTH = 90;
+const MIN_STEP_WIDTH = 80;
 /** Leaves part of the next step in view, which shows that the row scrolls. */
 const MAX_LABEL_WIDTH = 200;
 
@@ -35,16 +35,17 @@ export function PracticeSteps({
       role="radiogroup"
       aria-label="Practice steps"
       showsHorizontalScrollIndicator={false}
+      style={styles.scrollView}
       contentContainerStyle={styles.steps}
     >
       {steps.map(({ notation, objectCount }, index) => {
         const isPlaying = notation === playingNotation;
-        const objects = formatCount(objectCount, 'object');
+        const objectCountText = formatCount(objectCount, 'object');
         return (
           <Touchable
             key={notation}
             role="radio"
-            label={`Step ${index + 1}: ${notation}, ${objects}`}
+            label={`Step ${index + 1}: ${notation}, ${objectCountText}`}
             aria-checked={isPlaying}
             onPress={() => onSelect(notation)}
             style={[styles.step, isPlaying && styles.playingStep]}
@@ -66,7 +67,7 @@ export function PracticeSteps({
                 align="center"
                 maxFontSizeMultiplier={MAX_PANEL_FONT_SCALE}
               >
-                {objects}
+                {objectCountText}
               </Text>
             </View>
           </Touchable>
@@ -77,14 +78,16 @@ export function PracticeSteps({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  steps: { flexGrow: 1, gap: SPACING.sm },
+  // Extends over the panel's padding, so that steps scroll out at its edge.
+  scrollView: { marginHorizontal: -SPACING.lg },
+  steps: { flexGrow: 1, gap: SPACING.sm, paddingHorizontal: SPACING.lg },
   step: {
     flexGrow: 1,
     minWidth: MIN_STEP_WIDTH,
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.xs,
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: SPACING.sm,
     borderRadius: RADII.button,
     borderWidth: 1.5,
     borderColor: colors.surfaceRaised,
