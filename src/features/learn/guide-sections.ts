@@ -21,7 +21,7 @@ export const GUIDE_SECTIONS: readonly GuideSection[] = [
   },
   {
     title: 'Bigger means higher',
-    text: 'Odd numbers cross to the other hand. Even numbers come back to the same hand.',
+    text: 'Odd numbers cross to the other hand. Even numbers come back to the same hand. After 9 come letters: a is 10 and f is 15.',
     hasThrowHeightChart: true,
     examples: [
       { notation: '4', label: 'Never crosses' },

@@ -48,6 +48,7 @@ export function LessonActions({ lesson, nextLesson }: LessonActionsProps): React
         accessibilityLabel={nextLesson && 'Next lesson'}
         icon={nextLesson && ArrowRight}
         onPress={openNextLesson}
+        style={styles.trailingIcon}
       />
     </View>
   );
@@ -56,4 +57,5 @@ export function LessonActions({ lesson, nextLesson }: LessonActionsProps): React
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', gap: SPACING.sm },
   learnedButton: { flex: 1 },
+  trailingIcon: { flexDirection: 'row-reverse' },
 });

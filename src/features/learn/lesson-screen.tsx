@@ -12,9 +12,9 @@ import { ExamplePlayer } from './example-player';
 import { LessonActions } from './lesson-actions';
 import { LessonInstructions } from './lesson-instructions';
 
-const MIN_SCENE_HEIGHT_RATIO = 0.3;
+const MIN_SCENE_HEIGHT = 184;
 /** The height of everything but the scene, which takes the remainder of a tall window. */
-const RESERVED_HEIGHT = 600;
+const RESERVED_HEIGHT = 616;
 
 export function LessonScreen(): ReactNode {
   const { lessonId } = useLocalSearchParams();
@@ -23,9 +23,7 @@ export function LessonScreen(): ReactNode {
   if (lessonIndex === -1) return <Redirect href="/lessons" />;
 
   const lesson = LESSONS[lessonIndex];
-  const sceneHeight = Math.round(
-    Math.max(height * MIN_SCENE_HEIGHT_RATIO, height - RESERVED_HEIGHT),
-  );
+  const sceneHeight = Math.max(Math.round(height) - RESERVED_HEIGHT, MIN_SCENE_HEIGHT);
   return (
     <Screen>
       <NavigationBar
@@ -59,5 +57,5 @@ export function LessonScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
+  content: { paddingTop: SPACING.xs, paddingBottom: SPACING.md },
 });

@@ -13,7 +13,7 @@ import { GUIDE_SECTIONS } from './guide-sections';
 import { ThrowHeightChart } from './throw-height-chart';
 
 const SCENE_HEIGHT_RATIO = 0.27;
-/** At 100% text size. In a lower window, the pinned controls leave too little space for the text. */
+/** At 100% text size. In a shorter window, the pinned controls leave too little space for the text. */
 const MIN_FULL_PLAYER_WINDOW_HEIGHT = 640;
 
 export function SiteswapGuideScreen(): ReactNode {
@@ -21,7 +21,7 @@ export function SiteswapGuideScreen(): ReactNode {
   const { height, fontScale } = useWindowDimensions();
   return (
     <Screen>
-      <NavigationBar title="What is a siteswap?" />
+      <NavigationBar title="Siteswap guide" />
       <View style={styles.player}>
         <ExamplePlayer
           notation={playingNotation}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path, Rect, Text as SvgText } from 'react-native-svg';
 
 import { OBJECT_PALETTE } from '@/domain/simulation';
@@ -12,6 +12,7 @@ const COLUMN_WIDTH = 54;
 const COLUMN_GAP = 4;
 const CHART_WIDTH = THROW_VALUES.length * COLUMN_WIDTH;
 const CHART_HEIGHT = 168;
+const MAX_DISPLAY_WIDTH = 400;
 const HAND_Y = 146;
 /** Distance of each hand from the middle of its column. */
 const HAND_X = 11;
@@ -62,14 +63,22 @@ export function ThrowHeightChart(): ReactNode {
       accessible
       role="img"
       aria-label="Throws 1 to 6 side by side. From 3 on, each is higher than the last."
+      style={styles.container}
     >
-      <Svg width="100%" height={CHART_HEIGHT} viewBox={`0 0 ${CHART_WIDTH} ${CHART_HEIGHT}`}>
-        {THROW_VALUES.map((value, index) => (
-          <G key={value} transform={`translate(${(index + 0.5) * COLUMN_WIDTH} ${HAND_Y})`}>
-            <ThrowColumn value={value} color={OBJECT_PALETTE[index]} />
-          </G>
-        ))}
-      </Svg>
+      <View style={styles.chart}>
+        <Svg width="100%" height="100%" viewBox={`0 0 ${CHART_WIDTH} ${CHART_HEIGHT}`}>
+          {THROW_VALUES.map((value, index) => (
+            <G key={value} transform={`translate(${(index + 0.5) * COLUMN_WIDTH} ${HAND_Y})`}>
+              <ThrowColumn value={value} color={OBJECT_PALETTE[index]} />
+            </G>
+          ))}
+        </Svg>
+      </View>
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  container: { maxWidth: MAX_DISPLAY_WIDTH },
+  chart: { width: '100%', aspectRatio: CHART_WIDTH / CHART_HEIGHT },
+});
