@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import type { BeatClock } from '@/components/player/use-beat-clock';
 import { StageHeader } from '@/components/stage/stage-header';
+import { formatInteger } from '@/domain/text';
 import { useStores } from '@/state/stores-context';
 
 import {
@@ -24,9 +25,9 @@ interface AutoplayHeaderProps {
 
 function formatPosition(entry: PlaylistEntry, resultCount: number | null): string {
   if (entry.isShuffled) return 'Shuffled';
-  const position = entry.nextResultIndex.toLocaleString('en-GB');
+  const position = formatInteger(entry.nextResultIndex);
   if (resultCount === null) return `No. ${position}`;
-  return `No. ${position} of ${resultCount.toLocaleString('en-GB')}`;
+  return `No. ${position} of ${formatInteger(resultCount)}`;
 }
 
 function formatProgress(state: AutoplayState, beat: number, cycleCount: number): string {

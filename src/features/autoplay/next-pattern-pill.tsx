@@ -90,7 +90,8 @@ const useStyles = createThemedStyles((colors) => ({
     // Centers the pill on the shorter buttons beside it.
     marginBottom: -SPACING.xs,
     paddingHorizontal: SPACING.lg,
-    borderRadius: RADII.pill,
+    paddingTop: SPACING.xs,
+    borderRadius: RADII.card,
     borderWidth: 1,
     borderColor: colors.track,
     backgroundColor: colors.surface,

@@ -5,7 +5,7 @@ import {
   type ResultCount,
 } from '@/domain/generator';
 import { formatValue } from '@/domain/siteswap';
-import { formatCount } from '@/domain/text';
+import { formatCount, formatInteger } from '@/domain/text';
 
 /** A higher count and its noun do not fit on one line beside the toolbar's buttons. */
 const MAX_SINGLE_LINE_COUNT = 999;
@@ -33,14 +33,14 @@ export function describeResultCount({ count, isComplete }: ResultCount): {
   if (isComplete && count <= MAX_SINGLE_LINE_COUNT) return { title: formatCount(count, 'pattern') };
   if (count === 0) return { title: 'Counting…' };
   return {
-    title: count.toLocaleString('en-GB'),
+    title: formatInteger(count),
     caption: isComplete ? 'patterns' : 'so far',
   };
 }
 
 export function formatShowResultsLabel({ count, isComplete }: ResultCount): string {
   if (count === 0) return isComplete ? 'No patterns' : 'Counting…';
-  return `Show ${count.toLocaleString('en-GB')}${isComplete ? '' : '+'}`;
+  return `Show ${formatInteger(count)}${isComplete ? '' : '+'}`;
 }
 
 /** Names the likeliest reason why `query` has no results. */

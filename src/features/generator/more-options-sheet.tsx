@@ -126,5 +126,5 @@ function OptionGroup({ title, description, children }: OptionGroupProps): ReactN
 }
 
 const styles = StyleSheet.create({
-  group: { gap: SPACING.sm, paddingBottom: SPACING.xs },
+  group: { gap: SPACING.sm, paddingTop: SPACING.xs },
 });

@@ -1,4 +1,3 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Lock from 'lucide-react-native/icons/lock';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { type ReactNode, useState } from 'react';
@@ -10,7 +9,7 @@ import { useStores } from '@/state/stores-context';
 import { MIN_TOUCH_SIZE, SPACING } from '@/theme/metrics';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
-import { Icon } from '@/ui/icon';
+import { RowChevron } from '@/ui/row-chevron';
 import { Stepper } from '@/ui/stepper';
 import { SwitchRow } from '@/ui/switch-row';
 import { Text } from '@/ui/text';
@@ -97,7 +96,7 @@ function MoreOptionsRow({ query, onGenerate }: QueryFormProps): ReactNode {
             </Text>
           )}
         </View>
-        <Icon icon={ChevronRight} color="textSecondary" size={20} />
+        <RowChevron />
       </Touchable>
       <MoreOptionsSheet
         query={query}
@@ -121,6 +120,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
+    paddingVertical: SPACING.xs,
   },
   moreOptionsLabels: { flex: 1 },
 });

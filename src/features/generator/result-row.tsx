@@ -8,9 +8,8 @@ import { useGeneratedPattern } from '@/components/use-generated-pattern';
 import { getCustomName } from '@/domain/favorites';
 import { requireSiteswap } from '@/domain/siteswap';
 import { IconButton } from '@/ui/icon-button';
-import { ListRow } from '@/ui/list-row';
+import { ListRow, ROW_THUMBNAIL_SIZE } from '@/ui/list-row';
 
-const THUMBNAIL_SIZE = 48;
 /** One line for each pair of the longest period. */
 const MAX_LINE_COUNT = 4;
 
@@ -32,7 +31,7 @@ export const ResultRow = memo(function ResultRow({ notation }: { notation: strin
       maxTitleLineCount={MAX_LINE_COUNT}
       subtitle={`${description} · ${describeState(siteswap)}`}
       leading={
-        <PatternThumbnail notation={notation} settings={draft.settings} size={THUMBNAIL_SIZE} />
+        <PatternThumbnail notation={notation} settings={draft.settings} size={ROW_THUMBNAIL_SIZE} />
       }
       onPress={openInAnimation}
       onLongPress={() => saveFavorite(savedFavorite ?? draft)}

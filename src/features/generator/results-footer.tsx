@@ -74,7 +74,7 @@ function WidenButton({ query, onSearch }: Omit<ResultsFooterProps, 'status'>): R
   const widerQuery = findWiderQuery(query, useIsPro());
   if (!widerQuery) return null;
   return (
-    <View style={styles.offer}>
+    <View style={styles.widenAction}>
       <Button
         label="Widen the limits"
         variant="secondary"
@@ -89,6 +89,6 @@ function WidenButton({ query, onSearch }: Omit<ResultsFooterProps, 'status'>): R
 }
 
 const styles = StyleSheet.create({
-  footer: { alignItems: 'center', gap: SPACING.md, padding: SPACING.xl, paddingBottom: 0 },
-  offer: { alignItems: 'center', gap: SPACING.sm },
+  footer: { alignItems: 'center', gap: SPACING.md, paddingTop: SPACING.xl },
+  widenAction: { alignItems: 'center', gap: SPACING.sm },
 });

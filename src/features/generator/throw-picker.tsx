@@ -20,7 +20,11 @@ export function ThrowPicker({
   onChange,
 }: ThrowPickerProps): ReactNode {
   function toggleValue(toggledValue: number): void {
-    onChange(values.filter((value) => selectedValues.includes(value) !== (value === toggledValue)));
+    onChange(
+      selectedValues.includes(toggledValue)
+        ? selectedValues.filter((value) => value !== toggledValue)
+        : [...selectedValues, toggledValue],
+    );
   }
 
   return (
