@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { SPACING } from '@/theme/metrics';
+import { getMaxFontScale } from '@/theme/typography';
 
 import { Text } from './text';
 
@@ -26,17 +27,18 @@ export function Figure({
   maxFontSizeMultiplier,
   style,
 }: FigureProps): ReactNode {
+  const maxValueScale = maxFontSizeMultiplier ?? getMaxFontScale(variant);
   return (
     <View accessible aria-label={`${label}: ${spokenValue}`} style={style}>
       <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={maxFontSizeMultiplier}>
         {label}
       </Text>
       <View style={styles.quantity}>
-        <Text variant={variant} maxFontSizeMultiplier={maxFontSizeMultiplier} style={styles.value}>
+        <Text variant={variant} maxFontSizeMultiplier={maxValueScale} style={styles.value}>
           {value}
         </Text>
         {unit ? (
-          <Text color="textSecondary" maxFontSizeMultiplier={maxFontSizeMultiplier}>
+          <Text color="textSecondary" maxFontSizeMultiplier={maxValueScale}>
             {unit}
           </Text>
         ) : null}

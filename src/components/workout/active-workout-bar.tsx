@@ -8,7 +8,7 @@ import { IconButton } from '@/ui/icon-button';
 import { IconTile } from '@/ui/icon-tile';
 import { RowChevron } from '@/ui/row-chevron';
 import { CONTENT_COLUMN_STYLE } from '@/ui/screen';
-import { Text } from '@/ui/text';
+import { LimitedFontScale, Text } from '@/ui/text';
 import { createThemedStyles } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 
@@ -21,7 +21,7 @@ import { formatDuration, getPatternTitle, WORKOUT_STATE_LABELS } from './workout
 /** Shows an unsaved workout above the tab bar. Renders nothing without one. */
 export function ActiveWorkoutBar(): ReactNode {
   const workout = useActiveWorkout();
-  return workout && <BarContent workout={workout} />;
+  return <LimitedFontScale>{workout && <BarContent workout={workout} />}</LimitedFontScale>;
 }
 
 function BarContent({ workout }: { workout: ActiveWorkout }): ReactNode {

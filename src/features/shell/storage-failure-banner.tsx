@@ -8,6 +8,7 @@ import type { StorageFailure } from '@/state/persistence';
 import { useStores } from '@/state/stores-context';
 import { SPACING } from '@/theme/metrics';
 import { Banner } from '@/ui/banner';
+import { LimitedFontScale } from '@/ui/text';
 
 const FAILURE_TEXTS: Record<StorageFailure, { title: string; message: string }> = {
   'write-failed': {
@@ -48,13 +49,15 @@ export function StorageFailureBanner({ bottomInset = 0 }: { bottomInset?: number
     paddingBottom: SPACING.md + bottomInset,
   };
   return (
-    <Banner
-      tone="error"
-      icon={TriangleAlert}
-      action={actions[failure]}
-      style={[styles.banner, padding]}
-      {...FAILURE_TEXTS[failure]}
-    />
+    <LimitedFontScale>
+      <Banner
+        tone="error"
+        icon={TriangleAlert}
+        action={actions[failure]}
+        style={[styles.banner, padding]}
+        {...FAILURE_TEXTS[failure]}
+      />
+    </LimitedFontScale>
   );
 }
 

@@ -12,7 +12,7 @@ import type { Toast } from '@/state/toast-store';
 import { MAX_CONTENT_WIDTH, RADII, SPACING } from '@/theme/metrics';
 import { Button } from '@/ui/button';
 import { Icon } from '@/ui/icon';
-import { Text } from '@/ui/text';
+import { LimitedFontScale, Text } from '@/ui/text';
 import { createThemedStyles } from '@/ui/theme';
 import { useAnnouncement } from '@/ui/use-announcement';
 
@@ -34,7 +34,9 @@ export function ToastHost(): ReactNode {
   const toast = useStore(toasts, (state) => state.toast);
   return (
     <View style={[styles.host, { top: insets.top + TOP_OFFSET }]}>
-      {toast && <ToastView key={toast.id} toast={toast} onDismiss={toasts.dismissToast} />}
+      <LimitedFontScale>
+        {toast && <ToastView key={toast.id} toast={toast} onDismiss={toasts.dismissToast} />}
+      </LimitedFontScale>
     </View>
   );
 }
@@ -62,7 +64,7 @@ function ToastView({ toast, onDismiss }: { toast: Toast; onDismiss: () => void }
       style={[styles.toast, !action && styles.passive]}
     >
       <Icon {...TONE_ICONS[tone]} size={20} />
-      <Text role="alert" variant="bodyStrong" maxFontSizeMultiplier={1.5} style={styles.message}>
+      <Text role="alert" variant="bodyStrong" style={styles.message}>
         {message}
       </Text>
       {action && <Button variant="text" size="small" label={action.label} onPress={runAction} />}

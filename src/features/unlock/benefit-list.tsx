@@ -18,9 +18,9 @@ const MIN_COLUMN_WIDTH = 260;
 
 const BENEFITS: Record<LimitName, { icon: LucideIcon; label: string }> = {
   objectCount: { icon: Orbit, label: `More than ${FREE_LIMITS.objectCount} objects` },
-  maxThrow: { icon: ArrowUpToLine, label: `Throws higher than ${FREE_LIMITS.maxThrow}` },
+  maxThrow: { icon: ArrowUpToLine, label: `Throws above ${FREE_LIMITS.maxThrow}` },
   favoriteCount: { icon: Heart, label: 'Unlimited favourites' },
-  arHeightMeters: { icon: Scan, label: 'Full-size juggler in AR' },
+  arHeightMeters: { icon: Scan, label: 'Full-size AR juggler' },
   visibleWorkoutCount: { icon: Timer, label: 'Your whole workout history' },
 };
 

@@ -9,6 +9,7 @@ import { useIsLocked } from '@/state/purchase/use-is-locked';
 import { SPACING } from '@/theme/metrics';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
+import { LimitedFontScale } from '@/ui/text';
 
 import { PatternTitle } from '../pattern/pattern-title';
 import { type DrawablePattern, useDrawablePattern } from '../pattern/use-drawable-pattern';
@@ -57,16 +58,18 @@ export function LivePatternCard({
         isPlaying={isPlaying && !isLocked}
         style={{ height }}
       />
-      <View style={styles.caption}>
-        <PatternTitle pattern={pattern} style={styles.title} />
-        <Button
-          variant="text"
-          size="small"
-          label={actionLabel}
-          accessibilityLabel={`${actionLabel} pattern`}
-          onPress={onChoosePattern}
-        />
-      </View>
+      <LimitedFontScale>
+        <View style={styles.caption}>
+          <PatternTitle pattern={pattern} style={styles.title} />
+          <Button
+            variant="text"
+            size="small"
+            label={actionLabel}
+            accessibilityLabel={`${actionLabel} pattern`}
+            onPress={onChoosePattern}
+          />
+        </View>
+      </LimitedFontScale>
     </Card>
   );
 }

@@ -1,5 +1,4 @@
 import Play from 'lucide-react-native/icons/play';
-import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
 
 import { openActiveWorkout } from '@/components/workout/open-active-workout';
@@ -24,7 +23,7 @@ export function StartButton(): ReactNode {
   }
 
   return isActive ? (
-    <Button icon={Timer} label="Back to workout" onPress={openActiveWorkout} />
+    <Button label="Back to workout" onPress={openActiveWorkout} />
   ) : (
     <Button icon={Play} isIconFilled label="Start" onPress={startWorkout} />
   );
