@@ -32,6 +32,8 @@ export function WorkoutsScreen(): ReactNode {
   return (
     <Screen isTab>
       <FlashList
+        // Rows under `display: none` measure 0 high; an emptied list would keep that estimate.
+        key={String(workouts.length === 0)}
         ref={listRef}
         data={visibleWorkouts}
         keyExtractor={(workout) => workout.id}
