@@ -61,6 +61,16 @@ test('the settings sheet changes the object type', async ({ page }) => {
   await expect(page.getByText('3 clubs · ground state')).toBeVisible();
 });
 
+test('the snapshot caption does not overlap the scene', async ({ page }) => {
+  await openApp(page);
+  await animatePattern(page, '531');
+
+  const captionBox = await page.getByTestId('snapshot-caption').boundingBox();
+  const sceneBox = await page.getByLabel('Juggler throwing 531').boundingBox();
+
+  expect(captionBox.y + captionBox.height).toBe(sceneBox.y);
+});
+
 test('the preview is a still under reduced motion', async ({ page }) => {
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await openApp(page);

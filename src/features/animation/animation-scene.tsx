@@ -31,12 +31,14 @@ export function AnimationScene({
   avoidsButtonRow,
 }: AnimationSceneProps): ReactNode {
   const { panelInsets, sceneInsets } = layout;
+  const { left, right } = sceneInsets;
+  const { bottom } = panelInsets;
   const clearance = avoidsButtonRow ? MIN_TOUCH_SIZE : 0;
   return (
     <SnapshotFrame
       ref={snapshotFrameRef}
       notation={simulation.siteswap.notation}
-      panelInsets={panelInsets}
+      cropInsets={{ left, right, bottom }}
     >
       <SceneView
         ref={sceneRef}
@@ -46,11 +48,8 @@ export function AnimationScene({
         appearance={view.appearance}
         cameraView={view.options.cameraView}
         insets={{ ...sceneInsets, bottom: sceneInsets.bottom + clearance }}
-        // The scene extends under the panel, so that its size is the window's in every mode.
-        style={[
-          StyleSheet.absoluteFill,
-          { right: -panelInsets.right, bottom: -panelInsets.bottom },
-        ]}
+        // The scene extends past the crop, so that its size is the window's in every mode.
+        style={[StyleSheet.absoluteFill, { left: -left, right: -right, bottom: -bottom }]}
       />
     </SnapshotFrame>
   );
