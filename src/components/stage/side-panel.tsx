@@ -10,18 +10,24 @@ import { TransitionView } from './transition-view';
 interface SidePanelProps {
   isVisible: boolean;
   width: number;
+  /** Stays above `children` while they scroll. */
+  header?: ReactNode;
   children: ReactNode;
 }
 
 /** Replaces the bottom panel and the sheets on a phone in landscape. */
-export function SidePanel({ isVisible, width, children }: SidePanelProps): ReactNode {
+export function SidePanel({ isVisible, width, header, children }: SidePanelProps): ReactNode {
   const styles = useStyles();
   const { top, right, bottom } = useSafeAreaInsets();
   return (
-    <TransitionView isVisible={isVisible} style={[styles.panel, { width, paddingTop: top }]}>
+    <TransitionView
+      isVisible={isVisible}
+      style={[styles.panel, { width, paddingTop: top, paddingRight: right }]}
+    >
+      {header}
       <ScrollView
         alwaysBounceVertical={false}
-        contentContainerStyle={[styles.content, { paddingRight: right, paddingBottom: bottom }]}
+        contentContainerStyle={[styles.content, { paddingBottom: bottom }]}
       >
         {children}
       </ScrollView>

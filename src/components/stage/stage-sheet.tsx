@@ -49,17 +49,20 @@ export function StageSheet(props: StageSheetProps & StageSheetContent): ReactNod
       <IconButton icon={X} label="Close sheet" onPress={onClose} />
     </View>
   );
+  const header = (
+    <View style={styles.header}>
+      <SectionHeader title={title} accessory={actions} />
+    </View>
+  );
   return (
-    <SidePanel isVisible={isOpen} width={layout.sidePanelWidth}>
-      <View style={styles.content}>
-        <SectionHeader title={title} accessory={actions} />
-        {children}
-      </View>
+    <SidePanel isVisible={isOpen} width={layout.sidePanelWidth} header={header}>
+      <View style={styles.content}>{children}</View>
     </SidePanel>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: SPACING.md, padding: SPACING.lg },
+  header: { padding: SPACING.lg, paddingBottom: SPACING.sm },
+  content: { flexGrow: 1, gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.xs },
   actions: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
 });
