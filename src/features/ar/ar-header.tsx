@@ -1,14 +1,14 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Move from 'lucide-react-native/icons/move';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { STAGE_COLORS } from '@/theme/colors';
 import { RADII, SPACING } from '@/theme/metrics';
 import { Button } from '@/ui/button';
 import { IconButton } from '@/ui/icon-button';
 import { navigateBack } from '@/ui/navigate-back';
 import { Text } from '@/ui/text';
+import { createThemedStyles } from '@/ui/theme';
 
 const MAX_FONT_SCALE = 1.3;
 
@@ -20,6 +20,7 @@ interface ArHeaderProps {
 
 /** Every part has a background, because the camera image behind it can have any color. */
 export function ArHeader({ title, canMove, onMove }: ArHeaderProps): ReactNode {
+  const styles = useStyles();
   return (
     <View style={styles.bar}>
       <IconButton icon={ChevronLeft} label="Back" onPress={navigateBack} />
@@ -27,7 +28,7 @@ export function ArHeader({ title, canMove, onMove }: ArHeaderProps): ReactNode {
         <Text
           role="heading"
           variant="figure"
-          numberOfLines={2}
+          numberOfLines={1}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
         >
           {title}
@@ -48,14 +49,14 @@ export function ArHeader({ title, canMove, onMove }: ArHeaderProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   bar: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, pointerEvents: 'box-none' },
   title: {
     flexShrink: 1,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.xs,
-    borderRadius: RADII.control,
-    backgroundColor: STAGE_COLORS.control,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.surface,
   },
   moveButton: { marginLeft: 'auto' },
-});
+}));

@@ -20,7 +20,7 @@ export function ArOverlay({ header, illustration, children }: ArOverlayProps): R
   const { width, height } = useWindowDimensions();
   const isLandscape = width > height;
   return (
-    <View style={[styles.overlay, safeArea]}>
+    <View style={[styles.overlay, safeArea, { top: Math.max(safeArea.top, SPACING.sm) }]}>
       {header}
       <View style={styles.body}>
         <View style={[styles.illustration, isLandscape && styles.landscapeIllustration]}>

@@ -3,15 +3,12 @@ import Scan from 'lucide-react-native/icons/scan';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/ui/button';
-import { EmptyState } from '@/ui/empty-state';
-import { IconTile } from '@/ui/icon-tile';
+import { EmptyState, EmptyStateIcon } from '@/ui/empty-state';
 import { navigateBack } from '@/ui/navigate-back';
 import { NavigationBar } from '@/ui/navigation-bar';
 import { Screen, ScreenFooter, ScreenScrollView } from '@/ui/screen';
 
 import type { CameraAccessStatus } from './use-camera-access';
-
-const ILLUSTRATION_SIZE = 88;
 
 const NOTICES = {
   denied: {
@@ -42,7 +39,7 @@ export function CameraAccessNotice({ status, onOpenSettings }: CameraAccessNotic
       <ScreenScrollView>
         {notice && (
           <EmptyState
-            illustration={<IconTile icon={notice.icon} size={ILLUSTRATION_SIZE} />}
+            illustration={<EmptyStateIcon icon={notice.icon} />}
             title={notice.title}
             message={notice.message}
           />

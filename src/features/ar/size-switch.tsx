@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { RADII, SPACING } from '@/theme/metrics';
 import { SegmentedControl } from '@/ui/segmented-control';
@@ -9,19 +9,21 @@ import { createThemedStyles } from '@/ui/theme';
 import { formatHeight, HEIGHTS_METERS } from './juggler-height';
 import type { JugglerSize } from './use-juggler-size';
 
+/** In points at 100% text size. */
 const SWITCH_WIDTH = 248;
 
 /** Between the two sizes neither is selected, and the height shows above the switch. */
 export function SizeSwitch({ size }: { size: JugglerSize }): ReactNode {
   const { heightMeters, isLocked, requestHeight } = size;
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const isBetweenSizes = !Object.values(HEIGHTS_METERS).includes(heightMeters);
   const options = [
     { value: String(HEIGHTS_METERS.figurine), label: 'Figurine' },
     { value: String(HEIGHTS_METERS.fullSize), label: isLocked ? 'Full size · Pro' : 'Full size' },
   ];
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, { width: SWITCH_WIDTH * fontScale }]}>
       {isBetweenSizes && (
         <View style={styles.height}>
           <Text variant="figure" color="accentText" isTabular>
@@ -41,7 +43,7 @@ export function SizeSwitch({ size }: { size: JugglerSize }): ReactNode {
 
 const useStyles = createThemedStyles((colors) => ({
   container: {
-    width: SWITCH_WIDTH,
+    maxWidth: '100%',
     alignSelf: 'center',
     gap: SPACING.sm,
     pointerEvents: 'box-none',
