@@ -14,7 +14,7 @@ test('places the juggler, unlocks full size from a pinch and takes a snapshot', 
   await page.getByRole('button', { name: /^Unlock for/ }).click();
   await expect(page.getByRole('radio', { name: 'Full size' })).toBeChecked();
 
-  await page.getByRole('button', { name: 'Take a snapshot' }).click();
-  await page.getByRole('button', { name: 'Save to Photos' }).click();
+  await pressControl(page, 'Take a snapshot');
+  await pressControl(page, 'Save to Photos');
   await expect(page.getByRole('button', { name: 'Move the juggler' })).toBeVisible();
 });

@@ -1,4 +1,5 @@
 import { openAr, pinchOut, placeJuggler, setArConditions } from '../browser/ar';
+import { pressControl } from '../browser/controls';
 import { captureScreenshot, expect, test } from '../browser/fixture';
 
 async function captureMessage(page, text, name) {
@@ -22,16 +23,16 @@ test('placing and resizing with Pro', { tag: ['@tablet', '@landscape'] }, async 
   await captureScreenshot(page, 'ar-figurine');
 
   await pinchOut(page, 6);
-  await page.getByRole('button', { name: 'Speed, 1×' }).click();
+  await pressControl(page, 'Speed, 1×');
   await captureMessage(page, '0.5×', 'ar-pinched-slow-motion');
 
-  await page.getByRole('button', { name: 'Move the juggler' }).click();
+  await pressControl(page, 'Move the juggler');
   await page.getByRole('radio', { name: 'Full size' }).click();
   await placeJuggler(page, 'floor');
-  await page.getByRole('button', { name: 'Pause' }).click();
+  await pressControl(page, 'Pause');
   await captureScreenshot(page, 'ar-full-size-paused');
 
-  await page.getByRole('button', { name: 'Take a snapshot' }).click();
+  await pressControl(page, 'Take a snapshot');
   await captureMessage(page, 'Save to Photos', 'ar-snapshot');
 });
 
@@ -41,7 +42,7 @@ test('denied permission, limited tracking and the free limit', async ({ page }) 
   });
   await captureMessage(page, 'Camera access is off', 'ar-permission-denied');
 
-  await page.getByRole('button', { name: 'Open Settings' }).click();
+  await pressControl(page, 'Open Settings');
   await captureMessage(page, 'No surface found yet', 'ar-no-surface');
 
   await setArConditions(page, { tracking: 'insufficient-features' });
@@ -72,12 +73,12 @@ test('a model that fails, and a device without AR', async ({ page }) => {
   await page.evaluate(() => {
     globalThis.devServices.files.writeTemporaryFile = () => new Promise(() => {});
   });
-  await page.getByRole('button', { name: 'Try again' }).click();
+  await pressControl(page, 'Try again');
   await placeJuggler(page, 'table');
   await captureMessage(page, 'The juggler is warming up', 'ar-preparing');
 
-  await page.getByRole('button', { name: 'Back' }).click();
+  await pressControl(page, 'Back');
   await setArConditions(page, { isSupported: false });
-  await page.getByRole('button', { name: 'View in AR' }).click();
+  await pressControl(page, 'View in AR');
   await captureMessage(page, 'AR is not available', 'ar-unsupported');
 });
