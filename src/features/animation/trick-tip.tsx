@@ -52,15 +52,15 @@ const styles = StyleSheet.create({
   // No throw reaches the corner, so the button adds no height to the header that the camera avoids.
   button: {
     alignSelf: 'flex-end',
-    marginTop: SPACING.sm,
-    marginBottom: -(SPACING.sm + MIN_TOUCH_SIZE),
+    marginTop: SPACING.md,
+    marginBottom: -(SPACING.md + MIN_TOUCH_SIZE),
   },
   tip: {
     alignSelf: 'flex-end',
     width: '100%',
     maxWidth: MAX_TIP_WIDTH,
     minHeight: MIN_TOUCH_SIZE,
-    marginTop: SPACING.sm,
+    marginTop: SPACING.md,
     paddingVertical: SPACING.sm,
     paddingLeft: SPACING.lg,
     paddingRight: (MIN_TOUCH_SIZE - ICON_SIZE) / 2,

@@ -64,7 +64,7 @@ function SavedStatus(): ReactNode {
   return (
     <View style={styles.status}>
       <Icon icon={Check} color="success" size={20} />
-      <Text variant="bodyStrong" color="success">
+      <Text variant="bodyStrong" color="success" style={styles.statusLabel}>
         In your Favourites
       </Text>
     </View>
@@ -80,4 +80,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACING.sm,
   },
+  statusLabel: { flexShrink: 1 },
 });

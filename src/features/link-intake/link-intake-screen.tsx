@@ -6,8 +6,7 @@ import { type ReactNode, useMemo } from 'react';
 import { decodeLinkIntakeText } from '@/components/link-intake-href';
 import { decodePatternLink, type LinkError } from '@/domain/sharing';
 import { Button } from '@/ui/button';
-import { EmptyState } from '@/ui/empty-state';
-import { IconTile } from '@/ui/icon-tile';
+import { EmptyState, EmptyStateIcon } from '@/ui/empty-state';
 import { navigateBack } from '@/ui/navigate-back';
 import { NavigationBar } from '@/ui/navigation-bar';
 import { Screen, ScreenFooter, ScreenScrollView } from '@/ui/screen';
@@ -39,7 +38,7 @@ function UnreadableLink({ error }: { error: LinkError }): ReactNode {
     <>
       <ScreenScrollView>
         <EmptyState
-          illustration={<IconTile icon={Link2Off} size={88} />}
+          illustration={<EmptyStateIcon icon={Link2Off} />}
           title="This pattern could not be read"
           message={describeLinkError(error)}
         />

@@ -26,7 +26,7 @@ export function describeLinkError(error: LinkError): string {
       return `Its name or one of its settings is not valid. ${RESEND_ADVICE}`;
     case 'invalid-notation':
       if (error.siteswapError.code === 'empty') return describeLinkError({ code: 'malformed' });
-      return `Its siteswap is not valid. ${describeSiteswapError(error.siteswapError).title}. ${RESEND_ADVICE}`;
+      return `Its siteswap is not valid.\n${describeSiteswapError(error.siteswapError).title}. ${RESEND_ADVICE}`;
     case 'declined':
       return DECLINED_FEATURE_MESSAGES[error.feature];
   }

@@ -53,7 +53,7 @@ export function ViewOptionsSheet(props: ViewOptionsSheetProps): ReactNode {
         />
       </View>
       <Text variant="caption" color="textSecondary">
-        Drag to turn, pinch to zoom, double-tap to reset.
+        Once this is closed, drag the juggler to turn, pinch to zoom and double-tap to reset.
       </Text>
     </StageSheet>
   );
