@@ -17,6 +17,12 @@ const LEVEL_LABELS: Record<TrickLevel, string> = {
   expert: 'Expert',
 };
 
+/**
+ * The rows in the first render of a group. They fill a phone's screen, which keeps the scroll
+ * offset. The others follow in an interruptible render.
+ */
+const INITIAL_ROW_COUNT = 10;
+
 function getGroupLabel({ objectCount }: Trick): string {
   if (objectCount <= 2) return '1–2';
   return objectCount >= 6 ? '6+' : String(objectCount);
@@ -27,16 +33,21 @@ const GROUP_OPTIONS = [...new Set(TRICKS.map(getGroupLabel))].map((label) => ({
   label,
 }));
 
+function filterByLevel(tricks: readonly Trick[], level: TrickLevel): Trick[] {
+  return tricks.filter((trick) => trick.level === level);
+}
+
 function TricksByLevel({ tricks }: { tricks: readonly Trick[] }): ReactNode {
-  const levels = TRICK_LEVELS.filter((level) => tricks.some((trick) => trick.level === level));
-  // The first level fills the screen; the others follow in a render that a touch can interrupt.
-  const renderedLevelCount = useDeferredValue(levels.length, 1);
-  return levels.slice(0, renderedLevelCount).map((level) => (
+  const renderedRowCount = useDeferredValue(Infinity, INITIAL_ROW_COUNT);
+  const sortedTricks = TRICK_LEVELS.flatMap((level) => filterByLevel(tricks, level));
+  const renderedTricks = sortedTricks.slice(0, renderedRowCount);
+  const levels = [...new Set(renderedTricks.map(({ level }) => level))];
+  return levels.map((level) => (
     <View key={level} style={styles.level}>
       <Text role="heading" variant="label" color="textSecondary">
         {LEVEL_LABELS[level]}
       </Text>
-      <TrickList tricks={tricks.filter((trick) => trick.level === level)} />
+      <TrickList tricks={filterByLevel(renderedTricks, level)} />
     </View>
   ));
 }
