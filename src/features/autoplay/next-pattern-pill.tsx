@@ -90,7 +90,7 @@ const useStyles = createThemedStyles((colors) => ({
     // Centers the pill on the shorter buttons beside it.
     marginBottom: -SPACING.xs,
     paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.xs,
+    paddingTop: 2,
     borderRadius: RADII.card,
     borderWidth: 1,
     borderColor: colors.track,

@@ -96,7 +96,7 @@ const styles = StyleSheet.create({
   // The count takes the spare width of a shared line; the buttons fill a line of their own.
   count: { minWidth: MIN_COUNT_WIDTH, flexGrow: 100 },
   countDetails: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  progress: { flex: 1, paddingVertical: SPACING.xs, paddingRight: SPACING.sm },
+  progress: { flex: 1, paddingVertical: SPACING.xs },
   buttons: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   button: { flexGrow: 1, paddingHorizontal: SPACING.md },
 });

@@ -16,12 +16,12 @@ export const GUIDE_SECTIONS: readonly GuideSection[] = [
     text: 'The hands take turns on a steady beat. Each number says how many beats pass before that ball is thrown again. At the end the numbers repeat, and the length of one round is the period.',
     examples: [
       { notation: '3', label: 'Cascade' },
-      { notation: '531', label: 'High, middle, across' },
+      { notation: '531', label: 'High, low, pass' },
     ],
   },
   {
     title: 'Bigger means higher',
-    text: 'Odd numbers cross to the other hand. Even numbers come back to the same hand. After 9 come letters: a is 10 and f is 15.',
+    text: 'Odd numbers cross to the other hand. Even numbers come back to the same hand. After 9 come letters: a is 10.',
     hasThrowHeightChart: true,
     examples: [
       { notation: '4', label: 'Never crosses' },
@@ -72,6 +72,6 @@ export const GUIDE_SECTIONS: readonly GuideSection[] = [
   {
     title: 'Two balls from one hand',
     text: 'Square brackets are a multiplex: those balls leave one hand on the same beat.',
-    examples: [{ notation: '[54][22]2', label: 'Five-ball splits' }],
+    examples: [{ notation: '[54][22]2', label: 'Splits' }],
   },
 ];

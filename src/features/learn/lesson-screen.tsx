@@ -33,6 +33,7 @@ export function LessonScreen(): ReactNode {
             variant="caption"
             color="textSecondary"
             align="right"
+            maxFontSizeMultiplier={1.3}
             aria-label={`Lesson ${lessonIndex + 1} of ${LESSONS.length}`}
           >
             {lessonIndex + 1} of {LESSONS.length}

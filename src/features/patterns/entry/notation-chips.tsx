@@ -22,7 +22,7 @@ export function NotationChips({ notations, onSelect }: NotationChipsProps): Reac
       <View style={styles.chips}>
         {notations.map((notation) => {
           const isNotationVisible = notation.length <= MAX_VISIBLE_NOTATION_LENGTH;
-          const text = isNotationVisible ? notation : 'the nearest valid pattern';
+          const text = isNotationVisible ? notation : 'a corrected version';
           return (
             <Chip
               key={notation}

@@ -26,7 +26,7 @@ export const TrickRow = memo(function TrickRow({ trick }: { trick: Trick }): Rea
       accessibilityHint={isLocked ? 'Needs Pro' : undefined}
       pressEffect="opacity"
       onPress={() => openPattern(createTrickRequest(trick))}
-      style={CARD_ROW_STYLE}
+      style={styles.row}
     >
       <LibraryThumbnail pattern={trick} />
       <View style={styles.labels}>
@@ -34,12 +34,14 @@ export const TrickRow = memo(function TrickRow({ trick }: { trick: Trick }): Rea
           <Text variant="bodyStrong" style={styles.name}>
             {name}
           </Text>
-          {hasOwnName && (
-            <Text variant="figure" color="textSecondary">
-              {notation}
-            </Text>
-          )}
-          {isLocked && <Badge label="Pro" />}
+          <View style={styles.accessories}>
+            {hasOwnName && (
+              <Text variant="figure" color="textSecondary">
+                {notation}
+              </Text>
+            )}
+            {isLocked && <Badge label="Pro" />}
+          </View>
         </View>
         <Text variant="caption" color="textSecondary">
           {tip}
@@ -50,7 +52,9 @@ export const TrickRow = memo(function TrickRow({ trick }: { trick: Trick }): Rea
 });
 
 const styles = StyleSheet.create({
+  row: { ...CARD_ROW_STYLE, alignItems: 'flex-start' },
   labels: { flex: 1, gap: 2 },
   titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
   name: { flexGrow: 1, flexShrink: 1 },
+  accessories: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
 });
