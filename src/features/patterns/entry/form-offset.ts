@@ -3,7 +3,7 @@ import { SPACING } from '@/theme/metrics';
 /** The Animate button and the padding below it. */
 const BUTTON_AREA_HEIGHT = 64;
 
-export interface FormLayout {
+interface FormLayout {
   /** The height of the scroll view above the keyboard. */
   readonly viewportHeight: number;
   readonly cardY: number;
