@@ -133,7 +133,7 @@ test('saved workouts', async ({ page }) => {
       purchase.ownershipStatus = 'owned';
     },
   });
-  await page.getByText('Workouts stay in this app').evaluate((title) => title.scrollIntoView());
+  await page.getByText('Workouts stay in this app').waitFor();
   await captureScreenshot(page, 'workouts-health-unavailable');
   await page
     .getByRole('heading', { name: 'History' })

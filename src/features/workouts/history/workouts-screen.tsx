@@ -14,7 +14,7 @@ import { CardSegment } from '@/ui/card';
 import { CONTENT_COLUMN_STYLE, NO_SCROLL_ANCHORING, Screen } from '@/ui/screen';
 import { SectionHeader } from '@/ui/section-header';
 
-import { HealthPermissionBanner, HealthUnavailableBanner } from './health-banners';
+import { HealthBanner } from './health-banner';
 import { HistoryStatus } from './history-status';
 import { TodayCard } from './today-card';
 import { WorkoutRow } from './workout-row';
@@ -46,14 +46,13 @@ export function WorkoutsScreen(): ReactNode {
           <View style={styles.section}>
             <SectionHeader variant="largeTitle" title="Workouts" />
             <TodayCard workouts={workouts} today={today} />
-            <HealthPermissionBanner />
+            <HealthBanner />
             {workouts.length > 0 && <SectionHeader title="History" />}
           </View>
         }
         ListFooterComponent={
           <View style={styles.section}>
             <HistoryStatus workoutCount={workouts.length} visibleCount={visibleWorkouts.length} />
-            <HealthUnavailableBanner />
           </View>
         }
         maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
