@@ -11,6 +11,11 @@ const STORAGE_FAILURES = ['write-failed', 'read-failed', 'damaged', 'newer-forma
 
 export type StorageFailure = (typeof STORAGE_FAILURES)[number];
 
+/** Returns whether `retryFailures` can clear `failure`. */
+export function isRetryableFailure(failure: StorageFailure | null): boolean {
+  return failure === 'read-failed' || failure === 'write-failed';
+}
+
 /** Opens persisted stores and reports their failures as one status. */
 export interface Persistence extends ReadonlyStore<{ failure: StorageFailure | null }> {
   /** Starts loading `format.key`. Each key is opened once. */

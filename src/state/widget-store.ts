@@ -13,7 +13,7 @@ import { WIDGET_OPTIONS_FORMAT } from '@/storage/widget-options-format';
 
 import type { FavoritesStore } from './favorites-store';
 import type { PersistedStore } from './persisted-store';
-import type { Persistence } from './persistence';
+import { isRetryableFailure, type Persistence } from './persistence';
 import type { WorkoutStores } from './workouts/workout-stores';
 
 /** A slider changes an open favorite on every frame; the widgets follow once it stops. */
@@ -73,8 +73,7 @@ export function createWidgetStore({
 
   /** While a read or write awaits its retry, the stores differ from storage and may be empty. */
   function updateWidgets(): void {
-    const { failure } = persistence.getState();
-    if (failure === 'read-failed' || failure === 'write-failed') return;
+    if (isRetryableFailure(persistence.getState().failure)) return;
     WIDGET_NAMES.forEach(updateWidget);
   }
 

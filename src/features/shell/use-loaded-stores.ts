@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useServices } from '@/services/services-context';
-import type { Persistence } from '@/state/persistence';
+import { isRetryableFailure, type Persistence } from '@/state/persistence';
 import { createStores, refreshStores, startStores, type Stores } from '@/state/stores';
 import { useAppState } from '@/ui/use-app-state';
 
@@ -11,8 +11,7 @@ const RETRY_INTERVAL_MS = 5000;
 
 /** Retries failed reads and writes periodically, and when the app leaves or enters the foreground. */
 function useStorageRetries(persistence: Persistence): void {
-  const failure = useStore(persistence, (state) => state.failure);
-  const isRetryable = failure === 'read-failed' || failure === 'write-failed';
+  const isRetryable = useStore(persistence, ({ failure }) => isRetryableFailure(failure));
 
   useEffect(() => {
     if (!isRetryable) return undefined;
