@@ -1,12 +1,11 @@
-import CircleX from 'lucide-react-native/icons/circle-x';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
 import { TextInput, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/theme/metrics';
 import { getMaxFontScale, TEXT_STYLES } from '@/theme/typography';
+import { ClearButton } from '@/ui/clear-button';
 import { Icon } from '@/ui/icon';
-import { IconButton } from '@/ui/icon-button';
 import { createThemedStyles, useColors } from '@/ui/theme';
 import { useInputAppearance } from '@/ui/use-input-appearance';
 
@@ -35,15 +34,7 @@ export function SearchField({ query, onChange }: SearchFieldProps): ReactNode {
         onChangeText={onChange}
         style={styles.input}
       />
-      {query !== '' && (
-        <IconButton
-          variant="plain"
-          icon={CircleX}
-          color="textSecondary"
-          label="Clear search"
-          onPress={() => onChange('')}
-        />
-      )}
+      {query !== '' && <ClearButton label="Clear search" onPress={() => onChange('')} />}
     </View>
   );
 }

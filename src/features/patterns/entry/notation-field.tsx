@@ -1,11 +1,10 @@
-import CircleX from 'lucide-react-native/icons/circle-x';
 import type { ReactNode } from 'react';
 import { Platform, TextInput, type TextInputProps, View } from 'react-native';
 
 import type { TextRange } from '@/domain/siteswap';
 import { RADII, SPACING } from '@/theme/metrics';
 import { getMaxFontScale, TEXT_STYLES, type TextVariant } from '@/theme/typography';
-import { IconButton } from '@/ui/icon-button';
+import { ClearButton } from '@/ui/clear-button';
 import { Text } from '@/ui/text';
 import { createThemedStyles } from '@/ui/theme';
 import { useInputAppearance } from '@/ui/use-input-appearance';
@@ -95,14 +94,7 @@ export function NotationField({
         />
       </View>
       {text !== '' && (
-        <IconButton
-          variant="plain"
-          icon={CircleX}
-          color="textSecondary"
-          label="Clear"
-          onPress={() => setText('')}
-          style={styles.clearButton}
-        />
+        <ClearButton label="Clear" onPress={() => setText('')} style={styles.clearButton} />
       )}
     </View>
   );
